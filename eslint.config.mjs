@@ -54,6 +54,7 @@ export default defineConfig(
   {
     files: ['mobile/**/*.{js,ts,tsx}'],
     extends: [reactNativeConfig],
+    languageOptions: { parserOptions: { requireConfigFile: false } },
     rules: { 'no-void': 'off' },
   },
   {
