@@ -1,3 +1,15 @@
+// These packages are published as ES modules or uncompiled source, so Babel must transform them.
+const untranspiledPackages = [
+  '@noble/hashes',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'react-native[^/]*',
+  'uuid',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
+  // Other files in __tests__ directories are test helpers.
+  testMatch: ['**/*.test.{ts,tsx}'],
+  transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
 };
