@@ -1,0 +1,55 @@
+import type {
+  LocalNotification,
+  NotificationsAdapter,
+  ScheduledNotification,
+} from '@beatline/mobile/src/device/notifications';
+import { createStore } from 'zustand/vanilla';
+
+export interface NotificationsState {
+  /** Oldest first. */
+  shown: LocalNotification[];
+  scheduled: ScheduledNotification[];
+  tracking: LocalNotification | null;
+}
+
+export class FakeNotificationsAdapter implements NotificationsAdapter {
+  readonly store = createStore<NotificationsState>(() => ({
+    shown: [],
+    scheduled: [],
+    tracking: null,
+  }));
+
+  async showNotification(notification: LocalNotification): Promise<void> {
+    this.dismissNotification(notification.id);
+    this.store.setState(({ shown }) => ({ shown: [...shown, notification] }));
+  }
+
+  async setScheduledNotifications(notifications: ScheduledNotification[]): Promise<void> {
+    this.store.setState({ scheduled: notifications });
+  }
+
+  async showTrackingNotification(notification: LocalNotification): Promise<void> {
+    this.store.setState({ tracking: notification });
+  }
+
+  async hideTrackingNotification(): Promise<void> {
+    this.store.setState({ tracking: null });
+  }
+
+  getState(): NotificationsState {
+    return this.store.getState();
+  }
+
+  dismissNotification(id: string): void {
+    this.store.setState(({ shown }) => ({ shown: shown.filter(item => item.id !== id) }));
+  }
+
+  /** Shows the scheduled notifications whose `timestampMs` is not after `nowMs`. */
+  deliverDueNotifications(nowMs: number): void {
+    const { scheduled } = this.store.getState();
+    this.store.setState({ scheduled: scheduled.filter(item => item.timestampMs > nowMs) });
+    for (const notification of scheduled.filter(item => item.timestampMs <= nowMs)) {
+      void this.showNotification(notification);
+    }
+  }
+}

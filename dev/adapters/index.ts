@@ -1,0 +1,13 @@
+export { FakePushGateway } from '../FakePushGateway';
+export { FakeBatteryAdapter } from './FakeBatteryAdapter';
+export { FakeCameraAdapter } from './FakeCameraAdapter';
+export { FakeConnectivityAdapter } from './FakeConnectivityAdapter';
+export { FakeDeviceAdapters } from './FakeDeviceAdapters';
+export { FakeImageFilesAdapter, SAMPLE_JPEG_BASE64 } from './FakeImageFilesAdapter';
+export { FakeKeyValueStorage } from './FakeKeyValueStorage';
+export { FakeLocationAdapter } from './FakeLocationAdapter';
+export { FakeMapAdapter } from './FakeMapAdapter';
+export { FakeNotificationsAdapter } from './FakeNotificationsAdapter';
+export { FakePermissionsAdapter } from './FakePermissionsAdapter';
+export { FakePhotoLibraryAdapter } from './FakePhotoLibraryAdapter';
+export { FakeSecureStorage } from './FakeSecureStorage';

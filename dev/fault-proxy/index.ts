@@ -1,0 +1,2 @@
+export type { FaultMode, Faults } from './faults';
+export { startFaultProxy, type FaultProxy } from './startFaultProxy';
