@@ -1,9 +1,11 @@
+<?xml version="1.0" encoding="utf-8"?>
 <resources>
-
-    <!-- Base application theme. -->
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+    <style name="BaseTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="colorAccent">@color/brand_blue</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <!-- Visible until React draws the first screen. -->
+        <item name="android:windowBackground">@drawable/splash_screen</item>
     </style>
 
+    <style name="AppTheme" parent="BaseTheme" />
 </resources>
