@@ -1,7 +1,9 @@
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-// npm workspaces hoist packages to the repository root.
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  watchFolders: [path.resolve(__dirname, '..')],
+  // Babel inlines the server address, so cached modules are valid for one address only.
+  cacheVersion: `server:${process.env.BEATLINE_SERVER_URL ?? ''}`,
+  // npm workspaces hoist packages to the repository root.
+  watchFolders: ['../node_modules', '../api-client'].map(name => path.resolve(__dirname, name)),
 });
