@@ -54,7 +54,12 @@ export default defineConfig(
   {
     files: ['mobile/**/*.{js,ts,tsx}'],
     extends: [reactNativeConfig],
-    languageOptions: { parserOptions: { requireConfigFile: false } },
+    languageOptions: {
+      parserOptions: {
+        requireConfigFile: false,
+        babelOptions: { parserOpts: { plugins: ['jsx'] } },
+      },
+    },
     rules: { 'no-void': 'off' },
   },
   {

@@ -1,5 +1,3 @@
-import { FakeKeyValueStorage } from '@beatline/dev/adapters/FakeKeyValueStorage';
-
 import { createBatchedStorage } from '../storage/batchedStorage';
 
 const SQLITE_PARAMETER_LIMIT = 999;
@@ -11,26 +9,26 @@ function enforceParameterLimit(keys) {
   }
 }
 
-class FakeSqliteStorage extends FakeKeyValueStorage {
+class FakeSqliteStorage {
+  values = new Map(KEYS.map(key => [key, `value of ${key}`]));
+
+  async getAllKeys() {
+    return [...this.values.keys()];
+  }
+
   async getMany(keys) {
     enforceParameterLimit(keys);
-    return super.getMany(keys);
+    return Object.fromEntries(keys.map(key => [key, this.values.get(key)]));
   }
 
   async removeMany(keys) {
     enforceParameterLimit(keys);
-    return super.removeMany(keys);
+    keys.forEach(key => this.values.delete(key));
   }
 }
 
-async function createPopulatedStorage() {
-  const storage = createBatchedStorage(new FakeSqliteStorage());
-  await Promise.all(KEYS.map(key => storage.setItem(key, `value of ${key}`)));
-  return storage;
-}
-
 test('getMany reads more keys than one statement allows', async () => {
-  const storage = await createPopulatedStorage();
+  const storage = createBatchedStorage(new FakeSqliteStorage());
 
   const values = await storage.getMany(KEYS);
 
@@ -38,7 +36,7 @@ test('getMany reads more keys than one statement allows', async () => {
 });
 
 test('removeMany removes more keys than one statement allows', async () => {
-  const storage = await createPopulatedStorage();
+  const storage = createBatchedStorage(new FakeSqliteStorage());
 
   await storage.removeMany(KEYS.slice(1));
 
