@@ -1,0 +1,43 @@
+"""Query parameters that the lists of field records share."""
+
+from datetime import datetime
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from pydantic import Field
+from sqlalchemy import ColumnElement, func
+from sqlalchemy.orm import InstrumentedAttribute
+
+from beatline.core.clock import get_day_end, get_day_start
+from beatline.core.flags import EvidenceFlag
+from beatline.core.pagination import PageQuery
+from beatline.core.schemas import LocalDate
+
+
+class RecordQuery(PageQuery):
+    user_id: UUID | None = None
+    from_date: LocalDate | None = Field(default=None, alias="from")
+    """First date, in the company's time zone."""
+    to_date: LocalDate | None = Field(default=None, alias="to")
+    """Last date (inclusive), in the company's time zone."""
+
+
+class SiteRecordQuery(RecordQuery):
+    site_id: UUID | None = None
+
+
+def build_date_conditions(
+    column: InstrumentedAttribute[datetime], query: RecordQuery, timezone: ZoneInfo
+) -> list[ColumnElement[bool]]:
+    conditions = []
+    if query.from_date:
+        conditions.append(column >= get_day_start(query.from_date, timezone))
+    if query.to_date:
+        conditions.append(column < get_day_end(query.to_date, timezone))
+    return conditions
+
+
+def build_flag_condition(
+    column: InstrumentedAttribute[set[EvidenceFlag]], flag: EvidenceFlag
+) -> ColumnElement[bool]:
+    return func.find_in_set(flag.value, column) > 0

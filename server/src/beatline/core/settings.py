@@ -1,0 +1,40 @@
+"""Settings, read from environment variables of the same names in upper case."""
+
+from pathlib import Path
+
+from pydantic import Field, RedisDsn, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
+
+PACKAGED_DASHBOARD_DIRECTORY = Path(__file__).parent.parent / "dashboard"
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(repr=False)
+
+    @field_validator("database_url")
+    @classmethod
+    def select_pymysql_driver(cls, database_url: str) -> str:
+        message = "must have the form mysql://user:password@host:port/database"
+        try:
+            url = make_url(database_url)
+        except ArgumentError as error:
+            raise ValueError(message) from error
+        if url.get_backend_name() not in ("mysql", "mariadb") or not url.database:
+            raise ValueError(message)
+        return url.set(drivername="mysql+pymysql").render_as_string(hide_password=False)
+
+
+class Settings(DatabaseSettings):
+    redis_url: RedisDsn = Field(repr=False)
+    secret_key: SecretStr = Field(min_length=32)
+    media_directory: Path
+    dashboard_directory: Path = PACKAGED_DASHBOARD_DIRECTORY
+
+    @property
+    def redis_prefix(self) -> str:
+        """Prefix of Redis channels and queues, so that installations can share one Redis."""
+        return f"beatline:{make_url(self.database_url).database}"
