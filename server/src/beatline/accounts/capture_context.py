@@ -1,0 +1,59 @@
+"""What the domain rules know about the request that delivered a capture."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from beatline.accounts.caller import AccountInactiveError, Caller
+from beatline.accounts.models import Company, LoginSession, User, UserStatus
+from beatline.accounts.tokens import UnauthenticatedError
+from beatline.core.database import CompanySession
+from beatline.core.flags import EvidenceFlag
+
+MAX_CLOCK_SKEW = timedelta(minutes=5)
+MAX_FUTURE_OFFSET = timedelta(hours=24)
+
+
+@dataclass(frozen=True)
+class CaptureContext:
+    session: CompanySession
+    company: Company
+    user_id: UUID
+    received_at: datetime
+    # The device's clock when it sent the request.
+    device_time: datetime | None = None
+    deactivated_at: datetime | None = None
+
+    @property
+    def latest_allowed_at(self) -> datetime:
+        """The latest device time that this request may deliver."""
+        return self.deactivated_at or self.received_at + MAX_FUTURE_OFFSET
+
+    def build_flags(self, is_mocked: bool | None = None) -> set[EvidenceFlag]:
+        """Return the flags that apply to any kind of capture."""
+        flags = set()
+        if is_mocked:
+            flags.add(EvidenceFlag.MOCK_LOCATION)
+        if self.device_time and abs(self.device_time - self.received_at) > MAX_CLOCK_SKEW:
+            flags.add(EvidenceFlag.CLOCK_SKEW)
+        if self.deactivated_at:
+            flags.add(EvidenceFlag.RECEIVED_AFTER_DEACTIVATION)
+        return flags
+
+
+def lock_uploader(session: CompanySession, caller: Caller) -> datetime | None:
+    """Lock the caller's row, which serialises their uploads. Return their deactivation time.
+
+    The status is read under the lock, because it may have changed since authentication.
+    """
+    status = session.scalar(select(User.status).where(User.id == caller.user.id).with_for_update())
+    if status is UserStatus.ACTIVE:
+        return caller.login_session.deactivated_at
+    if status is UserStatus.DELETED:
+        raise AccountInactiveError
+    login_session = session.get(LoginSession, caller.login_session.id)
+    if login_session is None:
+        raise UnauthenticatedError
+    return login_session.deactivated_at

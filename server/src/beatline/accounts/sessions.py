@@ -1,0 +1,110 @@
+"""Sign-in, session look-up, revocation and password change."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from beatline.accounts.caller import AccountInactiveError, Caller
+from beatline.accounts.models import Company, LoginSession, User, UserStatus
+from beatline.accounts.passwords import hash_password, verify_password
+from beatline.accounts.schemas import LoginRequest, PasswordChange
+from beatline.accounts.tokens import UnauthenticatedError
+from beatline.core.clock import get_current_time
+from beatline.core.database import CompanySession, Database
+from beatline.core.errors import ApiError, FieldError
+from beatline.core.records import lock_record
+
+SESSION_IDLE_TIMEOUT = timedelta(days=30)
+# Bounds how often a request writes to its session row.
+SESSION_RENEWAL_INTERVAL = timedelta(minutes=10)
+
+
+class InvalidCredentialsError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(
+            401, "invalid_credentials", "companyCode, employeeId or password is incorrect"
+        )
+
+
+def verify_credentials(database: Database, credentials: LoginRequest) -> User:
+    with database.begin_unscoped_transaction() as session:
+        user = session.scalar(
+            select(User)
+            .join(Company, Company.id == User.company_id)
+            .where(Company.code == credentials.company_code)
+            .where(User.employee_id == credentials.employee_id)
+        )
+    is_password_correct = verify_password(
+        credentials.password, user.password_hash if user else None
+    )
+    if user is None or not is_password_correct:
+        raise InvalidCredentialsError
+    return user
+
+
+def create_login_session(database: Database, verified_user: User) -> LoginSession:
+    with database.begin_transaction(verified_user.company_id) as session:
+        # A reset or deactivation may have committed while the password was being verified.
+        user = lock_record(session, User, verified_user.id)
+        if user.password_hash != verified_user.password_hash:
+            raise InvalidCredentialsError
+        if user.status is not UserStatus.ACTIVE:
+            raise AccountInactiveError
+        login_session = LoginSession(
+            user_id=user.id, expires_at=get_current_time() + SESSION_IDLE_TIMEOUT
+        )
+        session.add(login_session)
+        return login_session
+
+
+def load_caller(database: Database, session_id: UUID) -> Caller:
+    now = get_current_time()
+    with database.begin_unscoped_transaction() as session:
+        row = session.execute(
+            select(LoginSession, User, Company)
+            .join(User, User.id == LoginSession.user_id)
+            .join(Company, Company.id == LoginSession.company_id)
+            .where(LoginSession.id == session_id, LoginSession.expires_at > now)
+        ).one_or_none()
+        if row is None:
+            raise UnauthenticatedError
+        login_session, user, company = row
+
+        renewed_expiry = now + SESSION_IDLE_TIMEOUT
+        is_renewal_due = renewed_expiry - login_session.expires_at > SESSION_RENEWAL_INTERVAL
+        if is_renewal_due and login_session.deactivated_at is None:
+            login_session.expires_at = renewed_expiry
+    return Caller(user, company, login_session, database)
+
+
+def revoke_session(session: CompanySession, session_id: UUID) -> None:
+    session.execute(delete(LoginSession).where(LoginSession.id == session_id))
+    session.queue_change("users")
+
+
+def revoke_user_sessions(
+    session: CompanySession, user_id: UUID, excluded_session_id: UUID | None = None
+) -> None:
+    session.execute(
+        delete(LoginSession).where(
+            LoginSession.user_id == user_id, LoginSession.id != excluded_session_id
+        )
+    )
+    session.queue_change("users")
+
+
+def change_password(caller: Caller, change: PasswordChange) -> None:
+    if not verify_password(change.current_password, caller.user.password_hash):
+        raise FieldError({"currentPassword": "is incorrect"})
+    if change.new_password == change.current_password:
+        raise FieldError({"newPassword": "must differ from currentPassword"})
+    password_hash = hash_password(change.new_password)
+
+    with caller.begin_transaction() as session:
+        user = lock_record(session, User, caller.user.id)
+        if user.password_hash != caller.user.password_hash:
+            raise FieldError({"currentPassword": "is incorrect"})
+        user.password_hash = password_hash
+        user.must_change_password = False
+        revoke_user_sessions(session, user.id, excluded_session_id=caller.login_session.id)

@@ -1,0 +1,79 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import selectinload
+
+from beatline.accounts.caller import Caller
+from beatline.accounts.models import User
+from beatline.accounts.ownership import select_readable_records
+from beatline.alerts.models import Alert
+from beatline.alerts.schemas import AlertMessage, AlertQuery, AlertResponse
+from beatline.core.clock import get_current_time
+from beatline.core.database import CompanySession
+from beatline.core.filters import build_date_conditions
+from beatline.core.pagination import Page, fetch_page
+from beatline.core.records import get_record, lock_record
+
+
+def raise_alert(session: CompanySession, alert: Alert) -> None:
+    """Add `alert` to the feed once, or restore it if it was withdrawn.
+
+    The caller must hold the lock on the row of `alert.user_id`.
+    """
+    stored_alert = session.scalar(
+        select(Alert).where(Alert.deduplication_key == alert.deduplication_key)
+    )
+    if stored_alert is None:
+        session.add(alert)
+        session.flush()
+        session.queue_message(AlertMessage(alert=AlertResponse.model_validate(alert)))
+    elif stored_alert.withdrawn_at is not None:
+        stored_alert.withdrawn_at = None
+        session.queue_change("alerts")
+
+
+def withdraw_alerts(session: CompanySession, deduplication_keys: Collection[str]) -> None:
+    """Hide alerts that later data has disproved."""
+    if not deduplication_keys:
+        return
+    for alert in session.scalars(
+        select(Alert).where(
+            Alert.deduplication_key.in_(deduplication_keys), Alert.withdrawn_at.is_(None)
+        )
+    ):
+        alert.withdrawn_at = get_current_time()
+        session.queue_change("alerts")
+
+
+def acknowledge_alert(session: CompanySession, alert_id: UUID, admin_id: UUID) -> Alert:
+    alert = lock_record(session, Alert, alert_id)
+    if alert.acknowledged_at is None:
+        alert.acknowledged_at = get_current_time()
+        alert.acknowledged_by = get_record(session, User, admin_id)
+        session.queue_change("alerts")
+    return alert
+
+
+def list_alerts(session: CompanySession, caller: Caller, query: AlertQuery) -> Page[AlertResponse]:
+    statement = (
+        select_readable_records(session, caller, Alert, query.user_id)
+        .where(Alert.withdrawn_at.is_(None))
+        .where(*build_date_conditions(Alert.at, query, caller.company.zone_info))
+        .options(selectinload(Alert.acknowledged_by))
+    )
+    if query.site_id:
+        statement = statement.where(Alert.site_id == query.site_id)
+    if query.type:
+        statement = statement.where(Alert.type == query.type)
+    if query.is_acknowledged is not None:
+        is_open = Alert.acknowledged_at.is_(None)
+        statement = statement.where(~is_open if query.is_acknowledged else is_open)
+    return fetch_page(
+        session,
+        statement,
+        query,
+        sort_columns=(Alert.raised_at, Alert.id),
+        is_descending=True,
+        build_item=AlertResponse.model_validate,
+    )

@@ -1,0 +1,69 @@
+"""Decodes an uploaded image and checks it against the limits of its kind."""
+
+from dataclasses import dataclass
+from io import BytesIO
+
+from PIL import Image
+
+from beatline.core.errors import ApiError, FieldError
+from beatline.media.models import MediaKind
+
+KILOBYTE = 1024
+MEGABYTE = 1024 * KILOBYTE
+
+
+@dataclass(frozen=True)
+class ImageLimits:
+    formats: tuple[str, ...]
+    max_size_bytes: int
+    max_megapixels: int | None = None
+    max_dimension_px: int | None = None
+
+
+IMAGE_LIMITS = {
+    MediaKind.SELFIE: ImageLimits(("JPEG",), 400 * KILOBYTE, max_dimension_px=1280),
+    MediaKind.INCIDENT_PHOTO: ImageLimits(("JPEG",), 2 * MEGABYTE, max_megapixels=25),
+    MediaKind.SITE_PLAN: ImageLimits(("PNG", "JPEG"), 10 * MEGABYTE, max_megapixels=40),
+}
+
+
+@dataclass(frozen=True)
+class ValidatedImage:
+    content: bytes
+    content_type: str
+
+
+def format_size(size_bytes: int) -> str:
+    if size_bytes >= MEGABYTE:
+        return f"{size_bytes // MEGABYTE} MB"
+    return f"{size_bytes // KILOBYTE} KB"
+
+
+def validate_dimensions(image: Image.Image, limits: ImageLimits) -> None:
+    size = f"{image.width} x {image.height} px"
+    if limits.max_dimension_px and max(image.size) > limits.max_dimension_px:
+        raise FieldError({"file": f"must be at most {limits.max_dimension_px} px, got {size}"})
+    if limits.max_megapixels and image.width * image.height > limits.max_megapixels * 1_000_000:
+        raise FieldError(
+            {"file": f"must be at most {limits.max_megapixels} megapixels, got {size}"}
+        )
+
+
+def validate_image(content: bytes, kind: MediaKind) -> ValidatedImage:
+    limits = IMAGE_LIMITS[kind]
+    if len(content) > limits.max_size_bytes:
+        limit = format_size(limits.max_size_bytes)
+        message = f"file of kind {kind} must be at most {limit}, got {len(content)} bytes"
+        raise ApiError(413, "payload_too_large", message)
+
+    try:
+        with Image.open(BytesIO(content), formats=limits.formats) as image:
+            validate_dimensions(image, limits)
+            # verify() accepts a truncated JPEG, so decode the whole image.
+            image.load()
+            return ValidatedImage(content, "image/png" if image.format == "PNG" else "image/jpeg")
+    except Image.DecompressionBombError as error:
+        raise FieldError({"file": f"exceeds the pixel limit of kind {kind}"}) from error
+    except (OSError, SyntaxError, ValueError) as error:
+        formats = " or ".join(limits.formats)
+        raise FieldError({"file": f"must be a complete {formats} image"}) from error
