@@ -1,0 +1,56 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Response
+
+from beatline.accounts.dependencies import AdminCaller
+from beatline.checkpoints import service
+from beatline.checkpoints.models import Checkpoint
+from beatline.checkpoints.schemas import CheckpointCreate, CheckpointResponse, CheckpointUpdate
+from beatline.core.pagination import Page, PageQuery
+from beatline.core.records import create_record_once, get_record
+
+router = APIRouter(prefix="/checkpoints", tags=["checkpoints"])
+
+
+@router.post("", status_code=201)
+def create_checkpoint(
+    body: CheckpointCreate, caller: AdminCaller, response: Response
+) -> CheckpointResponse:
+    with caller.begin_transaction() as session:
+        checkpoint = create_record_once(
+            session, Checkpoint, body.id, response, lambda: service.create_checkpoint(session, body)
+        )
+        return service.build_checkpoint_response(checkpoint)
+
+
+@router.get("")
+def list_checkpoints(
+    query: Annotated[PageQuery, Query()], caller: AdminCaller
+) -> Page[CheckpointResponse]:
+    with caller.begin_transaction() as session:
+        return service.list_checkpoints(session, query)
+
+
+@router.get("/{id}")
+def get_checkpoint(id: UUID, caller: AdminCaller) -> CheckpointResponse:
+    with caller.begin_transaction() as session:
+        return service.build_checkpoint_response(get_record(session, Checkpoint, id))
+
+
+@router.patch("/{id}")
+def update_checkpoint(id: UUID, body: CheckpointUpdate, caller: AdminCaller) -> CheckpointResponse:
+    with caller.begin_transaction() as session:
+        return service.build_checkpoint_response(service.update_checkpoint(session, id, body))
+
+
+@router.post("/{id}/rotate-token")
+def rotate_checkpoint_token(id: UUID, caller: AdminCaller) -> CheckpointResponse:
+    with caller.begin_transaction() as session:
+        return service.build_checkpoint_response(service.rotate_qr_token(session, id))
+
+
+@router.delete("/{id}", status_code=204)
+def archive_checkpoint(id: UUID, caller: AdminCaller) -> None:
+    with caller.begin_transaction() as session:
+        service.archive_checkpoint(session, id)

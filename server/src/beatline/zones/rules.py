@@ -1,0 +1,64 @@
+"""Zone revisions as plain geometry."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from beatline.geo.positions import Coordinates
+from beatline.geo.shapes import Shape
+
+
+class ZoneKind(StrEnum):
+    SITE = "site"
+    RESTRICTED = "restricted"
+    PATROL_AREA = "patrolArea"
+
+
+@dataclass(frozen=True, slots=True)
+class Geofence:
+    """The area of one zone revision, and the interval in which it is in force."""
+
+    revision_id: int
+    zone_id: UUID
+    zone_created_at: datetime
+    kind: ZoneKind
+    shape: Shape
+    valid_from: datetime
+    valid_until: datetime
+
+    def is_in_force(self, at: datetime) -> bool:
+        return self.valid_from <= at < self.valid_until
+
+
+class GeofenceIndex:
+    """All zone revisions of one company, searchable by position."""
+
+    def __init__(self, geofences: Iterable[Geofence]) -> None:
+        self.by_revision_id = {geofence.revision_id: geofence for geofence in geofences}
+        self._bounds = [
+            (revision_id, *geofence.shape.bounds)
+            for revision_id, geofence in self.by_revision_id.items()
+        ]
+
+    def find_candidate_ids(self, position: Coordinates) -> set[int]:
+        """Return the ids of the revisions whose bounding box contains `position`."""
+        lat, lng = position.lat, position.lng
+        return {
+            revision_id
+            for revision_id, south, north, west, width in self._bounds
+            if south <= lat <= north and (lng - west) % 360 <= width
+        }
+
+    def find_site(self, position: Coordinates, at: datetime) -> Geofence | None:
+        """Return the smallest site that contains `position` at the instant `at`."""
+        candidates = (self.by_revision_id[id] for id in sorted(self.find_candidate_ids(position)))
+        sites = [
+            geofence
+            for geofence in candidates
+            if geofence.kind is ZoneKind.SITE
+            and geofence.is_in_force(at)
+            and geofence.shape.contains_position(position)
+        ]
+        return min(sites, key=lambda site: site.shape.area_m2, default=None)
