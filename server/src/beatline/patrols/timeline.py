@@ -1,0 +1,96 @@
+"""Keeps each patrol's derived columns in step with its points, its visits and its shift."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import select
+from sqlalchemy.orm import load_only
+
+from beatline.attendance.models import Shift
+from beatline.checkpoints.rules import InvalidReason
+from beatline.core.clock import MAX_INSTANT, get_current_time
+from beatline.core.database import CompanySession
+from beatline.geo.positions import Fix
+from beatline.patrols.models import Patrol
+from beatline.patrols.rules.progress import PatrolProgress, advance_progress, create_progress
+from beatline.tracking.points import load_fixes
+
+
+def queue_patrol_change(session: CompanySession) -> None:
+    session.queue_change("patrols", "assignments", "live")
+
+
+def save_progress(patrol: Patrol, progress: PatrolProgress) -> None:
+    # Any further data for an ended patrol is out of order, so its progress need not be kept.
+    patrol.progress = None if patrol.ended_at else progress
+    patrol.distance_m = progress.distance.distance_m
+    patrol.abandon_at = min(progress.inactive_at, patrol.timeline_end_at)
+
+
+def revalidate_visits(patrol: Patrol) -> None:
+    """Apply `outside_patrol`, the one reason that a later upload can add or remove."""
+    for visit in patrol.visits:
+        if visit.invalid_reason in (None, InvalidReason.OUTSIDE_PATROL):
+            is_inside = patrol.contains_instant(visit.at)
+            visit.invalid_reason = None if is_inside else InvalidReason.OUTSIDE_PATROL
+    patrol.visited_count = len({visit.checkpoint_id for visit in patrol.valid_visits})
+
+
+def rebuild_patrol(session: CompanySession, patrol: Patrol) -> None:
+    """Derive the patrol's state from its whole timeline."""
+    fixes = load_fixes(session, patrol.user_id, patrol.started_at, patrol.timeline_end_at)
+    visit_times = [visit.at for visit in patrol.visits if patrol.contains_instant(visit.at)]
+    progress = advance_progress(
+        create_progress(patrol.started_at), fixes, visit_times, is_ended=bool(patrol.ended_at)
+    )
+    save_progress(patrol, progress)
+    revalidate_visits(patrol)
+    queue_patrol_change(session)
+
+
+def update_patrol(session: CompanySession, patrol: Patrol, new_fixes: Sequence[Fix]) -> None:
+    if patrol.progress is None or new_fixes[0].at < patrol.progress.last_activity_at:
+        rebuild_patrol(session, patrol)
+        return
+    previous_abandon_at = patrol.abandon_at
+    save_progress(patrol, advance_progress(patrol.progress, new_fixes, [], is_ended=False))
+    is_restored = previous_abandon_at <= get_current_time() < patrol.abandon_at
+    if is_restored:
+        queue_patrol_change(session)
+
+
+def update_patrols(session: CompanySession, shift: Shift, new_fixes: Sequence[Fix]) -> None:
+    """Apply the shift's stored `new_fixes`, in time order, to the patrols that contain them."""
+    patrols = session.scalars(
+        select(Patrol)
+        .where(Patrol.shift_id == shift.id)
+        .where(Patrol.started_at <= new_fixes[-1].at, Patrol.timeline_end_at >= new_fixes[0].at)
+        .options(
+            load_only(
+                Patrol.user_id,
+                Patrol.started_at,
+                Patrol.ended_at,
+                Patrol.timeline_end_at,
+                Patrol.abandon_at,
+                Patrol.progress,
+            )
+        )
+    ).all()
+    for patrol in patrols:
+        first_at, last_at = patrol.started_at, patrol.timeline_end_at
+        patrol_fixes = [fix for fix in new_fixes if first_at <= fix.at <= last_at]
+        if patrol_fixes:
+            update_patrol(session, patrol, patrol_fixes)
+
+
+def update_timeline_ends(session: CompanySession, shift: Shift) -> None:
+    """Rebuild the shift's patrols whose end has moved after a patrol start or a shift end."""
+    patrols = session.scalars(
+        select(Patrol).where(Patrol.shift_id == shift.id).order_by(Patrol.started_at.desc())
+    ).all()
+    next_start_at = MAX_INSTANT
+    for patrol in patrols:
+        timeline_end_at = min(patrol.ended_at or MAX_INSTANT, shift.ends_at, next_start_at)
+        if timeline_end_at != patrol.timeline_end_at:
+            patrol.timeline_end_at = timeline_end_at
+            rebuild_patrol(session, patrol)
+        next_start_at = patrol.started_at

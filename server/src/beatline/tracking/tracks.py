@@ -1,0 +1,122 @@
+"""Keeps a shift's zone state and live position in step with its location points."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import aliased, contains_eager
+
+from beatline.accounts.capture_context import CaptureContext
+from beatline.attendance.models import Shift
+from beatline.core.clock import MIN_INSTANT
+from beatline.core.database import CompanySession
+from beatline.core.schemas import FixFields
+from beatline.geo.positions import Fix
+from beatline.tracking.models import ShiftTrack
+from beatline.tracking.points import delete_points, load_fixes
+from beatline.tracking.rules import ZoneState, derive_zone_events
+from beatline.tracking.schemas import LivePosition, LocationPointCreate, PositionMessage
+from beatline.tracking.zone_events import add_zone_events, replace_zone_events
+from beatline.zones.geofences import get_geofences
+
+
+def create_track(session: CompanySession, shift: Shift, check_in_fix: FixFields) -> None:
+    session.add(
+        ShiftTrack(
+            shift_id=shift.id,
+            last_point_at=MIN_INSTANT,
+            zone_state=ZoneState(),
+            position_at=min(shift.check_in_at, shift.synced_at),
+            lat=check_in_fix.lat,
+            lng=check_in_fix.lng,
+            accuracy_m=check_in_fix.accuracy_m,
+        )
+    )
+
+
+def find_tracks(
+    session: CompanySession, user_id: UUID, first_at: datetime, last_at: datetime
+) -> Sequence[ShiftTrack]:
+    """Return the tracks of all shifts that can contain an instant from `first_at` to `last_at`."""
+    earlier_shift = aliased(Shift)
+    preceding_check_in_at = (
+        select(earlier_shift.check_in_at)
+        .where(earlier_shift.user_id == user_id, earlier_shift.check_in_at < first_at)
+        .order_by(earlier_shift.check_in_at.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
+    return session.scalars(
+        select(ShiftTrack)
+        .join(ShiftTrack.shift)
+        .where(Shift.user_id == user_id)
+        .where(Shift.check_in_at.between(func.coalesce(preceding_check_in_at, first_at), last_at))
+        .order_by(Shift.check_in_at)
+        .options(contains_eager(ShiftTrack.shift))
+    ).all()
+
+
+def rebuild_track(session: CompanySession, track: ShiftTrack) -> list[Fix]:
+    """Derive the zone events again from all of the shift's fixes, and return those fixes."""
+    shift = track.shift
+    fixes = load_fixes(session, shift.user_id, shift.check_in_at, shift.ends_at)
+    track.zone_state, transitions = derive_zone_events(
+        ZoneState(), fixes, get_geofences(session), shift.synced_at
+    )
+    track.last_point_at = fixes[-1].at
+    replace_zone_events(session, shift, transitions)
+    return fixes
+
+
+def update_track(session: CompanySession, track: ShiftTrack, new_fixes: Sequence[Fix]) -> None:
+    """Apply stored `new_fixes`, in time order. Out-of-order fixes cause a rebuild."""
+    if new_fixes[0].at <= track.last_point_at:
+        rebuild_track(session, track)
+        return
+    track.zone_state, transitions = derive_zone_events(
+        track.zone_state, new_fixes, get_geofences(session), track.shift.synced_at
+    )
+    track.last_point_at = new_fixes[-1].at
+    add_zone_events(session, track.shift, transitions)
+
+
+def truncate_track(session: CompanySession, shift: Shift) -> None:
+    """Delete the points after the shift's end, with everything derived from them."""
+    track = session.get_one(ShiftTrack, shift.id)
+    if track.last_point_at <= shift.ends_at:
+        return
+    delete_points(session, shift.user_id, shift.ends_at, track.last_point_at)
+    last_fix = rebuild_track(session, track)[-1]
+    set_position(track, last_fix, min(last_fix.at, track.position_at))
+
+
+def set_position(track: ShiftTrack, fix: Fix | FixFields, position_at: datetime) -> None:
+    track.position_at = position_at
+    track.lat = fix.lat
+    track.lng = fix.lng
+    track.accuracy_m = fix.accuracy_m
+
+
+def build_live_position(track: ShiftTrack) -> LivePosition:
+    return LivePosition(
+        user_id=track.shift.user_id,
+        at=track.position_at,
+        lat=track.lat,
+        lng=track.lng,
+        accuracy_m=track.accuracy_m,
+        battery=track.battery,
+    )
+
+
+def update_live_position(
+    context: CaptureContext, track: ShiftTrack, point: LocationPointCreate
+) -> None:
+    # Capped at the receive time, so that a fix from a fast clock cannot freeze the marker.
+    position_at = min(point.at, context.received_at)
+    if position_at < track.position_at:
+        return
+    set_position(track, point, position_at)
+    if point.battery is not None:
+        track.battery = point.battery
+    context.session.queue_message(PositionMessage(position=build_live_position(track)))
