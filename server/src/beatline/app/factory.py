@@ -1,0 +1,38 @@
+"""Builds the ASGI application that uvicorn runs."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, closing
+
+import anyio
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from beatline.app.api import create_api
+from beatline.app.body_limit import BodyLimitMiddleware
+from beatline.app.dashboard import mount_dashboard
+from beatline.core.database import Database
+from beatline.core.settings import Settings
+from beatline.live.broadcaster import Broadcaster
+
+
+@asynccontextmanager
+async def open_resources(settings: Settings) -> AsyncIterator[dict[str, object]]:
+    """Yield the state that every request receives."""
+    broadcaster = Broadcaster(settings)
+    with closing(Database(settings)) as database:
+        async with anyio.create_task_group() as task_group:
+            task_group.start_soon(broadcaster.run_subscription)
+            yield {"settings": settings, "database": database, "broadcaster": broadcaster}
+            task_group.cancel_scope.cancel()
+
+
+def create_app(settings: Settings) -> FastAPI:
+    app = create_api(lifespan=lambda _: open_resources(settings))
+    app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(BodyLimitMiddleware)
+    mount_dashboard(app, settings)
+    return app
+
+
+def create_app_from_environment() -> FastAPI:
+    return create_app(Settings())

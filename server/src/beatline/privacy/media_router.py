@@ -1,0 +1,26 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+from fastapi.responses import FileResponse
+
+from beatline.accounts.dependencies import ActiveCaller
+from beatline.core.dependencies import AppSettings
+from beatline.media.storage import get_media_path
+from beatline.privacy.media_access import get_readable_media
+
+router = APIRouter(prefix="/media", tags=["media"])
+
+
+@router.get(
+    "/{id}",
+    response_class=FileResponse,
+    responses={200: {"content": {"image/jpeg": {}, "image/png": {}}}},
+)
+def download_media(id: UUID, caller: ActiveCaller, settings: AppSettings) -> FileResponse:
+    with caller.begin_transaction() as session:
+        media = get_readable_media(session, caller, id)
+    return FileResponse(
+        get_media_path(settings, media.company_id, media.id),
+        media_type=media.content_type,
+        headers={"Cache-Control": "private, no-store"},
+    )
