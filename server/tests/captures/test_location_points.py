@@ -1,0 +1,81 @@
+import pytest
+
+from tests.support.builders import build_path, build_point, get_past_time, offset_time, parse_time
+from tests.support.captures import post_check_in, post_check_out, post_points
+from tests.support.clients import read_json
+
+pytestmark = pytest.mark.usefixtures("shift")
+
+
+def read_counts(response):
+    counts = read_json(response)
+    return counts["storedCount"], counts["duplicateCount"], counts["discardedCount"]
+
+
+def list_point_times(client):
+    return [parse_time(point["at"]) for point in client.list_items("/location-points")]
+
+
+def test_check_in_position_is_stored_as_a_point(staff_client, check_in_at):
+    assert list_point_times(staff_client) == [check_in_at]
+
+
+def test_points_are_listed_oldest_first(staff_client, check_in_at):
+    points = build_path(check_in_at, [10, 20, 30])
+
+    post_points(staff_client, points[::-1])
+
+    assert list_point_times(staff_client)[1:] == [point["at"] for point in points]
+
+
+def test_replayed_batch_counts_as_duplicates(staff_client, check_in_at):
+    points = build_path(check_in_at, [10, 20])
+    post_points(staff_client, points)
+
+    assert read_counts(post_points(staff_client, points)) == (0, 2, 0)
+
+
+def test_second_point_of_an_instant_is_a_duplicate(staff_client, check_in_at):
+    at = offset_time(check_in_at, minutes=1)
+
+    response = post_points(staff_client, [build_point(at, 10), build_point(at, 20)])
+
+    assert read_counts(response) == (1, 1, 0)
+
+
+def test_point_before_the_shift_is_discarded(staff_client, check_in_at):
+    response = post_points(staff_client, [build_point(offset_time(check_in_at, seconds=-1))])
+
+    assert read_counts(response) == (0, 0, 1)
+
+
+def test_batch_spanning_two_shifts_discards_the_break(staff_client, check_in_at):
+    post_check_out(staff_client, offset_time(check_in_at, minutes=15))
+    post_check_in(staff_client, offset_time(check_in_at, minutes=25))
+
+    response = post_points(staff_client, build_path(check_in_at, [0, 0, 0], interval_s=600))
+
+    assert read_counts(response) == (2, 0, 1)
+
+
+def test_late_check_out_deletes_later_points(staff_client, check_in_at):
+    check_out_at = offset_time(check_in_at, minutes=5)
+    post_points(staff_client, build_path(check_out_at, [10, 20]))
+
+    post_check_out(staff_client, check_out_at)
+
+    assert list_point_times(staff_client) == [check_in_at, check_out_at]
+
+
+def test_points_are_linked_to_a_patrol_by_time(staff_client, patrol):
+    post_points(staff_client, [build_point(get_past_time(minutes=1))])
+
+    points = staff_client.list_items("/location-points")
+
+    assert [point["patrolId"] for point in points] == [None, patrol["id"], patrol["id"]]
+
+
+def test_staff_cannot_list_another_users_points(staff_client, other_staff_client):
+    response = other_staff_client.get("/location-points", params={"userId": staff_client.user_id})
+
+    assert response.status_code == 404
