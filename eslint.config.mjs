@@ -83,4 +83,6 @@ export default defineConfig(
   restrictImports(['mobile/src/**'], [devImports, deviceLibraryImports]),
   restrictImports(['mobile/src/services/**'], [devImports, deviceLibraryImports, reactImports]),
   restrictImports(['mobile/index.js', 'mobile/src/device/native/**'], [devImports]),
+  // Tests hand the stand-ins in.
+  restrictImports(['mobile/src/**/__tests__/**'], []),
 );
