@@ -1,0 +1,52 @@
+"""Renders Typst templates to PDF.
+
+Typst runs in a low-priority child process, so a long document takes no CPU time from captures and
+its memory returns to the system when it ends.
+"""
+
+import shutil
+import subprocess
+import sys
+from collections.abc import Mapping
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from threading import Lock
+
+from pydantic_core import to_json
+
+from beatline.core.errors import ApiError
+
+ASSET_DIRECTORY = Path(__file__).with_name("assets")
+COMPILER_PATH = Path(__file__).with_name("compiler.py")
+COMPILER_TIMEOUT_S = 180
+
+# One compiler at a time bounds the memory that an API process can claim.
+compiler_lock = Lock()
+
+
+def run_compiler(template_path: Path) -> bytes:
+    command = [sys.executable, str(COMPILER_PATH), str(template_path)]
+    try:
+        with compiler_lock:
+            return subprocess.check_output(command, timeout=COMPILER_TIMEOUT_S)
+    except subprocess.TimeoutExpired as error:
+        message = f"The PDF was not rendered within {COMPILER_TIMEOUT_S} s"
+        raise ApiError(422, "export_too_large", message) from error
+
+
+def render_pdf(
+    template_path: Path, data: object, files: Mapping[str, bytes] | None = None
+) -> bytes:
+    """Compile `template_path`. Call it outside a transaction, since it can take many seconds.
+
+    The template imports `data` from "page.typ". It arrives as JSON, so no text is read as markup.
+    The template can open `files` by their keys, and no other file of the host.
+    """
+    with TemporaryDirectory(prefix="beatline-pdf-") as directory_name:
+        directory = Path(directory_name) / "project"
+        shutil.copytree(ASSET_DIRECTORY, directory)
+        shutil.copyfile(template_path, directory / "main.typ")
+        (directory / "data.json").write_bytes(to_json(data))
+        for file_name, content in (files or {}).items():
+            (directory / file_name).write_bytes(content)
+        return run_compiler(directory / "main.typ")
