@@ -7,6 +7,7 @@ from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
 from beatline.core.clock import get_current_time
+from beatline.core.column_types import EmptyAsNullString
 from beatline.core.models import Base, Record
 
 
@@ -46,7 +47,8 @@ class User(Record):
         Index(None, "company_id", "name"),
     )
 
-    employee_id: Mapped[str] = mapped_column(String(64))
+    # Empty once the user is deleted.
+    employee_id: Mapped[str] = mapped_column(EmptyAsNullString(64), nullable=True)
     name: Mapped[str] = mapped_column(String(200))
     role: Mapped[Role]
     job_title: Mapped[str] = mapped_column(String(200))

@@ -1,9 +1,9 @@
 """Sign-in, session look-up, revocation and password change."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from beatline.accounts.caller import AccountInactiveError, Caller
 from beatline.accounts.models import Company, LoginSession, User, UserStatus
@@ -16,6 +16,7 @@ from beatline.core.errors import ApiError, FieldError
 from beatline.core.records import lock_record
 
 SESSION_IDLE_TIMEOUT = timedelta(days=30)
+RESTRICTED_SESSION_LIFETIME = timedelta(days=30)
 # Bounds how often a request writes to its session row.
 SESSION_RENEWAL_INTERVAL = timedelta(minutes=10)
 
@@ -74,7 +75,12 @@ def load_caller(database: Database, session_id: UUID) -> Caller:
         renewed_expiry = now + SESSION_IDLE_TIMEOUT
         is_renewal_due = renewed_expiry - login_session.expires_at > SESSION_RENEWAL_INTERVAL
         if is_renewal_due and login_session.deactivated_at is None:
-            login_session.expires_at = renewed_expiry
+            # Matches no row if the session was revoked or restricted since it was read.
+            session.execute(
+                update(LoginSession)
+                .where(LoginSession.id == session_id, LoginSession.deactivated_at.is_(None))
+                .values(expires_at=renewed_expiry)
+            )
     return Caller(user, company, login_session, database)
 
 
@@ -92,6 +98,20 @@ def revoke_user_sessions(
         )
     )
     session.queue_change("users")
+
+
+def restrict_user_sessions(
+    session: CompanySession, user_id: UUID, deactivated_at: datetime
+) -> None:
+    """Limit the user's live sessions to uploading captures dated up to `deactivated_at`."""
+    session.execute(
+        update(LoginSession)
+        .where(LoginSession.user_id == user_id, LoginSession.deactivated_at.is_(None))
+        .where(LoginSession.expires_at > deactivated_at)
+        .values(
+            deactivated_at=deactivated_at, expires_at=deactivated_at + RESTRICTED_SESSION_LIFETIME
+        )
+    )
 
 
 def change_password(caller: Caller, change: PasswordChange) -> None:

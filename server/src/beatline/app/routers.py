@@ -15,7 +15,10 @@ from beatline.live.router import router as live_router
 from beatline.media.router import router as media_upload_router
 from beatline.patrols.assignment_router import router as assignment_router
 from beatline.patrols.router import router as patrol_router
+from beatline.privacy.account_router import router as account_router
+from beatline.privacy.audit_router import router as audit_router
 from beatline.privacy.media_router import router as media_download_router
+from beatline.privacy.request_router import router as account_request_router
 from beatline.routes.router import router as route_router
 from beatline.tracking.router import router as tracking_router
 from beatline.zones.router import router as zone_router
@@ -25,9 +28,12 @@ from beatline.zones.site_plan_router import router as site_plan_router
 ROUTERS: list[APIRouter] = [
     capture_router,
     snapshot_router,
+    account_request_router,
+    account_router,
     alert_router,
     assignment_router,
     attendance_router,
+    audit_router,
     auth_router,
     checkpoint_router,
     company_router,

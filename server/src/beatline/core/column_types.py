@@ -5,7 +5,7 @@ from typing import Generic, TypeVar
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import BINARY, Dialect, TypeDecorator
+from sqlalchemy import BINARY, Dialect, String, TypeDecorator
 from sqlalchemy.dialects import mysql
 
 from beatline.core.flags import EvidenceFlag
@@ -41,6 +41,19 @@ class UtcDateTime(TypeDecorator[datetime]):
 
     def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
         return None if value is None else value.replace(tzinfo=UTC)
+
+
+class EmptyAsNullString(TypeDecorator[str]):
+    """Stores an empty string as NULL, which a unique index allows in any number of rows."""
+
+    impl = String
+    cache_ok = True
+
+    def process_bind_param(self, value: str | None, dialect: Dialect) -> str | None:
+        return value or None
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> str:
+        return value or ""
 
 
 class EvidenceFlagSet(TypeDecorator[set[EvidenceFlag]]):

@@ -1,7 +1,5 @@
 """Alembic's entry point."""
 
-from importlib import import_module
-from pathlib import Path
 from typing import Literal
 
 from alembic import context
@@ -11,6 +9,7 @@ from sqlalchemy import TypeDecorator
 from beatline.core.database import create_database_engine
 from beatline.core.models import Base
 from beatline.core.settings import DatabaseSettings
+from beatline.core.tables import import_all_models
 
 # Set on each table, so that behaviour does not depend on the server's or database's defaults.
 TABLE_OPTIONS = {
@@ -21,8 +20,7 @@ TABLE_OPTIONS = {
 
 
 def load_tables() -> None:
-    for models_path in sorted(Path(__file__).parent.parent.glob("*/models.py")):
-        import_module(f"beatline.{models_path.parent.name}.models")
+    import_all_models()
     for table in Base.metadata.tables.values():
         table.dialect_kwargs.update(TABLE_OPTIONS)
 

@@ -85,7 +85,7 @@ def upgrade() -> None:
         "users",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
         sa.Column("company_id", sa.BINARY(length=16), nullable=False),
-        sa.Column("employee_id", sa.String(length=64), nullable=False),
+        sa.Column("employee_id", sa.String(length=64), nullable=True),
         sa.Column("name", sa.String(length=200), nullable=False),
         sa.Column(
             "role",
@@ -130,6 +130,61 @@ def upgrade() -> None:
         mysql_engine="InnoDB",
     )
     op.create_index(op.f("ix_zones_company_id_name"), "zones", ["company_id", "name"], unique=False)
+    op.create_table(
+        "account_requests",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("company_id", sa.BINARY(length=16), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "deactivate", "deleteData", name="accountrequesttype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "done",
+                "rejected",
+                name="accountrequeststatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "flags",
+            mysql.SET(
+                "borderline",
+                "mockLocation",
+                "clockSkew",
+                "staleConfiguration",
+                "receivedAfterDeactivation",
+                "earlyStart",
+                "noGpsCheck",
+                "missingCheckOut",
+            ),
+            nullable=False,
+        ),
+        sa.Column("synced_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_account_requests_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        mysql_engine="InnoDB",
+    )
+    op.create_index(
+        op.f("ix_account_requests_company_id_status_at"),
+        "account_requests",
+        ["company_id", "status", "at"],
+        unique=False,
+    )
     op.create_table(
         "alerts",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
@@ -204,6 +259,17 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_checkpoints_company_id_name"), "checkpoints", ["company_id", "name"], unique=False
+    )
+    op.create_table(
+        "file_removals",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("company_id", sa.BINARY(length=16), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_file_removals_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        mysql_engine="InnoDB",
     )
     op.create_table(
         "login_sessions",
