@@ -13,8 +13,11 @@ from beatline.core.publishing import ChangeMessage, Publisher, Resource
 from beatline.core.schemas import Schema
 from beatline.core.settings import Settings
 
+# Frees a thread whose connection the network has dropped silently.
+QUERY_TIMEOUT_S = 120
 
-def create_database_engine(database_url: str) -> Engine:
+
+def create_database_engine(database_url: str, query_timeout_s: int | None = None) -> Engine:
     return create_engine(
         database_url,
         # REPEATABLE READ takes gap locks, and reads stale rows after waiting for a row lock.
@@ -23,7 +26,7 @@ def create_database_engine(database_url: str) -> Engine:
         max_overflow=10,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"charset": "utf8mb4", "connect_timeout": 5},
+        connect_args={"charset": "utf8mb4", "connect_timeout": 5, "read_timeout": query_timeout_s},
     )
 
 
@@ -70,7 +73,7 @@ def assign_company_id(session: CompanySession, instance: object) -> None:
 
 class Database:
     def __init__(self, settings: Settings) -> None:
-        self.engine = create_database_engine(settings.database_url)
+        self.engine = create_database_engine(settings.database_url, QUERY_TIMEOUT_S)
         self._publisher = Publisher(settings)
 
     @contextmanager
