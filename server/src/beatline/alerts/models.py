@@ -46,7 +46,7 @@ class Alert(UserRecord):
     zone_id: Mapped[UUID | None]
     assignment_id: Mapped[UUID | None]
     patrol_id: Mapped[UUID | None]
-    incident_id: Mapped[UUID | None]
+    incident_id: Mapped[UUID | None] = mapped_column(unique=True)
 
     acknowledged_by: Mapped[User | None] = relationship(foreign_keys=[acknowledged_by_id])
 

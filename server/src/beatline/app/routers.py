@@ -8,9 +8,11 @@ from beatline.accounts.user_router import router as user_router
 from beatline.alerts.router import router as alert_router
 from beatline.app.health_router import router as health_router
 from beatline.attendance.router import router as attendance_router
+from beatline.captures.incident_router import router as incident_capture_router
 from beatline.captures.router import router as capture_router
 from beatline.captures.snapshot_router import router as snapshot_router
 from beatline.checkpoints.router import router as checkpoint_router
+from beatline.incidents.router import router as incident_router
 from beatline.live.router import router as live_router
 from beatline.media.router import router as media_upload_router
 from beatline.patrols.assignment_router import router as assignment_router
@@ -38,6 +40,8 @@ ROUTERS: list[APIRouter] = [
     checkpoint_router,
     company_router,
     health_router,
+    incident_capture_router,
+    incident_router,
     live_router,
     media_download_router,
     media_upload_router,

@@ -8,6 +8,7 @@ from beatline.attendance.schemas import ShiftSummary
 from beatline.checkpoints.rules import VisitMethod
 from beatline.checkpoints.schemas import CheckpointFields
 from beatline.core.schemas import Schema
+from beatline.incidents.schemas import IncidentDetailResponse
 from beatline.patrols.schemas import PatrolSummary
 from beatline.schedules.models import AssignmentStatus
 from beatline.zones.schemas import SitePlanResponse, ZoneResponse
@@ -57,6 +58,14 @@ class SnapshotPatrol(PatrolSummary):
     valid_visits: list[SnapshotVisit]
 
 
+class SnapshotSos(Schema):
+    id: UUID
+    """The incident's id."""
+    created_at: datetime
+    synced_at: datetime
+    sos_acknowledged_at: datetime | None
+
+
 class Snapshot(Schema):
     snapshot_at: datetime
     user: UserResponse
@@ -73,3 +82,7 @@ class Snapshot(Schema):
 
     Its status is `abandoned` after 2 h without data, which points still on the phone can undo.
     """
+    assigned_issues: list[IncidentDetailResponse]
+    """Newest first. A resolved or closed issue stays for 7 days."""
+    recent_sos: list[SnapshotSos]
+    """The caller's SOS incidents that were received in the last 24 h, newest first."""

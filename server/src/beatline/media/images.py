@@ -1,15 +1,21 @@
 """Decodes an uploaded image and checks it against the limits of its kind."""
 
+import struct
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image
+from PIL import Image, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile, get_sampling
 
 from beatline.core.errors import ApiError, FieldError
 from beatline.media.models import MediaKind
 
 KILOBYTE = 1024
 MEGABYTE = 1024 * KILOBYTE
+
+# Prefixes of the JPEG application segments that describe the encoding, not the photo.
+ENCODING_SEGMENT_PREFIXES = (b"JFIF", b"ICC_PROFILE", b"Adobe")
 
 
 @dataclass(frozen=True)
@@ -49,6 +55,28 @@ def validate_dimensions(image: Image.Image, limits: ImageLimits) -> None:
         )
 
 
+def has_metadata(image: JpegImageFile) -> bool:
+    return any(not segment.startswith(ENCODING_SEGMENT_PREFIXES) for _, segment in image.applist)
+
+
+def encode_without_metadata(image: JpegImageFile) -> bytes:
+    """Return the image upright, at its original quality, without EXIF, XMP or comments."""
+    icc_profile = image.info.get("icc_profile")
+    # Corrupt EXIF is no reason to reject the photo.
+    with suppress(SyntaxError, TypeError, ValueError, struct.error):
+        ImageOps.exif_transpose(image, in_place=True)
+    image.info.clear()
+    output = BytesIO()
+    image.save(
+        output,
+        "JPEG",
+        qtables=image.quantization,
+        subsampling=get_sampling(image),
+        icc_profile=icc_profile,
+    )
+    return output.getvalue()
+
+
 def validate_image(content: bytes, kind: MediaKind) -> ValidatedImage:
     limits = IMAGE_LIMITS[kind]
     if len(content) > limits.max_size_bytes:
@@ -61,6 +89,9 @@ def validate_image(content: bytes, kind: MediaKind) -> ValidatedImage:
             validate_dimensions(image, limits)
             # verify() accepts a truncated JPEG, so decode the whole image.
             image.load()
+            is_incident_photo = kind is MediaKind.INCIDENT_PHOTO
+            if is_incident_photo and isinstance(image, JpegImageFile) and has_metadata(image):
+                content = encode_without_metadata(image)
             return ValidatedImage(content, "image/png" if image.format == "PNG" else "image/jpeg")
     except Image.DecompressionBombError as error:
         raise FieldError({"file": f"exceeds the pixel limit of kind {kind}"}) from error

@@ -82,6 +82,34 @@ def upgrade() -> None:
         mysql_engine="InnoDB",
     )
     op.create_table(
+        "pending_emails",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("company_id", sa.BINARY(length=16), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "sos",
+                "criticalIncident",
+                "accountRequest",
+                name="emailkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("recipient_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("due_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("sent_count", sa.Integer(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        mysql_engine="InnoDB",
+    )
+    op.create_index(op.f("ix_pending_emails_due_at"), "pending_emails", ["due_at"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
         sa.Column("company_id", sa.BINARY(length=16), nullable=False),
@@ -227,6 +255,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_alerts_user_id")),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("deduplication_key", name=op.f("uq_alerts_deduplication_key")),
+        sa.UniqueConstraint("incident_id", name=op.f("uq_alerts_incident_id")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
         mysql_engine="InnoDB",
@@ -270,6 +299,115 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
         mysql_engine="InnoDB",
+    )
+    op.create_table(
+        "incidents",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("company_id", sa.BINARY(length=16), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "security",
+                "safety",
+                "equipment",
+                "environment",
+                "other",
+                name="incidentcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "severity",
+            sa.Enum(
+                "low",
+                "medium",
+                "high",
+                "critical",
+                name="incidentseverity",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.String(length=200), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("is_sos", sa.Boolean(), nullable=False),
+        sa.Column("is_raised_by_admin", sa.Boolean(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("containing_site_id", sa.BINARY(length=16), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("synced_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "flags",
+            mysql.SET(
+                "borderline",
+                "mockLocation",
+                "clockSkew",
+                "staleConfiguration",
+                "receivedAfterDeactivation",
+                "earlyStart",
+                "noGpsCheck",
+                "missingCheckOut",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "assigned",
+                "resolved",
+                "closed",
+                name="incidentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("assignee_id", sa.BINARY(length=16), nullable=True),
+        sa.Column("resolved_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_incidents_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["containing_site_id"], ["zones.id"], name=op.f("fk_incidents_containing_site_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_incidents_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        mysql_engine="InnoDB",
+    )
+    op.create_index(
+        op.f("ix_incidents_assignee_id_resolved_at"),
+        "incidents",
+        ["assignee_id", "resolved_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_incidents_company_id_created_at"),
+        "incidents",
+        ["company_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_incidents_company_id_status_created_at"),
+        "incidents",
+        ["company_id", "status", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_incidents_user_id_created_at"),
+        "incidents",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_incidents_user_id_synced_at"), "incidents", ["user_id", "synced_at"], unique=False
     )
     op.create_table(
         "login_sessions",
@@ -496,6 +634,92 @@ def upgrade() -> None:
             ["checkpoints.id"],
             name=op.f("fk_checkpoint_revisions_checkpoint_id"),
         ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        mysql_engine="InnoDB",
+    )
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("company_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("incident_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "flags",
+            mysql.SET(
+                "borderline",
+                "mockLocation",
+                "clockSkew",
+                "staleConfiguration",
+                "receivedAfterDeactivation",
+                "earlyStart",
+                "noGpsCheck",
+                "missingCheckOut",
+            ),
+            nullable=False,
+        ),
+        sa.Column("synced_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["incident_id"], ["incidents.id"], name=op.f("fk_comments_incident_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_comments_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        mysql_engine="InnoDB",
+    )
+    op.create_index(
+        op.f("ix_comments_company_id_at"), "comments", ["company_id", "at"], unique=False
+    )
+    op.create_index(op.f("ix_comments_user_id_at"), "comments", ["user_id", "at"], unique=False)
+    op.create_table(
+        "incident_photos",
+        sa.Column("company_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("incident_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("media_id", sa.BINARY(length=16), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["incident_id"], ["incidents.id"], name=op.f("fk_incident_photos_incident_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_incident_photos_media_id")
+        ),
+        sa.PrimaryKeyConstraint("incident_id", "sort_index"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        mysql_engine="InnoDB",
+    )
+    op.create_table(
+        "issue_events",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("company_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("incident_id", sa.BINARY(length=16), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "assigneeChanged",
+                "resolved",
+                "closed",
+                "reopened",
+                name="issueeventtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("assignee_id", sa.BINARY(length=16), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_issue_events_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["incident_id"], ["incidents.id"], name=op.f("fk_issue_events_incident_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_issue_events_user_id")),
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",

@@ -1,0 +1,47 @@
+"""The snapshot's issues and SOS acknowledgements."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import or_, select
+from sqlalchemy.orm import selectinload
+
+from beatline.captures.schemas import SnapshotSos
+from beatline.core.database import CompanySession
+from beatline.incidents.models import Comment, Incident, IssueEvent
+from beatline.incidents.schemas import IncidentDetailResponse
+
+MAX_RESOLVED_ISSUE_AGE = timedelta(days=7)
+MAX_SOS_AGE = timedelta(hours=24)
+
+
+def load_assigned_issues(
+    session: CompanySession, user_id: UUID, now: datetime
+) -> list[IncidentDetailResponse]:
+    earliest_resolved_at = now - MAX_RESOLVED_ISSUE_AGE
+    issues = session.scalars(
+        select(Incident)
+        .where(Incident.assignee_id == user_id)
+        .where(or_(Incident.resolved_at.is_(None), Incident.resolved_at >= earliest_resolved_at))
+        .order_by(Incident.created_at.desc(), Incident.id)
+        .options(
+            selectinload(Incident.user),
+            selectinload(Incident.photos),
+            selectinload(Incident.comments).selectinload(Comment.user),
+            selectinload(Incident.events).options(
+                selectinload(IssueEvent.user), selectinload(IssueEvent.assignee)
+            ),
+        )
+    )
+    return [IncidentDetailResponse.model_validate(issue) for issue in issues]
+
+
+def load_recent_sos(session: CompanySession, user_id: UUID, now: datetime) -> list[SnapshotSos]:
+    # Selected by receive time, because an SOS may have any device time.
+    rows = session.execute(
+        select(Incident.id, Incident.created_at, Incident.synced_at, Incident.sos_acknowledged_at)
+        .where(Incident.user_id == user_id, Incident.is_sos)
+        .where(Incident.synced_at >= now - MAX_SOS_AGE)
+        .order_by(Incident.synced_at.desc())
+    )
+    return [SnapshotSos.model_validate(row) for row in rows]
