@@ -3,6 +3,9 @@ import { number, object, string, type InferType } from 'yup';
 /** The proxy answers GET and PUT on this path itself, with the current `Faults` as JSON. */
 export const FAULTS_PATH = '/__faults';
 
+/** A request with this header is forwarded without faults. */
+export const BYPASS_HEADER = 'x-bypass-faults';
+
 const FAULT_MODES = [
   /** Forwards the request. */
   'none',

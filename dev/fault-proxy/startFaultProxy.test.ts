@@ -85,6 +85,14 @@ test('a delay makes a request with a shorter timeout fail', async () => {
   await expect(request).rejects.toMatchObject({ name: 'TimeoutError' });
 });
 
+test('a request with the bypass header is forwarded during an outage', async () => {
+  proxy.setFaults({ mode: 'outage' });
+
+  const response = await postCapture({ 'x-bypass-faults': 'true' });
+
+  expect(response.status).toBe(201);
+});
+
 test('the control route sets the faults', async () => {
   await putFaults({ mode: 'outage' });
 

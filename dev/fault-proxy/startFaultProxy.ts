@@ -3,7 +3,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import { json as readJson } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { FAULTS_PATH, faultsSchema, NO_FAULTS, type Faults } from './faults';
+import { BYPASS_HEADER, FAULTS_PATH, faultsSchema, NO_FAULTS, type Faults } from './faults';
 import { applyFaultMode, sendJson } from './responses';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -55,7 +55,7 @@ export async function startFaultProxy({
       sendJson(response, 200, faults);
       return;
     }
-    const { mode, delayMs } = faults;
+    const { mode, delayMs } = BYPASS_HEADER in request.headers ? NO_FAULTS : faults;
     if (delayMs > 0) {
       await sleep(delayMs, undefined, { ref: false });
     }

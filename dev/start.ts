@@ -1,0 +1,123 @@
+import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:net';
+
+import concurrently from 'concurrently';
+
+import { demo } from './demo';
+import {
+  getLocalhostUrl,
+  getLoopbackUrl,
+  getSetting,
+  loadSettings,
+  PYTHON_PATH,
+  ROOT_DIRECTORY,
+} from './environment';
+import { waitForUrl } from './waitForUrl';
+
+interface DevProcess {
+  name: string;
+  command: string;
+  /** The address at which the process answers once it has started. */
+  url?: string;
+}
+
+function listProcesses(): DevProcess[] {
+  return [
+    {
+      name: 'preview',
+      command: 'vite dev/preview --logLevel warn',
+      url: `${getLocalhostUrl('PREVIEW_PORT')}/`,
+    },
+    {
+      name: 'dashboard',
+      command: `npm run dev --silent --workspace dashboard -- --hostname 127.0.0.1 --port ${getSetting('DASHBOARD_PORT')}`,
+      url: `${getLocalhostUrl('DASHBOARD_PORT')}/admin/`,
+    },
+    {
+      name: 'api',
+      command: `server/.venv/bin/beatline serve --port ${getSetting('API_PORT')}`,
+      url: `${getLocalhostUrl('API_PORT')}/health`,
+    },
+    {
+      name: 'proxy',
+      command: 'tsx dev/fault-proxy/main.ts',
+      url: `${getLocalhostUrl('FAULT_PROXY_PORT')}/__faults`,
+    },
+    { name: 'worker', command: 'server/.venv/bin/beatline worker' },
+    { name: 'simulator', command: 'server/.venv/bin/python -m beatline_dev.simulator' },
+  ];
+}
+
+function exitWithError(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+function selectProcesses(names: string[]): DevProcess[] {
+  const processes = listProcesses();
+  const validNames = processes.map(({ name }) => name);
+  const unknownName = names.find(name => !validNames.includes(name));
+  if (unknownName !== undefined) {
+    exitWithError(`Unknown process "${unknownName}". Choose from: ${validNames.join(', ')}.`);
+  }
+  return processes.filter(({ name }) => names.length === 0 || names.includes(name));
+}
+
+async function checkPortIsFree(name: string, port: number): Promise<void> {
+  const server = createServer().listen(port, '127.0.0.1');
+  await once(server, 'listening').catch(() =>
+    exitWithError(
+      `Port ${port} (${name}) is in use. Free it, or set another in .env (see dev/defaults.env).`,
+    ),
+  );
+  await once(server.close(), 'close');
+}
+
+async function printAddresses(processes: DevProcess[]): Promise<void> {
+  const lines = ['', 'Beatline is running. Ctrl-C stops it.', ''];
+  for (const { name, url } of processes) {
+    if (url !== undefined) {
+      await waitForUrl(url);
+      lines.push(`  ${name.padEnd(10)} ${url}`);
+    }
+  }
+  const { code, staff, admin } = demo.company;
+  lines.push(
+    '',
+    `Company ${code}, guard ${staff.employeeId}, admin ${admin.employeeId}, password ${demo.password}.`,
+    "The test logins are in the preview's panel and in dev/demo/demo.json.",
+    '',
+  );
+  console.log(lines.join('\n'));
+}
+
+loadSettings();
+process.env.API_URL = getLoopbackUrl('API_PORT');
+const processes = selectProcesses(process.argv.slice(2));
+
+if (!existsSync(PYTHON_PATH)) {
+  exitWithError("The server's packages are missing. Run: poetry -C server install");
+}
+for (const { name, url } of processes) {
+  if (url !== undefined) {
+    await checkPortIsFree(name, Number(new URL(url).port));
+  }
+}
+if (spawnSync(PYTHON_PATH, ['-m', 'beatline_dev.seed'], { stdio: 'inherit' }).status !== 0) {
+  process.exit(1);
+}
+
+const { result } = concurrently(processes, {
+  cwd: ROOT_DIRECTORY,
+  killOthersOn: ['failure', 'success'],
+  padPrefix: true,
+  prefix: 'name',
+  prefixColors: ['auto'],
+});
+printAddresses(processes).catch(console.error);
+await result.then(
+  () => process.exit(0),
+  () => process.exit(1),
+);
