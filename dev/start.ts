@@ -45,7 +45,6 @@ function listProcesses(): DevProcess[] {
       command: 'tsx dev/fault-proxy/main.ts',
       url: `${getLocalhostUrl('FAULT_PROXY_PORT')}/__faults`,
     },
-    { name: 'worker', command: 'server/.venv/bin/beatline worker' },
     { name: 'simulator', command: 'server/.venv/bin/python -m beatline_dev.simulator' },
   ];
 }
@@ -95,7 +94,9 @@ async function printAddresses(processes: DevProcess[]): Promise<void> {
 
 loadSettings();
 process.env.API_URL = getLoopbackUrl('API_PORT');
-const processes = selectProcesses(process.argv.slice(2));
+const commandArguments = process.argv.slice(2);
+const seedOptions = commandArguments.filter(argument => argument === '--reset');
+const processes = selectProcesses(commandArguments.filter(argument => argument !== '--reset'));
 
 if (!existsSync(PYTHON_PATH)) {
   exitWithError("The server's packages are missing. Run: poetry -C server install");
@@ -105,7 +106,8 @@ for (const { name, url } of processes) {
     await checkPortIsFree(name, Number(new URL(url).port));
   }
 }
-if (spawnSync(PYTHON_PATH, ['-m', 'beatline_dev.seed'], { stdio: 'inherit' }).status !== 0) {
+const seed = spawnSync(PYTHON_PATH, ['-m', 'beatline_dev.seed', ...seedOptions], { stdio: 'inherit' });
+if (seed.status !== 0) {
   process.exit(1);
 }
 

@@ -1,0 +1,73 @@
+"""Creates and migrates the development database, and seeds it if it has no tables."""
+
+import time
+from collections.abc import Callable
+from contextlib import closing
+from datetime import UTC, datetime, timedelta
+
+import click
+import time_machine
+from sqlalchemy import Column, Integer, MetaData, NullPool, Table, create_engine, inspect, select
+
+from beatline.accounts.models import Company
+from beatline.cli import load_settings
+from beatline.core.database import Database
+from beatline.core.settings import Settings
+from beatline.migrations.runner import upgrade_database
+from beatline_dev.api import sign_in
+from beatline_dev.assignments import ensure_due_assignment
+from beatline_dev.configuration import configure_company, configure_second_company, create_companies
+from beatline_dev.database import check_redis, create_database, drop_database
+from beatline_dev.demo import DEMO
+from beatline_dev.history import HISTORY_DURATION, create_history
+from beatline_dev.local_server import run_local_server
+
+# Exists from the start of a seed to its end, so the next run can recognise an interrupted one.
+INCOMPLETE_SEED_MARKER = Table("incomplete_seed", MetaData(), Column("id", Integer, primary_key=True))
+
+
+def create_demo_data(settings: Settings) -> None:
+    click.echo("Seeding the demo companies with two weeks of history...")
+    start_s = time.monotonic()
+    now = datetime.now(UTC)
+    with run_local_server(settings) as client:
+        with time_machine.travel(now - HISTORY_DURATION - timedelta(days=1)):
+            with closing(Database(settings)) as database:
+                create_companies(database)
+            admin = sign_in(client, DEMO.company, DEMO.company.admin)
+            configure_company(admin)
+            configure_second_company(sign_in(client, DEMO.second_company, DEMO.second_company.admin))
+        create_history(settings, now)
+        ensure_due_assignment(admin, now)
+    click.echo(f"Seeded in {time.monotonic() - start_s:.0f} s.")
+
+
+def prepare_database(database_url: str, seed_database: Callable[[], None]) -> None:
+    engine = create_engine(database_url, poolclass=NullPool)
+    create_database(database_url)
+    if inspect(engine).has_table(INCOMPLETE_SEED_MARKER.name):
+        drop_database(database_url)
+        create_database(database_url)
+
+    # MySQL cannot roll back a migration, so the marker also covers the first one.
+    is_empty = not inspect(engine).get_table_names()
+    if is_empty:
+        INCOMPLETE_SEED_MARKER.create(engine)
+    upgrade_database(database_url)
+    if is_empty:
+        seed_database()
+        INCOMPLETE_SEED_MARKER.drop(engine)
+
+
+@click.command()
+@click.option("--reset", is_flag=True, help="Drop the database first.")
+def main(reset: bool) -> None:
+    settings = load_settings(Settings)
+    check_redis(settings)
+    if reset:
+        drop_database(settings.database_url)
+    prepare_database(settings.database_url, lambda: create_demo_data(settings))
+
+
+if __name__ == "__main__":
+    main()
