@@ -7,6 +7,7 @@ import concurrently from 'concurrently';
 
 import { demo } from './demo';
 import {
+  BEATLINE_PATH,
   getLocalhostUrl,
   getLoopbackUrl,
   getSetting,
@@ -15,6 +16,8 @@ import {
   ROOT_DIRECTORY,
 } from './environment';
 import { waitForUrl } from './waitForUrl';
+
+const BEATLINE_COMMAND = `"${PYTHON_PATH}" "${BEATLINE_PATH}"`;
 
 interface DevProcess {
   name: string;
@@ -37,7 +40,7 @@ function listProcesses(): DevProcess[] {
     },
     {
       name: 'api',
-      command: `server/.venv/bin/beatline serve --port ${getSetting('API_PORT')}`,
+      command: `${BEATLINE_COMMAND} serve --port ${getSetting('API_PORT')}`,
       url: `${getLocalhostUrl('API_PORT')}/health`,
     },
     {
@@ -45,7 +48,7 @@ function listProcesses(): DevProcess[] {
       command: 'tsx dev/fault-proxy/main.ts',
       url: `${getLocalhostUrl('FAULT_PROXY_PORT')}/__faults`,
     },
-    { name: 'simulator', command: 'server/.venv/bin/python -m beatline_dev.simulator' },
+    { name: 'simulator', command: `"${PYTHON_PATH}" -m beatline_dev.simulator` },
   ];
 }
 
@@ -106,7 +109,9 @@ for (const { name, url } of processes) {
     await checkPortIsFree(name, Number(new URL(url).port));
   }
 }
-const seed = spawnSync(PYTHON_PATH, ['-m', 'beatline_dev.seed', ...seedOptions], { stdio: 'inherit' });
+const seed = spawnSync(PYTHON_PATH, ['-m', 'beatline_dev.seed', ...seedOptions], {
+  stdio: 'inherit',
+});
 if (seed.status !== 0) {
   process.exit(1);
 }

@@ -37,7 +37,9 @@ def create_assignment(
     return assignment_id
 
 
-def list_recent_assignments(admin: ApiSession, user: DemoUser, instant: datetime) -> list[Assignment]:
+def list_recent_assignments(
+    admin: ApiSession, user: DemoUser, instant: datetime
+) -> list[Assignment]:
     """Return the assignments of `user` dated on the day of `instant` or the day before."""
     day = instant.astimezone(DEMO.company.timezone).date()
     query = {

@@ -8,9 +8,15 @@ from random import Random
 from signal import SIG_IGN, SIGINT, signal
 
 import time_machine
-
 from beatline.core.settings import Settings
-from beatline_dev.api import ApiSession, fetch_qr_tokens, get_capture_time, merge_location_points, sign_in
+
+from beatline_dev.api import (
+    ApiSession,
+    fetch_qr_tokens,
+    get_capture_time,
+    merge_location_points,
+    sign_in,
+)
 from beatline_dev.assignments import create_assignment
 from beatline_dev.demo import DEMO, ROUTES_BY_NAME, RosterEntry, derive_id
 from beatline_dev.local_server import run_local_server
@@ -59,14 +65,18 @@ def prepare_slot(context: HistoryContext, shift: Shift, slot_index: int) -> list
     staff, start = shift.staff, shift.get_slot_start(slot_index)
     if slot_index in SCHEDULED_SLOT_INDEXES:
         with time_machine.travel(shift.start):
-            assignment_id = create_assignment(context.admin, staff, staff.route, start, WINDOW_DURATION)
+            assignment_id = create_assignment(
+                context.admin, staff, staff.route, start, WINDOW_DURATION
+            )
         if Random(derive_id(staff.employee_id, start)).random() >= MISSED_ASSIGNMENT_PROBABILITY:
             plan = plan_patrol(shift, slot_index, ROUTES_BY_NAME[staff.route])
             return [
                 *build_patrol_captures(plan, assignment_id, context.qr_tokens_by_id),
                 *build_location_points(shift, slot_index, plan.track, PATROL_FIX_INTERVAL),
             ]
-    return build_location_points(shift, slot_index, Track(start, DEMO.gate), STATIONARY_FIX_INTERVAL)
+    return build_location_points(
+        shift, slot_index, Track(start, DEMO.gate), STATIONARY_FIX_INTERVAL
+    )
 
 
 def is_check_out_missing(shift: Shift) -> bool:

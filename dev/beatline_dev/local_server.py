@@ -7,7 +7,6 @@ from threading import Thread
 
 import httpx
 import uvicorn
-
 from beatline.app.factory import create_app
 from beatline.core.settings import Settings
 

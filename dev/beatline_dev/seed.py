@@ -7,13 +7,12 @@ from datetime import UTC, datetime, timedelta
 
 import click
 import time_machine
-from sqlalchemy import Column, Integer, MetaData, NullPool, Table, create_engine, inspect, select
-
-from beatline.accounts.models import Company
 from beatline.cli import load_settings
 from beatline.core.database import Database
 from beatline.core.settings import Settings
 from beatline.migrations.runner import upgrade_database
+from sqlalchemy import Column, Integer, MetaData, NullPool, Table, create_engine, inspect
+
 from beatline_dev.api import sign_in
 from beatline_dev.assignments import ensure_due_assignment
 from beatline_dev.configuration import configure_company, configure_second_company, create_companies
@@ -23,7 +22,9 @@ from beatline_dev.history import HISTORY_DURATION, create_history
 from beatline_dev.local_server import run_local_server
 
 # Exists from the start of a seed to its end, so the next run can recognise an interrupted one.
-INCOMPLETE_SEED_MARKER = Table("incomplete_seed", MetaData(), Column("id", Integer, primary_key=True))
+INCOMPLETE_SEED_MARKER = Table(
+    "incomplete_seed", MetaData(), Column("id", Integer, primary_key=True)
+)
 
 
 def create_demo_data(settings: Settings) -> None:
@@ -36,7 +37,9 @@ def create_demo_data(settings: Settings) -> None:
                 create_companies(database)
             admin = sign_in(client, DEMO.company, DEMO.company.admin)
             configure_company(admin)
-            configure_second_company(sign_in(client, DEMO.second_company, DEMO.second_company.admin))
+            configure_second_company(
+                sign_in(client, DEMO.second_company, DEMO.second_company.admin)
+            )
         create_history(settings, now)
         ensure_due_assignment(admin, now)
     click.echo(f"Seeded in {time.monotonic() - start_s:.0f} s.")

@@ -17,7 +17,11 @@ from beatline_dev.api import (
     merge_location_points,
     sign_in,
 )
-from beatline_dev.assignments import create_assignment, ensure_due_assignment, list_recent_assignments
+from beatline_dev.assignments import (
+    create_assignment,
+    ensure_due_assignment,
+    list_recent_assignments,
+)
 from beatline_dev.demo import DEMO, ROUTES_BY_NAME, DemoModel, RosterEntry
 from beatline_dev.roster import WINDOW_DURATION, Shift, find_shift
 from beatline_dev.timeline import (
@@ -74,7 +78,7 @@ class SimulatedPhone:
         self._queued_until = datetime.min.replace(tzinfo=UTC)
 
     def _build_interrupted_captures(self) -> list[Capture]:
-        """Return the captures that complete the patrol and the shift left open by an earlier run."""
+        """Return the captures that end the patrol and shift left open by an earlier run."""
         captures = []
         for patrol in self._session.get("/patrols", Page[Patrol], limit=1).items:
             shift = find_shift(self._staff, patrol.started_at)

@@ -58,7 +58,9 @@ def build_check_in(shift: Shift) -> Capture:
     random = Random(capture_id)
     at = shift.start - timedelta(minutes=random.uniform(1, 9))
     fix = {**build_fix(DEMO.gate, random), "mocked": random.random() < MOCKED_CHECK_IN_PROBABILITY}
-    return Capture(at, "/attendance", {"id": capture_id, "type": "in", "at": at, **fix}, "selfieUrl")
+    return Capture(
+        at, "/attendance", {"id": capture_id, "type": "in", "at": at, **fix}, "selfieUrl"
+    )
 
 
 def build_check_out(shift: Shift) -> Capture:
@@ -114,7 +116,9 @@ def build_visit(patrol_id: str, at: datetime, checkpoint: DemoCheckpoint, qr_tok
         "qrToken": qr_token if is_scanned else None,
         **({} if checkpoint.verification_mode == "qrOnly" else build_fix(checkpoint, random)),
     }
-    return Capture(at, "/checkpoint-visits", body, "selfieUrl" if checkpoint.selfie_required else None)
+    return Capture(
+        at, "/checkpoint-visits", body, "selfieUrl" if checkpoint.selfie_required else None
+    )
 
 
 def build_patrol_captures(

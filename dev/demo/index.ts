@@ -2,7 +2,7 @@ import type { Position } from '@beatline/mobile/src/device/location';
 
 import demo from './demo.json' with { type: 'json' };
 
-export { demo };
+export { demo, type Position };
 
 /** Pixel coordinates on site-plan.png. Values beyond its edges are valid. */
 export interface PlanPoint {

@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromiumPath } from './support/chromium';
+import { COMPANY_TIMEZONE } from './support/time';
+
+export default defineConfig({
+  testDir: 'tests',
+  globalSetup: './support/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  use: {
+    actionTimeout: 15_000,
+    locale: 'en-GB',
+    timezoneId: COMPANY_TIMEZONE,
+    viewport: { width: 1440, height: 900 },
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: [
+        '--disable-background-networking',
+        '--no-proxy-server',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      ],
+    },
+  },
+});

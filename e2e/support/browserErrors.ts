@@ -1,0 +1,32 @@
+import type { BrowserContext } from '@playwright/test';
+
+// Chromium logs this for every failed request, including those that the apps expect and handle.
+const FAILED_REQUEST_MESSAGE_PREFIX = 'Failed to load resource';
+const API_RESOURCE_TYPES = ['fetch', 'xhr'];
+
+/**
+ * Returns a list that grows with each console error, uncaught exception, 500 response, missing
+ * asset, and request to an origin outside `allowedOrigins`.
+ */
+export function collectBrowserErrors(context: BrowserContext, allowedOrigins: string[]): string[] {
+  const errors: string[] = [];
+  context.on('console', message => {
+    if (message.type() === 'error' && !message.text().startsWith(FAILED_REQUEST_MESSAGE_PREFIX)) {
+      errors.push(`Console error: ${message.text()}`);
+    }
+  });
+  context.on('weberror', webError => errors.push(`Uncaught ${webError.error().stack}`));
+  context.on('request', request => {
+    const { protocol, origin } = new URL(request.url());
+    if (protocol.startsWith('http') && !allowedOrigins.includes(origin)) {
+      errors.push(`Request to another origin: ${request.url()}`);
+    }
+  });
+  context.on('response', response => {
+    const isAsset = !API_RESOURCE_TYPES.includes(response.request().resourceType());
+    if (response.status() === 500 || (isAsset && response.status() === 404)) {
+      errors.push(`Status ${response.status()} from ${response.url()}`);
+    }
+  });
+  return errors;
+}
