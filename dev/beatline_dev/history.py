@@ -3,6 +3,7 @@
 import os
 from dataclasses import dataclass
 from datetime import datetime, time, timedelta
+from functools import cache
 from multiprocessing import get_context
 from random import Random
 from signal import SIG_IGN, SIGINT, signal
@@ -60,6 +61,27 @@ class HistoryContext:
     now: datetime
 
 
+def count_ended_slots(shift: Shift, now: datetime) -> int:
+    return shift.get_slot_index(min(now, shift.end))
+
+
+def is_assignment_missed(shift: Shift, slot_index: int) -> bool:
+    random = Random(derive_id(shift.staff.employee_id, shift.get_slot_start(slot_index)))
+    return random.random() < MISSED_ASSIGNMENT_PROBABILITY
+
+
+@cache
+def list_past_patrols(now: datetime) -> list[tuple[RosterEntry, PatrolPlan]]:
+    """Return the simulated staff's patrols that `create_history` sends."""
+    return [
+        (staff, plan_patrol(shift, slot_index, ROUTES_BY_NAME[staff.route]))
+        for staff in DEMO.simulated_staff
+        for shift in list_shifts(staff, now - HISTORY_DURATION, now)
+        for slot_index in range(count_ended_slots(shift, now))
+        if slot_index in SCHEDULED_SLOT_INDEXES and not is_assignment_missed(shift, slot_index)
+    ]
+
+
 def prepare_slot(context: HistoryContext, shift: Shift, slot_index: int) -> list[Capture]:
     """Create the slot's assignment, if it has one, and return the slot's captures."""
     staff, start = shift.staff, shift.get_slot_start(slot_index)
@@ -68,7 +90,7 @@ def prepare_slot(context: HistoryContext, shift: Shift, slot_index: int) -> list
             assignment_id = create_assignment(
                 context.admin, staff, staff.route, start, WINDOW_DURATION
             )
-        if Random(derive_id(staff.employee_id, start)).random() >= MISSED_ASSIGNMENT_PROBABILITY:
+        if not is_assignment_missed(shift, slot_index):
             plan = plan_patrol(shift, slot_index, ROUTES_BY_NAME[staff.route])
             return [
                 *build_patrol_captures(plan, assignment_id, context.qr_tokens_by_id),
@@ -89,7 +111,7 @@ def is_check_out_missing(shift: Shift) -> bool:
 def create_shift(context: HistoryContext, session: ApiSession, shift: Shift) -> None:
     """Send the slots of `shift` that have ended. The simulator continues from there."""
     captures = [build_check_in(shift)]
-    for slot_index in range(shift.get_slot_index(min(context.now, shift.end))):
+    for slot_index in range(count_ended_slots(shift, context.now)):
         captures += prepare_slot(context, shift, slot_index)
     check_out = build_check_out(shift)
     if check_out.at <= context.now and not is_check_out_missing(shift):
