@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { createServer } from 'node:net';
 
 import concurrently from 'concurrently';
@@ -40,7 +40,7 @@ function listProcesses(): DevProcess[] {
     },
     {
       name: 'api',
-      command: `${BEATLINE_COMMAND} serve --port ${getSetting('API_PORT')}`,
+      command: `${BEATLINE_COMMAND} serve --port ${getSetting('API_PORT')} > .data/api-access.log`,
       url: `${getLocalhostUrl('API_PORT')}/health`,
     },
     {
@@ -116,6 +116,7 @@ if (seed.status !== 0) {
   process.exit(1);
 }
 
+mkdirSync(`${ROOT_DIRECTORY}/.data`, { recursive: true });
 const { result } = concurrently(processes, {
   cwd: ROOT_DIRECTORY,
   killOthersOn: ['failure', 'success'],

@@ -2,13 +2,13 @@
 
 from functools import cache
 
+from sqlalchemy import update
+
 from beatline.accounts import companies, users
 from beatline.accounts.models import User
 from beatline.accounts.passwords import hash_password
 from beatline.accounts.schemas import CompanyCreate, UserCreate
 from beatline.core.database import Database
-from sqlalchemy import update
-
 from beatline_dev.demo import DEMO
 
 # The demo password is public, so the lowest bcrypt cost loses nothing and keeps sign-in fast.

@@ -73,12 +73,14 @@ class ApiSession:
         )
         return str(check_response(response).json()["url"])
 
+    def upload_selfie(self, at: datetime) -> str:
+        media_id = derive_id("selfie", self.user.employee_id, at)
+        return self.upload_media(media_id, "selfie", render_selfie(self.user.employee_id))
+
     def send_capture(self, capture: Capture) -> None:
         body = dict(capture.body)
         if capture.selfie_field is not None:
-            media_id = derive_id("selfie", self.user.employee_id, capture.at)
-            selfie = render_selfie(self.user.employee_id)
-            body[capture.selfie_field] = self.upload_media(media_id, "selfie", selfie)
+            body[capture.selfie_field] = self.upload_selfie(capture.at)
         self.post(capture.path, body)
 
 

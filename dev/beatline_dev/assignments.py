@@ -5,6 +5,7 @@ from uuid import uuid4
 
 from beatline_dev.api import MAX_PAGE_SIZE, ApiSession, Page
 from beatline_dev.demo import DEMO, DemoModel, DemoUser, derive_id
+from beatline_dev.roster import WINDOW_DURATION
 
 DEMO_WINDOW_DURATION = timedelta(hours=2)
 
@@ -20,21 +21,17 @@ def format_local_time(instant: datetime) -> str:
     return f"{instant.astimezone(DEMO.company.timezone):%H:%M}"
 
 
-def create_assignment(
-    admin: ApiSession, user: DemoUser, route_name: str, start: datetime, duration: timedelta
-) -> str:
-    """Create an assignment and return its id."""
-    assignment_id = str(uuid4())
-    body = {
-        "id": assignment_id,
+def build_assignment_body(
+    user: DemoUser, route_name: str, start: datetime, duration: timedelta = WINDOW_DURATION
+) -> dict[str, str]:
+    return {
+        "id": str(uuid4()),
         "routeId": derive_id("route", route_name),
         "userId": derive_id("user", user.employee_id),
-        "date": start.astimezone(DEMO.company.timezone).date(),
+        "date": str(start.astimezone(DEMO.company.timezone).date()),
         "windowStart": format_local_time(start),
         "windowEnd": format_local_time(start + duration),
     }
-    admin.post("/assignments", body)
-    return assignment_id
 
 
 def list_recent_assignments(
@@ -60,4 +57,5 @@ def ensure_due_assignment(admin: ApiSession, now: datetime) -> None:
     )
     if not is_any_due:
         start = now - timedelta(minutes=now.minute % 5)
-        create_assignment(admin, staff, DEMO.routes[0].name, start, DEMO_WINDOW_DURATION)
+        body = build_assignment_body(staff, DEMO.routes[0].name, start, DEMO_WINDOW_DURATION)
+        admin.post("/assignments", body)

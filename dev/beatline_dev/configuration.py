@@ -3,7 +3,6 @@
 from beatline.accounts.models import Role
 from beatline.accounts.schemas import CompanyCreate, UserCreate
 from beatline.core.database import Database
-
 from beatline_dev.accounts import create_company_with_users
 from beatline_dev.api import ApiSession
 from beatline_dev.demo import (

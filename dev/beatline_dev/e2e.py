@@ -4,12 +4,12 @@ import sys
 from contextlib import closing
 
 import click
+
 from beatline.accounts.schemas import CompanyCreate, UserCreate
 from beatline.cli import load_settings
 from beatline.core.database import Database
 from beatline.core.settings import Settings
 from beatline.migrations.runner import upgrade_database
-
 from beatline_dev.accounts import create_company_with_users
 from beatline_dev.database import check_redis, create_database, drop_database
 from beatline_dev.demo import DemoModel

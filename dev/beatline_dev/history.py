@@ -1,35 +1,40 @@
-"""Seeds past shifts and patrols. The server receives each capture at the capture's own time."""
+"""Seeds the past shifts and patrols of the roster."""
 
 import os
+from contextlib import closing
 from dataclasses import dataclass
 from datetime import datetime, time, timedelta
 from functools import cache
-from multiprocessing import get_context
+from multiprocessing import Pool
 from random import Random
 from signal import SIG_IGN, SIGINT, signal
+from uuid import UUID
 
 import time_machine
-from beatline.core.settings import Settings
 
+from beatline.accounts.companies import find_company_by_code
+from beatline.core.database import CompanySession, Database
+from beatline.core.settings import Settings
+from beatline.schedules.assignments import create_assignment
+from beatline.schedules.schemas import AssignmentCreate
 from beatline_dev.api import (
     ApiSession,
     fetch_qr_tokens,
     get_capture_time,
-    merge_location_points,
     sign_in,
 )
-from beatline_dev.assignments import create_assignment
+from beatline_dev.assignments import build_assignment_body
+from beatline_dev.backfill import store_captures
 from beatline_dev.demo import DEMO, ROUTES_BY_NAME, RosterEntry, derive_id
-from beatline_dev.local_server import run_local_server
 from beatline_dev.roster import (
     SCHEDULED_SLOT_INDEXES,
     SHIFT_DURATION,
-    WINDOW_DURATION,
     Shift,
     list_shifts,
 )
 from beatline_dev.timeline import (
     Capture,
+    PatrolPlan,
     build_check_in,
     build_check_out,
     build_location_points,
@@ -52,11 +57,13 @@ DEMO_STAFF_ROSTER_ENTRY = RosterEntry(
     route="Perimeter fence",
     weekdays=[1, 2, 4, 5, 7],
 )
+ROSTER = [*DEMO.simulated_staff, DEMO_STAFF_ROSTER_ENTRY]
 
 
 @dataclass(frozen=True)
-class HistoryContext:
-    admin: ApiSession
+class HistoryTask:
+    staff: RosterEntry
+    selfie_url: str
     qr_tokens_by_id: dict[str, str]
     now: datetime
 
@@ -72,7 +79,7 @@ def is_assignment_missed(shift: Shift, slot_index: int) -> bool:
 
 @cache
 def list_past_patrols(now: datetime) -> list[tuple[RosterEntry, PatrolPlan]]:
-    """Return the simulated staff's patrols that `create_history` sends."""
+    """Return the simulated staff's patrols that `create_history` stores."""
     return [
         (staff, plan_patrol(shift, slot_index, ROUTES_BY_NAME[staff.route]))
         for staff in DEMO.simulated_staff
@@ -82,25 +89,6 @@ def list_past_patrols(now: datetime) -> list[tuple[RosterEntry, PatrolPlan]]:
     ]
 
 
-def prepare_slot(context: HistoryContext, shift: Shift, slot_index: int) -> list[Capture]:
-    """Create the slot's assignment, if it has one, and return the slot's captures."""
-    staff, start = shift.staff, shift.get_slot_start(slot_index)
-    if slot_index in SCHEDULED_SLOT_INDEXES:
-        with time_machine.travel(shift.start):
-            assignment_id = create_assignment(
-                context.admin, staff, staff.route, start, WINDOW_DURATION
-            )
-        if not is_assignment_missed(shift, slot_index):
-            plan = plan_patrol(shift, slot_index, ROUTES_BY_NAME[staff.route])
-            return [
-                *build_patrol_captures(plan, assignment_id, context.qr_tokens_by_id),
-                *build_location_points(shift, slot_index, plan.track, PATROL_FIX_INTERVAL),
-            ]
-    return build_location_points(
-        shift, slot_index, Track(start, DEMO.gate), STATIONARY_FIX_INTERVAL
-    )
-
-
 def is_check_out_missing(shift: Shift) -> bool:
     if shift.staff == DEMO_STAFF_ROSTER_ENTRY:
         return False
@@ -108,38 +96,69 @@ def is_check_out_missing(shift: Shift) -> bool:
     return random.random() < MISSING_CHECK_OUT_PROBABILITY
 
 
-def create_shift(context: HistoryContext, session: ApiSession, shift: Shift) -> None:
-    """Send the slots of `shift` that have ended. The simulator continues from there."""
+def prepare_slot(
+    session: CompanySession, shift: Shift, slot_index: int, qr_tokens_by_id: dict[str, str]
+) -> list[Capture]:
+    """Create the slot's assignment, if it has one, and return the slot's captures."""
+    staff, start = shift.staff, shift.get_slot_start(slot_index)
+    if slot_index in SCHEDULED_SLOT_INDEXES:
+        body = AssignmentCreate.model_validate(build_assignment_body(staff, staff.route, start))
+        create_assignment(session, body, DEMO.company.timezone)
+        if not is_assignment_missed(shift, slot_index):
+            plan = plan_patrol(shift, slot_index, ROUTES_BY_NAME[staff.route])
+            return [
+                *build_patrol_captures(plan, str(body.id), qr_tokens_by_id),
+                *build_location_points(shift, slot_index, plan.track, PATROL_FIX_INTERVAL),
+            ]
+    return build_location_points(
+        shift, slot_index, Track(start, DEMO.gate), STATIONARY_FIX_INTERVAL
+    )
+
+
+def create_shift(session: CompanySession, shift: Shift, task: HistoryTask) -> None:
+    """Store the slots of `shift` that have ended. The simulator continues from there."""
     captures = [build_check_in(shift)]
-    for slot_index in range(count_ended_slots(shift, context.now)):
-        captures += prepare_slot(context, shift, slot_index)
+    for slot_index in range(count_ended_slots(shift, task.now)):
+        captures += prepare_slot(session, shift, slot_index, task.qr_tokens_by_id)
     check_out = build_check_out(shift)
-    if check_out.at <= context.now and not is_check_out_missing(shift):
+    if check_out.at <= task.now and not is_check_out_missing(shift):
         captures.append(check_out)
-    for capture in merge_location_points(sorted(captures, key=get_capture_time)):
-        with time_machine.travel(capture.at):
-            session.send_capture(capture)
+    user_id = UUID(derive_id("user", shift.staff.employee_id))
+    store_captures(session, user_id, task.selfie_url, sorted(captures, key=get_capture_time))
 
 
-def create_staff_history(settings: Settings, roster: list[RosterEntry], now: datetime) -> None:
-    start = now - HISTORY_DURATION
-    with time_machine.travel(start - timedelta(hours=1)), run_local_server(settings) as client:
-        admin = sign_in(client, DEMO.company, DEMO.simulator_admin)
-        context = HistoryContext(admin, fetch_qr_tokens(admin), now)
-        for staff in roster:
-            session = sign_in(client, DEMO.company, staff)
-            # The demo login starts checked out, so its last shift must have ended.
-            is_demo_login = staff == DEMO_STAFF_ROSTER_ENTRY
-            latest_start = now - SHIFT_DURATION - timedelta(minutes=5) if is_demo_login else now
-            for shift in list_shifts(staff, start, latest_start):
-                create_shift(context, session, shift)
+def create_staff_history(task: HistoryTask) -> None:
+    with closing(Database(Settings())) as database:
+        company = find_company_by_code(database, DEMO.company.code)
+        assert company is not None
+        admin_id = UUID(derive_id("user", DEMO.simulator_admin.employee_id))
+        # The demo login starts checked out, so its last shift must have ended.
+        is_demo_login = task.staff == DEMO_STAFF_ROSTER_ENTRY
+        min_age = SHIFT_DURATION + timedelta(minutes=5) if is_demo_login else timedelta()
+        for shift in list_shifts(task.staff, task.now - HISTORY_DURATION, task.now - min_age):
+            with (
+                time_machine.travel(shift.start),
+                database.begin_transaction(company.id, admin_id) as session,
+            ):
+                create_shift(session, shift, task)
 
 
-def create_history(settings: Settings, now: datetime) -> None:
-    """Divide the staff among processes, because each needs a clock of its own."""
-    roster = [*DEMO.simulated_staff, DEMO_STAFF_ROSTER_ENTRY]
+def prepare_history_tasks(admin: ApiSession, now: datetime) -> list[HistoryTask]:
+    """Upload one selfie for each staff member, which all of their past records share."""
+    qr_tokens_by_id = fetch_qr_tokens(admin)
+    return [
+        HistoryTask(
+            staff,
+            sign_in(admin.client, DEMO.company, staff).upload_selfie(now),
+            qr_tokens_by_id,
+            now,
+        )
+        for staff in ROSTER
+    ]
+
+
+def create_history(tasks: list[HistoryTask]) -> None:
     process_count = min(os.cpu_count() or 1, MAX_PROCESS_COUNT)
-    tasks = [(settings, roster[index::process_count], now) for index in range(process_count)]
     # Only this process handles Ctrl-C. Leaving the block terminates the others.
-    with get_context("spawn").Pool(process_count, signal, (SIGINT, SIG_IGN)) as pool:
-        pool.starmap(create_staff_history, tasks)
+    with Pool(process_count, signal, (SIGINT, SIG_IGN)) as pool:
+        pool.map(create_staff_history, tasks)

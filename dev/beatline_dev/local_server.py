@@ -7,14 +7,13 @@ from threading import Thread
 
 import httpx
 import uvicorn
-from beatline.app.factory import create_app
-from beatline.core.settings import Settings
+from fastapi import FastAPI
 
 
 @contextmanager
-def run_local_server(settings: Settings) -> Iterator[httpx.Client]:
-    """Serve the API on a free loopback port, and yield a client for it."""
-    server = uvicorn.Server(uvicorn.Config(create_app(settings), port=0, log_level="warning"))
+def run_local_server(app: FastAPI) -> Iterator[httpx.Client]:
+    """Serve `app` on a free loopback port, and yield a client for it."""
+    server = uvicorn.Server(uvicorn.Config(app, port=0, log_level="warning"))
     thread = Thread(target=server.run, daemon=True)
     thread.start()
     try:

@@ -7,18 +7,20 @@ from datetime import UTC, datetime, timedelta
 
 import click
 import time_machine
+from sqlalchemy import Column, Integer, MetaData, NullPool, Table, create_engine, inspect
+
+from beatline.app.factory import create_app
 from beatline.cli import load_settings
 from beatline.core.database import Database
 from beatline.core.settings import Settings
 from beatline.migrations.runner import upgrade_database
-from sqlalchemy import Column, Integer, MetaData, NullPool, Table, create_engine, inspect
-
+from beatline_dev.alerts import acknowledge_past_alerts
 from beatline_dev.api import sign_in
 from beatline_dev.assignments import ensure_due_assignment
 from beatline_dev.configuration import configure_company, configure_second_company, create_companies
 from beatline_dev.database import check_redis, create_database, drop_database
 from beatline_dev.demo import DEMO
-from beatline_dev.history import HISTORY_DURATION, create_history
+from beatline_dev.history import HISTORY_DURATION, create_history, prepare_history_tasks
 from beatline_dev.local_server import run_local_server
 
 # Exists from the start of a seed to its end, so the next run can recognise an interrupted one.
@@ -31,16 +33,20 @@ def create_demo_data(settings: Settings) -> None:
     click.echo("Seeding the demo companies with two weeks of history...")
     start_s = time.monotonic()
     now = datetime.now(UTC)
-    with run_local_server(settings) as client:
-        with time_machine.travel(now - HISTORY_DURATION - timedelta(days=1)):
-            with closing(Database(settings)) as database:
-                create_companies(database)
-            admin = sign_in(client, DEMO.company, DEMO.company.admin)
-            configure_company(admin)
-            configure_second_company(
-                sign_in(client, DEMO.second_company, DEMO.second_company.admin)
-            )
-        create_history(settings, now)
+    app = create_app(settings)
+    onboarded_at = now - HISTORY_DURATION - timedelta(days=1)
+    with time_machine.travel(onboarded_at), run_local_server(app) as client:
+        with closing(Database(settings)) as database:
+            create_companies(database)
+        admin = sign_in(client, DEMO.company, DEMO.company.admin)
+        configure_company(admin)
+        configure_second_company(sign_in(client, DEMO.second_company, DEMO.second_company.admin))
+        history_tasks = prepare_history_tasks(admin, now)
+    # This step forks, so no server thread may be running.
+    create_history(history_tasks)
+    with run_local_server(app) as client:
+        admin = sign_in(client, DEMO.company, DEMO.company.admin)
+        acknowledge_past_alerts(admin, now)
         ensure_due_assignment(admin, now)
     click.echo(f"Seeded in {time.monotonic() - start_s:.0f} s.")
 

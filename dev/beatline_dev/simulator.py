@@ -18,12 +18,12 @@ from beatline_dev.api import (
     sign_in,
 )
 from beatline_dev.assignments import (
-    create_assignment,
+    build_assignment_body,
     ensure_due_assignment,
     list_recent_assignments,
 )
 from beatline_dev.demo import DEMO, ROUTES_BY_NAME, DemoModel, RosterEntry
-from beatline_dev.roster import WINDOW_DURATION, Shift, find_shift
+from beatline_dev.roster import Shift, find_shift
 from beatline_dev.timeline import (
     Capture,
     build_check_in,
@@ -55,7 +55,9 @@ def ensure_slot_assignment(admin: ApiSession, shift: Shift, slot_index: int) -> 
     for assignment in list_recent_assignments(admin, shift.staff, start):
         if assignment.starts_at == start:
             return assignment.id
-    return create_assignment(admin, shift.staff, shift.staff.route, start, WINDOW_DURATION)
+    body = build_assignment_body(shift.staff, shift.staff.route, start)
+    admin.post("/assignments", body)
+    return body["id"]
 
 
 def build_slot_captures(admin: ApiSession, shift: Shift, slot_index: int) -> list[Capture]:

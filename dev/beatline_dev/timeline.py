@@ -4,6 +4,7 @@ Ids and random values depend only on the staff member and the time, so building 
 same period again replays it and duplicates nothing.
 """
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from random import Random
@@ -35,7 +36,7 @@ BUS_STOP = PlanPoint(x=470, y=80)
 class Capture:
     at: datetime
     path: str
-    body: dict[str, object]
+    body: Mapping[str, object]
     selfie_field: str | None = None
 
 
@@ -125,7 +126,7 @@ def build_patrol_captures(
     plan: PatrolPlan, assignment_id: str, qr_tokens_by_id: dict[str, str]
 ) -> list[Capture]:
     random = Random(plan.id)
-    start_body: dict[str, object] = {
+    start_body = {
         "id": plan.id,
         "assignmentId": assignment_id,
         "startedAt": plan.started_at,
