@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import ColumnElement, or_, select
 
 from beatline.accounts.models import Company, Role, User, UserStatus
 from beatline.accounts.passwords import (
@@ -96,6 +96,11 @@ def reset_password(session: CompanySession, user_id: UUID) -> str:
     return temporary_password
 
 
+def build_user_search_condition(search: str) -> ColumnElement[bool]:
+    columns = (User.name, User.employee_id, User.job_title, User.department)
+    return or_(*(column.contains(search, autoescape=True) for column in columns))
+
+
 def list_users(session: CompanySession, query: UserQuery) -> Page[UserResponse]:
     statement = select(User).where(
         User.status == query.status if query.status else User.status != UserStatus.DELETED
@@ -103,10 +108,7 @@ def list_users(session: CompanySession, query: UserQuery) -> Page[UserResponse]:
     if query.role:
         statement = statement.where(User.role == query.role)
     if query.search:
-        columns = (User.name, User.employee_id, User.job_title, User.department)
-        statement = statement.where(
-            or_(*(column.contains(query.search, autoescape=True) for column in columns))
-        )
+        statement = statement.where(build_user_search_condition(query.search))
     return fetch_page(
         session,
         statement,

@@ -22,6 +22,8 @@ from beatline.privacy.audit_router import router as audit_router
 from beatline.privacy.media_router import router as media_download_router
 from beatline.privacy.request_router import router as account_request_router
 from beatline.routes.router import router as route_router
+from beatline.schedules.configuration_router import router as configuration_router
+from beatline.schedules.router import router as schedule_router
 from beatline.tracking.router import router as tracking_router
 from beatline.zones.router import router as zone_router
 from beatline.zones.site_plan_router import router as site_plan_router
@@ -39,6 +41,7 @@ ROUTERS: list[APIRouter] = [
     auth_router,
     checkpoint_router,
     company_router,
+    configuration_router,
     health_router,
     incident_capture_router,
     incident_router,
@@ -47,6 +50,7 @@ ROUTERS: list[APIRouter] = [
     media_upload_router,
     patrol_router,
     route_router,
+    schedule_router,
     site_plan_router,
     tracking_router,
     user_router,

@@ -29,13 +29,10 @@ from beatline.patrols.models import Patrol
 from beatline.routes.models import Route
 from beatline.routes.service import ROUTES_WITH_REVISIONS
 from beatline.schedules.models import Assignment, AssignmentStatus
+from beatline.schedules.rules import ASSIGNMENT_HORIZON, MAX_WINDOW_DURATION
 from beatline.zones.models import SitePlan, Zone
 from beatline.zones.schemas import SitePlanResponse
 from beatline.zones.service import CURRENT_ZONES, build_zone_response
-
-ASSIGNMENT_HORIZON = timedelta(days=14)
-# A day, plus the hour that a daylight-saving change can add.
-MAX_WINDOW_DURATION = timedelta(hours=25)
 
 
 def find_assignments(

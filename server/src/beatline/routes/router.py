@@ -8,7 +8,7 @@ from beatline.core.pagination import Page
 from beatline.core.records import create_record_once, get_record
 from beatline.routes import service
 from beatline.routes.models import Route
-from beatline.routes.schemas import RouteCreate, RouteQuery, RouteResponse, RouteUpdate
+from beatline.routes.schemas import RouteCreate, RouteQuery, RouteResponse
 
 router = APIRouter(prefix="/routes", tags=["routes"])
 
@@ -32,15 +32,3 @@ def list_routes(query: Annotated[RouteQuery, Query()], caller: AdminCaller) -> P
 def get_route(id: UUID, caller: AdminCaller) -> RouteResponse:
     with caller.begin_transaction() as session:
         return service.build_route_response(get_record(session, Route, id))
-
-
-@router.patch("/{id}")
-def update_route(id: UUID, body: RouteUpdate, caller: AdminCaller) -> RouteResponse:
-    with caller.begin_transaction() as session:
-        return service.build_route_response(service.update_route(session, id, body))
-
-
-@router.delete("/{id}", status_code=204)
-def archive_route(id: UUID, caller: AdminCaller) -> None:
-    with caller.begin_transaction() as session:
-        service.archive_route(session, id)

@@ -1,40 +1,60 @@
+"""Changes to single assignments.
+
+Every change to assignments or schedules locks the company's row first. That serialises it with
+generation, and with changes to a route's or user's state and to the time zone.
+"""
+
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from beatline.accounts.models import User, UserStatus
+from beatline.accounts.users import lock_company
 from beatline.audit.models import AuditAction
 from beatline.audit.service import log_change
-from beatline.core.clock import get_current_time
 from beatline.core.database import CompanySession
 from beatline.core.errors import FieldError
 from beatline.core.records import get_record, lock_record
 from beatline.routes.models import Route
-from beatline.schedules.models import Assignment
+from beatline.schedules.models import PERMANENT_CANCELLATION_REASONS, Assignment, CancellationReason
 from beatline.schedules.rules import compute_window
 from beatline.schedules.schemas import AssignmentCreate
 
 
-def create_assignment(
-    session: CompanySession, body: AssignmentCreate, timezone: ZoneInfo
-) -> Assignment:
-    route = get_record(session, Route, body.route_id)
-    user = lock_record(session, User, body.user_id)
-    if not route.active:
-        raise FieldError({"routeId": f"route {route.id} is not active"})
+def lock_assignable_user(session: CompanySession, user_id: UUID) -> User:
+    user = lock_record(session, User, user_id)
     if user.status is not UserStatus.ACTIVE:
         raise FieldError({"userId": f"user {user.id} is {user.status}"})
+    return user
+
+
+def get_assignable_route(session: CompanySession, route_id: UUID) -> Route:
+    route = get_record(session, Route, route_id)
+    if not route.active:
+        raise FieldError({"routeId": f"route {route.id} is not active"})
+    return route
+
+
+def create_assignment(session: CompanySession, body: AssignmentCreate) -> Assignment:
+    timezone = lock_company(session).zone_info
+    lock_assignable_user(session, body.user_id)
+    route = get_assignable_route(session, body.route_id)
 
     window = compute_window(body.date, body.window_start, body.window_end, timezone)
-    assignment = Assignment(**body.model_dump(), starts_at=window.starts_at, ends_at=window.ends_at)
+    assignment = Assignment(
+        **body.model_dump(),
+        occurrence_date=body.date,
+        starts_at=window.starts_at,
+        ends_at=window.ends_at,
+    )
     session.add(assignment)
     log_change(session, AuditAction.CREATED, "assignments", assignment.id, route.name)
     return assignment
 
 
 def cancel_assignment(session: CompanySession, assignment_id: UUID) -> None:
+    lock_company(session)
     assignment = lock_record(session, Assignment, assignment_id)
-    if assignment.cancelled_at is None:
-        assignment.cancelled_at = get_current_time()
+    if assignment.cancellation_reason not in PERMANENT_CANCELLATION_REASONS:
+        assignment.cancel(CancellationReason.MANUAL)
         log_change(
             session, AuditAction.CANCELLED, "assignments", assignment.id, assignment.route_name
         )
