@@ -20,18 +20,17 @@ from beatline.schedules.models import PERMANENT_CANCELLATION_REASONS, Assignment
 from beatline.schedules.rules import MAX_WINDOW_DURATION
 from beatline.schedules.schemas import AssignmentGroup, UserWeek, WeekAssignment, WeekQuery
 
-# Leaves out the rows that a change of a schedule, route or user cancelled, unless a patrol used one.
+# Leaves out unused rows that a change of a schedule, route or user cancelled.
 IS_SHOWN = or_(
     Assignment.cancelled_at.is_(None),
     Assignment.cancellation_reason.in_(PERMANENT_CANCELLATION_REASONS),
-    Patrol.id.is_not(None),
+    Assignment.has_patrol,
 )
 
 
 def build_week_condition(
     session: CompanySession, query: WeekQuery, timezone: ZoneInfo
 ) -> ColumnElement[bool]:
-    """Match the assignments of the week. Requires an outer join from Assignment to Patrol."""
     last_date = query.start_date + timedelta(days=6)
     condition = and_(
         IS_SHOWN,
@@ -52,7 +51,6 @@ def select_users(
     # Unlike EXISTS, a scalar subquery is never materialised for all users at once.
     is_listed: ColumnElement[bool] = (
         select(Assignment.id)
-        .outerjoin(Patrol, Patrol.assignment_id == Assignment.id)
         .where(Assignment.user_id == User.id, week_condition)
         .limit(1)
         .scalar_subquery()

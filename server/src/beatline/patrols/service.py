@@ -96,6 +96,7 @@ def start_patrol(context: CaptureContext, body: PatrolStart) -> Patrol:
         require_unused_assignment(session, assignment.id)
         configuration_at = get_configuration_time(body.started_at, body.snapshot_at)
         apply_assignment(session, patrol, assignment, configuration_at)
+        assignment.has_patrol = True
     session.add(patrol)
     update_timeline_ends(session, shift)
     return patrol

@@ -60,12 +60,12 @@ def find_recent_assignments(
     ).all()
 
 
-def is_window_cancelled(window: Window, cancelled_windows: Sequence[Window]) -> bool:
-    """Compare by midpoint, so that a cancellation outlasts an edit of the times or interval."""
-    return any(other.starts_at <= window.midpoint < other.ends_at for other in cancelled_windows)
+def is_window_excluded(window: Window, excluded_windows: Sequence[Window]) -> bool:
+    """Compare by midpoint, so that an exclusion outlasts an edit of the times or interval."""
+    return any(other.starts_at <= window.midpoint < other.ends_at for other in excluded_windows)
 
 
-def is_window_served(window: Window, opened_windows: Sequence[Window], now: datetime) -> bool:
+def overlaps_opened_window(window: Window, opened_windows: Sequence[Window], now: datetime) -> bool:
     """Return whether `window` is open and overlaps one that opened under an earlier rule."""
     return window.starts_at <= now and any(
         other.ends_at > window.starts_at for other in opened_windows
@@ -99,14 +99,17 @@ def synchronize_assignments(
     expected_windows = compute_expected_windows(schedule, now, timezone)
 
     matching_assignments: dict[Window, Assignment] = {}
-    cancelled_windows: list[Window] = []
+    # Windows that an admin cancelled or reassigned, or whose patrol started early.
+    excluded_windows: list[Window] = []
     opened_windows: list[Window] = []
     for assignment in find_recent_assignments(session, schedule, now):
         window = Window(assignment.starts_at, assignment.ends_at)
         if assignment.cancellation_reason in PERMANENT_CANCELLATION_REASONS:
-            cancelled_windows.append(window)
+            excluded_windows.append(window)
         elif window.starts_at <= now and assignment.cancelled_at is None:
             opened_windows.append(window)
+        elif assignment.has_patrol:
+            excluded_windows.append(window)
         elif (
             window in expected_windows
             and assignment.user_id == schedule.user_id
@@ -114,13 +117,12 @@ def synchronize_assignments(
         ):
             matching_assignments[window] = assignment
         elif assignment.cancelled_at is None:
-            # If a patrol started early, it still determines the status.
             assignment.cancel(CancellationReason.SCHEDULE_CHANGED)
 
     for window, occurrence_date in expected_windows.items():
-        if is_window_cancelled(window, cancelled_windows):
+        if is_window_excluded(window, excluded_windows):
             continue
-        if is_window_served(window, opened_windows, now):
+        if overlaps_opened_window(window, opened_windows, now):
             continue
         if window in matching_assignments:
             matching_assignments[window].restore()

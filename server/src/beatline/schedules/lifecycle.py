@@ -31,7 +31,7 @@ def cancel_unended_assignments(
     """Also give `reason` to suspended assignments, so that their route does not restore them."""
     session.execute(
         update(Assignment)
-        .where(condition, build_unended_condition())
+        .where(condition, build_unended_condition(), ~Assignment.has_patrol)
         .where(or_(Assignment.cancelled_at.is_(None), IS_SUSPENDED))
         .values(cancelled_at=get_current_time(), cancellation_reason=reason)
     )
@@ -84,7 +84,7 @@ def move_assignments_to_timezone(session: CompanySession, timezone: ZoneInfo) ->
     future_assignments = session.execute(
         select(
             Assignment.id, Assignment.date, Assignment.window_start, Assignment.window_end
-        ).where(Assignment.starts_at > now)
+        ).where(Assignment.starts_at > now, ~Assignment.has_patrol)
     )
     ids_by_window: defaultdict[Window, list[UUID]] = defaultdict(list)
     for assignment_id, local_date, window_start, window_end in future_assignments:

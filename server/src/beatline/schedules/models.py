@@ -85,6 +85,8 @@ class Assignment(UserRecord):
     ends_at: Mapped[datetime.datetime]
     cancelled_at: Mapped[datetime.datetime | None]
     cancellation_reason: Mapped[CancellationReason | None]
+    # Set by the patrol's start, so that this package can leave a started assignment unchanged.
+    has_patrol: Mapped[bool] = mapped_column(default=False)
 
     route: Mapped[Route] = relationship()
 

@@ -529,37 +529,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "assignments",
-        sa.Column("id", sa.BINARY(length=16), nullable=False),
-        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
-        sa.Column("company_id", sa.BINARY(length=16), nullable=False),
-        sa.Column("route_id", sa.BINARY(length=16), nullable=False),
-        sa.Column("date", sa.Date(), nullable=False),
-        sa.Column("window_start", sa.Time(), nullable=False),
-        sa.Column("window_end", sa.Time(), nullable=False),
-        sa.Column("starts_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("ends_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("cancelled_at", mysql.DATETIME(fsp=6), nullable=True),
-        sa.ForeignKeyConstraint(["route_id"], ["routes.id"], name=op.f("fk_assignments_route_id")),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_assignments_user_id")),
-        sa.PrimaryKeyConstraint("id"),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_unicode_520_ci",
-        mysql_engine="InnoDB",
-    )
-    op.create_index(
-        op.f("ix_assignments_company_id_starts_at"),
-        "assignments",
-        ["company_id", "starts_at"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_assignments_user_id_starts_at"),
-        "assignments",
-        ["user_id", "starts_at"],
-        unique=False,
-    )
-    op.create_table(
         "attendance",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
         sa.Column("user_id", sa.BINARY(length=16), nullable=False),
@@ -743,6 +712,34 @@ def upgrade() -> None:
         mysql_engine="InnoDB",
     )
     op.create_table(
+        "schedules",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("company_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("route_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("weekdays", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("window_start", sa.Time(), nullable=False),
+        sa.Column("window_end", sa.Time(), nullable=False),
+        sa.Column("repeat_interval_minutes", sa.Integer(), nullable=True),
+        sa.Column("generated_through", sa.Date(), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("archived_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["route_id"], ["routes.id"], name=op.f("fk_schedules_route_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_schedules_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        mysql_engine="InnoDB",
+    )
+    op.create_index(
+        op.f("ix_schedules_company_id_created_at"),
+        "schedules",
+        ["company_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "shift_tracks",
         sa.Column("company_id", sa.BINARY(length=16), nullable=False),
         sa.Column("shift_id", sa.BINARY(length=16), nullable=False),
@@ -804,6 +801,63 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_zone_events_user_id_at"), "zone_events", ["user_id", "at"], unique=False
+    )
+    op.create_table(
+        "assignments",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("company_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("route_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("schedule_id", sa.BINARY(length=16), nullable=True),
+        sa.Column("occurrence_date", sa.Date(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("window_start", sa.Time(), nullable=False),
+        sa.Column("window_end", sa.Time(), nullable=False),
+        sa.Column("starts_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("ends_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("cancelled_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "cancellation_reason",
+            sa.Enum(
+                "manual",
+                "reassigned",
+                "scheduleChanged",
+                "routeDeactivated",
+                "userDeactivated",
+                name="cancellationreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("has_patrol", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["route_id"], ["routes.id"], name=op.f("fk_assignments_route_id")),
+        sa.ForeignKeyConstraint(
+            ["schedule_id"], ["schedules.id"], name=op.f("fk_assignments_schedule_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_assignments_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        mysql_engine="InnoDB",
+    )
+    op.create_index(
+        op.f("ix_assignments_company_id_starts_at"),
+        "assignments",
+        ["company_id", "starts_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_assignments_schedule_id_ends_at"),
+        "assignments",
+        ["schedule_id", "ends_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_assignments_user_id_starts_at"),
+        "assignments",
+        ["user_id", "starts_at"],
+        unique=False,
     )
     op.create_table(
         "patrols",
