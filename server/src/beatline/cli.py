@@ -15,9 +15,10 @@ from beatline.accounts import companies, users
 from beatline.accounts.schemas import CompanyCreate
 from beatline.core.database import Database
 from beatline.core.errors import ApiError
+from beatline.core.logs import LOGGING_CONFIG
 from beatline.core.settings import DatabaseSettings, Settings
 from beatline.core.validation import build_field_error
-from beatline.migrations.runner import upgrade_database
+from beatline.migrations.runner import SchemaVersionError, require_current_schema, upgrade_database
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
@@ -43,8 +44,8 @@ def report_errors() -> Iterator[None]:
     except ValidationError as error:
         reasons = format_validation_error(error, lambda name: f"--{name.replace('_', '-')}")
         raise click.ClickException(reasons) from error
-    except ApiError as error:
-        raise click.ClickException(error.message) from error
+    except (ApiError, SchemaVersionError) as error:
+        raise click.ClickException(str(error)) from error
     except OperationalError as error:
         raise click.ClickException(f"Cannot use DATABASE_URL: {error.orig}") from error
     except ProgrammingError as error:
@@ -72,13 +73,15 @@ def migrate_database() -> None:
 @click.option("--workers", default=1, type=click.IntRange(min=1), show_default=True)
 def serve_api(host: str, port: int, workers: int) -> None:
     """Serve the API and the dashboard."""
-    load_settings(Settings)
+    require_current_schema(load_settings(Settings).database_url)
     uvicorn.run(
         "beatline.app.factory:create_app_from_environment",
         factory=True,
         host=host,
         port=port,
         workers=workers,
+        log_config=LOGGING_CONFIG,
+        server_header=False,
         # Longer than the 30 s between a phone's fixes, so that it reuses its connection.
         timeout_keep_alive=75,
         timeout_graceful_shutdown=10,

@@ -5,7 +5,9 @@ from fastapi import APIRouter, Request, Response
 from beatline.accounts import sessions
 from beatline.accounts.caller import require_active_account, require_admin_role
 from beatline.accounts.dependencies import SESSION_COOKIE_NAME, ActiveCaller, AuthenticatedCaller
+from beatline.accounts.origins import require_same_origin
 from beatline.accounts.schemas import LoginRequest, LoginResponse, PasswordChange, UserResponse
+from beatline.accounts.throttling import ThrottledVerifier
 from beatline.accounts.tokens import encode_token
 from beatline.core.dependencies import AppDatabase, AppSettings
 
@@ -16,8 +18,10 @@ router = APIRouter(tags=["auth"])
 
 
 @router.post("/auth/login")
-def log_in(body: LoginRequest, database: AppDatabase, settings: AppSettings) -> LoginResponse:
-    user = sessions.verify_credentials(database, body)
+def log_in(
+    body: LoginRequest, verifier: ThrottledVerifier, database: AppDatabase, settings: AppSettings
+) -> LoginResponse:
+    user = sessions.verify_credentials(database, verifier, body)
     login_session = sessions.create_login_session(database, user)
     return LoginResponse(
         token=encode_token(settings, login_session.id), user=UserResponse.model_validate(user)
@@ -29,11 +33,13 @@ def log_in_to_dashboard(
     body: LoginRequest,
     request: Request,
     response: Response,
+    verifier: ThrottledVerifier,
     database: AppDatabase,
     settings: AppSettings,
 ) -> UserResponse:
     """Sign an admin in with an HttpOnly cookie instead of a bearer token."""
-    user = sessions.verify_credentials(database, body)
+    require_same_origin(request)
+    user = sessions.verify_credentials(database, verifier, body)
     require_admin_role(user)
     login_session = sessions.create_login_session(database, user)
     response.set_cookie(
@@ -48,10 +54,12 @@ def log_in_to_dashboard(
 
 
 @router.post("/auth/change-password", status_code=204)
-def change_password(body: PasswordChange, caller: AuthenticatedCaller) -> None:
+def change_password(
+    body: PasswordChange, caller: AuthenticatedCaller, verifier: ThrottledVerifier
+) -> None:
     """Set the caller's password and end their other sessions."""
     require_active_account(caller)
-    sessions.change_password(caller, body)
+    sessions.change_password(caller, verifier, body)
 
 
 @router.post("/auth/logout", status_code=204)

@@ -15,6 +15,7 @@ from beatline.accounts.caller import (
     require_chosen_password,
     require_undeleted_account,
 )
+from beatline.accounts.origins import require_same_origin
 from beatline.accounts.sessions import load_caller
 from beatline.accounts.tokens import decode_session_id
 from beatline.core.dependencies import get_database, get_settings
@@ -27,6 +28,7 @@ def read_session_id(connection: HTTPConnection, settings: Settings) -> UUID:
     """Read the bearer token, or without one the dashboard's cookie."""
     scheme, token = get_authorization_scheme_param(connection.headers.get("Authorization"))
     if scheme.lower() != "bearer":
+        require_same_origin(connection)
         token = connection.cookies.get(SESSION_COOKIE_NAME, "")
     return decode_session_id(settings, token)
 

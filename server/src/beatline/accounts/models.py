@@ -3,11 +3,12 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
+from pydantic import TypeAdapter
+from sqlalchemy import BINARY, ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
 from beatline.core.clock import get_current_time
-from beatline.core.column_types import EmptyAsNullString
+from beatline.core.column_types import EmptyAsNullString, TypedJson
 from beatline.core.models import Base, Record
 
 
@@ -86,3 +87,14 @@ class LoginSession(UserRecord):
     expires_at: Mapped[datetime]
     # Set when the user is deactivated and never cleared: the session can then only upload.
     deactivated_at: Mapped[datetime | None]
+
+
+class LoginThrottle(Base):
+    """The recent failed sign-ins for one account from one address."""
+
+    __tablename__ = "login_throttles"
+
+    # An HMAC of the company code, employee ID and address, so that none is stored in clear.
+    key: Mapped[bytes] = mapped_column(BINARY(32), primary_key=True)
+    failure_times: Mapped[list[datetime]] = mapped_column(TypedJson(TypeAdapter(list[datetime])))
+    expires_at: Mapped[datetime]

@@ -7,8 +7,9 @@ from sqlalchemy import delete, select, update
 
 from beatline.accounts.caller import AccountInactiveError, Caller
 from beatline.accounts.models import Company, LoginSession, User, UserStatus
-from beatline.accounts.passwords import hash_password, verify_password
+from beatline.accounts.passwords import hash_password
 from beatline.accounts.schemas import LoginRequest, PasswordChange
+from beatline.accounts.throttling import PasswordVerifier
 from beatline.accounts.tokens import UnauthenticatedError
 from beatline.core.clock import get_current_time
 from beatline.core.database import CompanySession, Database
@@ -28,7 +29,9 @@ class InvalidCredentialsError(ApiError):
         )
 
 
-def verify_credentials(database: Database, credentials: LoginRequest) -> User:
+def verify_credentials(
+    database: Database, verifier: PasswordVerifier, credentials: LoginRequest
+) -> User:
     with database.begin_unscoped_transaction() as session:
         user = session.scalar(
             select(User)
@@ -36,8 +39,11 @@ def verify_credentials(database: Database, credentials: LoginRequest) -> User:
             .where(Company.code == credentials.company_code)
             .where(User.employee_id == credentials.employee_id)
         )
-    is_password_correct = verify_password(
-        credentials.password, user.password_hash if user else None
+    is_password_correct = verifier.verify_password(
+        credentials.company_code,
+        credentials.employee_id,
+        credentials.password,
+        user.password_hash if user else None,
     )
     if user is None or not is_password_correct:
         raise InvalidCredentialsError
@@ -114,8 +120,13 @@ def restrict_user_sessions(
     )
 
 
-def change_password(caller: Caller, change: PasswordChange) -> None:
-    if not verify_password(change.current_password, caller.user.password_hash):
+def change_password(caller: Caller, verifier: PasswordVerifier, change: PasswordChange) -> None:
+    if not verifier.verify_password(
+        caller.company.code,
+        caller.user.employee_id,
+        change.current_password,
+        caller.user.password_hash,
+    ):
         raise FieldError({"currentPassword": "is incorrect"})
     if change.new_password == change.current_password:
         raise FieldError({"newPassword": "must differ from currentPassword"})

@@ -23,7 +23,7 @@ def build_error_response(error: ApiError) -> JSONResponse:
     content: dict[str, object] = {"code": error.code, "message": error.message}
     if isinstance(error, FieldError):
         content["fields"] = error.fields
-    return JSONResponse(content, error.status_code)
+    return JSONResponse(content, error.status_code, error.headers)
 
 
 def build_body_limit_response(max_size_bytes: int) -> JSONResponse:

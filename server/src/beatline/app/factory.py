@@ -10,6 +10,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from beatline.app.api import create_api
 from beatline.app.body_limit import BodyLimitMiddleware
 from beatline.app.dashboard import mount_dashboard
+from beatline.app.security_headers import SecurityHeadersMiddleware
 from beatline.core.database import Database
 from beatline.core.settings import Settings
 from beatline.live.broadcaster import Broadcaster
@@ -30,6 +31,7 @@ def create_app(settings: Settings) -> FastAPI:
     app = create_api(lifespan=lambda _: open_resources(settings))
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(SecurityHeadersMiddleware)
     mount_dashboard(app, settings)
     return app
 

@@ -21,6 +21,7 @@ class ApiError(Exception):
         self.status_code = status_code
         self.code = code
         self.message = message
+        self.headers: dict[str, str] = {}
 
 
 class NotFoundError(ApiError):

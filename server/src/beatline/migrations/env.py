@@ -9,13 +9,13 @@ from sqlalchemy import TypeDecorator
 from beatline.core.database import create_database_engine
 from beatline.core.models import Base
 from beatline.core.settings import DatabaseSettings
-from beatline.core.tables import import_all_models
+from beatline.core.tables import TEXT_COLLATION, import_all_models
 
 # Set on each table, so that behaviour does not depend on the server's or database's defaults.
 TABLE_OPTIONS = {
     "mysql_engine": "InnoDB",
     "mysql_charset": "utf8mb4",
-    "mysql_collate": "utf8mb4_unicode_520_ci",
+    "mysql_collate": TEXT_COLLATION,
 }
 
 

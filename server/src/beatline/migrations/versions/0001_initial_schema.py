@@ -82,6 +82,16 @@ def upgrade() -> None:
         mysql_engine="InnoDB",
     )
     op.create_table(
+        "login_throttles",
+        sa.Column("key", sa.BINARY(length=32), nullable=False),
+        sa.Column("failure_times", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("key"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        mysql_engine="InnoDB",
+    )
+    op.create_table(
         "pending_emails",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
         sa.Column("company_id", sa.BINARY(length=16), nullable=False),
