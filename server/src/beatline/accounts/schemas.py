@@ -1,3 +1,4 @@
+import re
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
@@ -6,8 +7,21 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
 from beatline.accounts.models import Role, UserStatus
+from beatline.accounts.tile_urls import validate_tile_url
 from beatline.core.pagination import PageQuery
 from beatline.core.schemas import Name, Schema, ShortText
+
+# A number becomes a tel: link, so it admits no letters and no dialling commands such as * or #.
+PHONE_NUMBER_PATTERN = re.compile(r"\(?\+?[ (]*([0-9][ ()./-]*){2,}")
+
+
+def validate_phone_number(phone_number: str) -> str:
+    if phone_number and not PHONE_NUMBER_PATTERN.fullmatch(phone_number):
+        raise ValueError(
+            "must be digits, with an optional leading + and spaces or ( ) . / - between them, "
+            f"got {phone_number!r}"
+        )
+    return phone_number
 
 
 def validate_timezone(timezone: str) -> str:
@@ -17,9 +31,15 @@ def validate_timezone(timezone: str) -> str:
 
 
 Identifier = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=64)]
-PhoneNumber = Annotated[str, StringConstraints(strip_whitespace=True, max_length=40)]
+PhoneNumber = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, max_length=40),
+    AfterValidator(validate_phone_number),
+]
 Timezone = Annotated[Identifier, AfterValidator(validate_timezone)]
-TileUrl = Annotated[str, StringConstraints(strip_whitespace=True, max_length=500)]
+TileUrl = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=500), AfterValidator(validate_tile_url)
+]
 EnteredPassword = Annotated[str, StringConstraints(max_length=128)]
 
 

@@ -55,16 +55,22 @@ def require_other_active_admin(session: CompanySession, user_id: UUID) -> None:
         raise ApiError(409, "last_admin", f"User {user_id} is the company's last active admin")
 
 
-def create_user(session: CompanySession, body: UserCreate, temporary_password: str) -> User:
-    lock_company(session)
-    require_unused_employee_id(session, body.employee_id, body.id)
-    user = User(
-        **body.model_dump(),
-        password_hash=hash_password(temporary_password, TEMPORARY_PASSWORD_COST),
-    )
+def hash_temporary_password(temporary_password: str) -> str:
+    return hash_password(temporary_password, TEMPORARY_PASSWORD_COST)
+
+
+def add_user(session: CompanySession, body: UserCreate, password_hash: str) -> User:
+    """The caller must hold the company's lock, and have checked that the employee ID is unused."""
+    user = User(**body.model_dump(), password_hash=password_hash)
     session.add(user)
     log_change(session, AuditAction.CREATED, "users", user.id)
     return user
+
+
+def create_user(session: CompanySession, body: UserCreate, temporary_password: str) -> User:
+    lock_company(session)
+    require_unused_employee_id(session, body.employee_id, body.id)
+    return add_user(session, body, hash_temporary_password(temporary_password))
 
 
 def update_user(session: CompanySession, user_id: UUID, update: UserUpdate) -> User:
@@ -89,7 +95,7 @@ def reset_password(session: CompanySession, user_id: UUID) -> str:
     """End all of the user's sessions and return their new temporary password."""
     user = lock_editable_user(session, user_id)
     temporary_password = generate_temporary_password()
-    user.password_hash = hash_password(temporary_password, TEMPORARY_PASSWORD_COST)
+    user.password_hash = hash_temporary_password(temporary_password)
     user.must_change_password = True
     revoke_user_sessions(session, user.id)
     log_change(session, AuditAction.PASSWORD_RESET, "users", user.id)

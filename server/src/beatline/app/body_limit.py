@@ -4,6 +4,7 @@ from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
+from beatline.accounts.user_import.tables import MAX_IMPORT_SIZE_BYTES
 from beatline.app.error_handlers import build_body_limit_response
 from beatline.media.images import IMAGE_LIMITS, KILOBYTE, MEGABYTE
 
@@ -11,6 +12,7 @@ MAX_JSON_SIZE_BYTES = MEGABYTE
 MULTIPART_OVERHEAD_BYTES = 16 * KILOBYTE
 MAX_FILE_SIZE_BYTES_BY_PATH = {
     "/media": max(limits.max_size_bytes for limits in IMAGE_LIMITS.values()),
+    "/users/import": MAX_IMPORT_SIZE_BYTES,
 }
 
 

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from beatline.accounts.auth_router import router as auth_router
 from beatline.accounts.company_router import router as company_router
+from beatline.accounts.user_import.router import router as user_import_router
 from beatline.accounts.user_router import router as user_router
 from beatline.alerts.router import router as alert_router
 from beatline.app.health_router import router as health_router
@@ -53,6 +54,7 @@ ROUTERS: list[APIRouter] = [
     schedule_router,
     site_plan_router,
     tracking_router,
+    user_import_router,
     user_router,
     zone_router,
 ]

@@ -12,6 +12,9 @@ from beatline.core.flags import EvidenceFlag
 
 ValueT = TypeVar("ValueT")
 
+# The default of every table. It ignores letter case and accents.
+TEXT_COLLATION = "utf8mb4_unicode_520_ci"
+
 
 class BinaryUuid(TypeDecorator[UUID]):
     impl = BINARY(16)

@@ -9,9 +9,13 @@ from anyio import Semaphore
 from anyio.lowlevel import RunVar
 from fastapi import Response
 
-FileFormat = Literal["csv", "pdf"]
+FileFormat = Literal["csv", "pdf", "xlsx"]
 
-MEDIA_TYPES: dict[FileFormat, str] = {"csv": "text/csv", "pdf": "application/pdf"}
+MEDIA_TYPES: dict[FileFormat, str] = {
+    "csv": "text/csv",
+    "pdf": "application/pdf",
+    "xlsx": "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+}
 MAX_FILE_STEM_LENGTH = 100
 MAX_CONCURRENT_EXPORTS = 2
 

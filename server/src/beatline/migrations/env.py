@@ -6,6 +6,7 @@ from alembic import context
 from alembic.autogenerate.api import AutogenContext
 from sqlalchemy import TypeDecorator
 
+from beatline.core.column_types import TEXT_COLLATION
 from beatline.core.database import create_database_engine
 from beatline.core.models import Base
 from beatline.core.settings import DatabaseSettings
