@@ -13,16 +13,10 @@ from beatline.core.clock import get_current_time
 from beatline.core.database import CompanySession
 from beatline.schedules.generation import UNARCHIVED_SCHEDULES, synchronize_assignments
 from beatline.schedules.models import Assignment, CancellationReason, Schedule
-from beatline.schedules.rules import MAX_WINDOW_DURATION, Window, compute_window
+from beatline.schedules.rules import Window, compute_window
 from beatline.schedules.service import archive_schedule
 
 IS_SUSPENDED = Assignment.cancellation_reason == CancellationReason.ROUTE_DEACTIVATED
-
-
-def build_unended_condition() -> ColumnElement[bool]:
-    now = get_current_time()
-    # The bound on `starts_at` lets the statement use an index.
-    return (Assignment.ends_at > now) & (Assignment.starts_at > now - MAX_WINDOW_DURATION)
 
 
 def cancel_unended_assignments(
@@ -31,7 +25,7 @@ def cancel_unended_assignments(
     """Also give `reason` to suspended assignments, so that their route does not restore them."""
     session.execute(
         update(Assignment)
-        .where(condition, build_unended_condition(), ~Assignment.has_patrol)
+        .where(condition, Assignment.ends_at > get_current_time(), ~Assignment.has_patrol)
         .where(or_(Assignment.cancelled_at.is_(None), IS_SUSPENDED))
         .values(cancelled_at=get_current_time(), cancellation_reason=reason)
     )
@@ -63,7 +57,7 @@ def resume_route_assignments(session: CompanySession, route_id: UUID, timezone: 
     session.execute(
         update(Assignment)
         .where(Assignment.route_id == route_id, Assignment.schedule_id.is_(None))
-        .where(IS_SUSPENDED, build_unended_condition())
+        .where(IS_SUSPENDED, Assignment.ends_at > get_current_time())
         .values(cancelled_at=None, cancellation_reason=None)
     )
     schedules = session.scalars(UNARCHIVED_SCHEDULES.where(Schedule.route_id == route_id)).all()

@@ -70,6 +70,7 @@ class Assignment(UserRecord):
     __tablename__ = "assignments"
     __table_args__ = (
         Index(None, "company_id", "starts_at"),
+        Index(None, "company_id", "ends_at"),
         Index(None, "user_id", "starts_at"),
         Index(None, "schedule_id", "ends_at"),
     )

@@ -852,6 +852,12 @@ def upgrade() -> None:
         mysql_engine="InnoDB",
     )
     op.create_index(
+        op.f("ix_assignments_company_id_ends_at"),
+        "assignments",
+        ["company_id", "ends_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_assignments_company_id_starts_at"),
         "assignments",
         ["company_id", "starts_at"],
