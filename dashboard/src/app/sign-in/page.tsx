@@ -1,0 +1,17 @@
+'use client';
+
+import { type ReactNode, Suspense } from 'react';
+
+import { AuthPage } from '@/components/auth/auth-page';
+import { SignInForm } from '@/components/auth/sign-in-form';
+import { Skeleton } from '@/components/ui/skeleton';
+
+export default function SignInPage(): ReactNode {
+  return (
+    <AuthPage title="Sign in" description="For company admins. Guards use the phone app.">
+      <Suspense fallback={<Skeleton className="h-80" />}>
+        <SignInForm />
+      </Suspense>
+    </AuthPage>
+  );
+}

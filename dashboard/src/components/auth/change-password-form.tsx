@@ -1,0 +1,96 @@
+import { changePassword, type PasswordChange } from '@beatline/api-client';
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { object, ref, string } from 'yup';
+
+import { Button } from '@/components/ui/button';
+import { FormError } from '@/components/ui/form-field';
+import { TextField } from '@/components/ui/form-inputs';
+import { redirectOnAccessError } from '@/lib/access';
+import { getFieldErrors } from '@/lib/errors';
+import { setServerErrors } from '@/lib/forms';
+
+const schema = object({
+  currentPassword: string().required('Enter the password that you signed in with.'),
+  newPassword: string()
+    .required('Enter a new password.')
+    .min(8, 'Use at least 8 characters.')
+    .max(128, 'Use at most 128 characters.')
+    .test(
+      'differs',
+      'Choose a password that differs from the current one.',
+      (value, { parent }) => !value || value !== parent.currentPassword,
+    ),
+  confirmation: string()
+    .defined()
+    .oneOf([ref('newPassword')], "The passwords don't match."),
+});
+
+interface ChangePasswordFormProps {
+  currentPasswordLabel: string;
+  onChanged: () => void;
+}
+
+export function ChangePasswordForm({
+  currentPasswordLabel,
+  onChanged,
+}: ChangePasswordFormProps): ReactNode {
+  const form = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
+  });
+  const { errors, isReady, isSubmitting, isSubmitSuccessful } = form.formState;
+
+  async function savePassword({ currentPassword, newPassword }: PasswordChange): Promise<void> {
+    try {
+      await changePassword({ body: { currentPassword, newPassword } });
+      onChanged();
+    } catch (error) {
+      redirectOnAccessError(error);
+      if (getFieldErrors(error).currentPassword) {
+        form.setError(
+          'currentPassword',
+          { message: 'This password is wrong.' },
+          { shouldFocus: true },
+        );
+      } else {
+        setServerErrors(form, error);
+      }
+    }
+  }
+
+  return (
+    <form method="post" noValidate onSubmit={form.handleSubmit(savePassword)}>
+      {/* The page is prerendered, and hydration would discard text typed before it. */}
+      <fieldset disabled={!isReady} className="grid gap-4">
+        <FormError message={errors.root?.message} />
+        <TextField
+          control={form.control}
+          name="currentPassword"
+          label={currentPasswordLabel}
+          type="password"
+          autoComplete="current-password"
+        />
+        <TextField
+          control={form.control}
+          name="newPassword"
+          label="New password"
+          hint="At least 8 characters."
+          type="password"
+          autoComplete="new-password"
+        />
+        <TextField
+          control={form.control}
+          name="confirmation"
+          label="Repeat new password"
+          type="password"
+          autoComplete="new-password"
+        />
+        <Button type="submit" className="mt-2 h-10" isLoading={isSubmitting || isSubmitSuccessful}>
+          Save password
+        </Button>
+      </fieldset>
+    </form>
+  );
+}

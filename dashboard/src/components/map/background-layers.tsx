@@ -1,0 +1,59 @@
+import type { SitePlanResponse } from '@beatline/api-client';
+import { gridLayer, latLngBounds } from 'leaflet';
+import { memo, type ReactNode, useEffect } from 'react';
+import { ImageOverlay, Pane, TileLayer, useMap } from 'react-leaflet';
+
+import { getSitePlanExtent } from '@/lib/map-geometry';
+import { useCompany } from '@/lib/session';
+
+import { useToLatLng } from './projection';
+
+const MAX_TILE_ZOOM = 19;
+// Between Leaflet's tile pane (200) and its vector pane (400).
+const SITE_PLAN_PANE_STYLE = { zIndex: 300 };
+
+const SitePlanOverlay = memo(function SitePlanOverlay({
+  plan,
+}: {
+  plan: SitePlanResponse;
+}): ReactNode {
+  const bounds = latLngBounds(getSitePlanExtent(plan).map(useToLatLng()));
+  return (
+    <ImageOverlay
+      url={plan.imageUrl}
+      bounds={bounds}
+      alt={`Site plan: ${plan.name}`}
+      className="map-imagery"
+    />
+  );
+});
+
+/** From the bottom: a grid, the company's tiles if it has a tile URL, and the site plans. */
+export function BackgroundLayers({ sitePlans }: { sitePlans: SitePlanResponse[] }): ReactNode {
+  const map = useMap();
+  const { tileUrl } = useCompany();
+
+  useEffect(() => {
+    const grid = gridLayer({ className: 'map-grid', zIndex: 0 }).addTo(map);
+    return () => void grid.remove();
+  }, [map]);
+
+  return (
+    <>
+      {tileUrl && (
+        <TileLayer
+          url={tileUrl}
+          maxNativeZoom={MAX_TILE_ZOOM}
+          maxZoom={map.getMaxZoom()}
+          referrerPolicy="strict-origin"
+          className="map-imagery"
+        />
+      )}
+      <Pane name="sitePlans" style={SITE_PLAN_PANE_STYLE}>
+        {sitePlans.map(plan => (
+          <SitePlanOverlay key={plan.id} plan={plan} />
+        ))}
+      </Pane>
+    </>
+  );
+}

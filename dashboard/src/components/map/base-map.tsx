@@ -1,0 +1,79 @@
+// Leaflet reads `window` on import. Load a component that imports this file with
+// `dynamic(..., { ssr: false })`.
+
+import 'leaflet/dist/leaflet.css';
+import './map.css';
+
+import type { ReactNode } from 'react';
+import { MapContainer, ScaleControl } from 'react-leaflet';
+
+import { cn } from '@/lib/class-names';
+import { getCentralMeridian, getSitePlanExtent, getZoneExtent } from '@/lib/map-geometry';
+import { useSitePlans, useSites } from '@/lib/query/configuration';
+
+import { BackgroundLayers } from './background-layers';
+import { CentralMeridianContext } from './projection';
+import { ViewControls, type ViewControlsProps } from './view-controls';
+
+const MAX_ZOOM = 21;
+
+interface BaseMapProps extends Partial<ViewControlsProps> {
+  label: string;
+  /** A site plan to leave out, because the caller draws it. */
+  hiddenSitePlanId?: string;
+  /** Absolutely positioned elements above the map. Their events do not reach it. */
+  overlay?: ReactNode;
+  className?: string;
+  /** react-leaflet layers. */
+  children?: ReactNode;
+}
+
+/** Fills its parent. Without `fitPositions`, it shows the company's sites and site plans. */
+export function BaseMap({
+  label,
+  fitPositions = [],
+  fitKey = '',
+  fitPadding,
+  hiddenSitePlanId,
+  overlay,
+  className,
+  children,
+}: BaseMapProps): ReactNode {
+  const sites = useSites();
+  const sitePlans = useSitePlans().data ?? [];
+  const hasOwnExtent = fitPositions.length > 0;
+  const companyExtent =
+    sites.length > 0 ? sites.flatMap(getZoneExtent) : sitePlans.flatMap(getSitePlanExtent);
+  const extent = hasOwnExtent ? fitPositions : companyExtent;
+
+  return (
+    <section
+      aria-label={label}
+      className={cn('base-map relative isolate size-full min-w-0 overflow-hidden', className)}
+    >
+      <div className="absolute inset-0 isolate">
+        <MapContainer
+          center={[25, 0]}
+          zoom={2}
+          minZoom={1}
+          maxZoom={MAX_ZOOM}
+          zoomSnap={0.1}
+          zoomControl={false}
+          attributionControl={false}
+        >
+          <CentralMeridianContext value={getCentralMeridian(extent)}>
+            <ViewControls
+              fitPositions={extent}
+              fitKey={`${hasOwnExtent}:${fitKey}`}
+              fitPadding={fitPadding}
+            />
+            <BackgroundLayers sitePlans={sitePlans.filter(plan => plan.id !== hiddenSitePlanId)} />
+            <ScaleControl position="bottomleft" imperial={false} />
+            {children}
+          </CentralMeridianContext>
+        </MapContainer>
+      </div>
+      {overlay}
+    </section>
+  );
+}

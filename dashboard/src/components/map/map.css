@@ -1,0 +1,49 @@
+/* Leaflet's own rules are in no cascade layer, so Tailwind's utilities cannot override them. */
+.base-map .leaflet-container {
+  height: 100%;
+  background: var(--color-map-background);
+  font: inherit;
+  outline-offset: -2px;
+}
+
+.base-map .map-grid .leaflet-tile {
+  background-image:
+    linear-gradient(var(--color-border) 1px, transparent 1px),
+    linear-gradient(90deg, var(--color-border) 1px, transparent 1px);
+  background-size: 64px 64px;
+}
+
+.base-map .leaflet-control-scale-line {
+  border-color: var(--color-muted);
+  border-radius: 0 0 4px 4px;
+  background: var(--color-surface);
+  color: var(--color-foreground);
+  font-size: 11px;
+  text-shadow: none;
+}
+
+.base-map .leaflet-tooltip {
+  max-width: 18rem;
+  overflow: hidden;
+  padding: 4px 8px;
+  border: 0;
+  border-radius: 8px;
+  background: var(--color-foreground);
+  color: var(--color-background);
+  font-size: 12px;
+  text-overflow: ellipsis;
+}
+
+.base-map .leaflet-tooltip::before {
+  display: none;
+}
+
+.base-map path.leaflet-interactive:focus:not(:focus-visible) {
+  outline: none;
+}
+
+@media (prefers-color-scheme: dark) {
+  .base-map .map-imagery {
+    filter: invert(0.93) hue-rotate(180deg);
+  }
+}

@@ -1,0 +1,61 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+
+import { getErrorMessage } from '@/lib/errors';
+import type { PagedRows } from '@/lib/query/use-paged-query';
+
+import { Card } from './card';
+import { ErrorState } from './error-state';
+import { Notice } from './notice';
+import { Pagination } from './pagination';
+import { ListSkeleton } from './skeleton';
+import { Table, type TableProps } from './table';
+
+export type { Column } from './table';
+
+export interface DataTableProps<Row> extends Omit<TableProps<Row>, 'rows'>, PagedRows<Row> {
+  emptyState: ReactNode;
+}
+
+/** One page of rows, with the loading, empty and error states. */
+export function DataTable<Row>({
+  rows,
+  isPlaceholder,
+  error,
+  onRetry,
+  pagination,
+  emptyState,
+  ...tableProps
+}: DataTableProps<Row>): ReactNode {
+  const cardRef = useRef<HTMLDivElement>(null);
+  const pageIndex = pagination?.pageIndex ?? 0;
+  const previousPageIndex = useRef(pageIndex);
+  useEffect(() => {
+    if (previousPageIndex.current !== pageIndex) {
+      previousPageIndex.current = pageIndex;
+      cardRef.current?.querySelector('thead')?.scrollIntoView({ block: 'nearest' });
+    }
+  }, [pageIndex]);
+
+  if (!rows) {
+    return (
+      <Card className="p-0">
+        {error ? <ErrorState error={error} onRetry={onRetry} /> : <ListSkeleton />}
+      </Card>
+    );
+  }
+  return (
+    <Card
+      ref={cardRef}
+      aria-busy={isPlaceholder}
+      className="overflow-hidden p-0 transition-opacity aria-busy:opacity-60"
+    >
+      {Boolean(error) && (
+        <Notice tone="warning" role="status" className="rounded-none">
+          This list may be out of date. {getErrorMessage(error)}
+        </Notice>
+      )}
+      {rows.length > 0 ? <Table rows={rows} {...tableProps} /> : emptyState}
+      {pagination && <Pagination {...pagination} />}
+    </Card>
+  );
+}

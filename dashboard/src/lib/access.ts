@@ -1,0 +1,58 @@
+// A session starts and ends with a full page load, which discards the query cache and all stores.
+
+import { logOut } from '@beatline/api-client';
+import { toast } from 'sonner';
+
+import { getErrorCode, getErrorMessage } from './errors';
+import { BASE_PATH, getSafeReturnPath } from './paths';
+
+const SIGN_IN_PATH = `${BASE_PATH}/sign-in/`;
+const CHANGE_PASSWORD_PATH = `${BASE_PATH}/change-password/`;
+
+function getReturnPath(): string {
+  const { pathname, search } = window.location;
+  const isAuthPage = [SIGN_IN_PATH, CHANGE_PASSWORD_PATH].includes(pathname.replace(/\/?$/, '/'));
+  return getSafeReturnPath(
+    isAuthPage ? new URLSearchParams(search).get('next') : pathname + search,
+  );
+}
+
+function openAuthPage(path: string, params: Record<string, string> = {}): void {
+  window.location.replace(`${path}?${new URLSearchParams({ next: getReturnPath(), ...params })}`);
+}
+
+export function openReturnPath(): void {
+  window.location.replace(getReturnPath());
+}
+
+export function openChangePassword(): void {
+  openAuthPage(CHANGE_PASSWORD_PATH);
+}
+
+export function isAccessError(error: unknown): boolean {
+  return ['unauthenticated', 'account_inactive', 'forbidden', 'password_change_required'].includes(
+    getErrorCode(error) ?? '',
+  );
+}
+
+export function redirectOnAccessError(error: unknown): void {
+  const code = getErrorCode(error);
+  if (code === 'password_change_required') {
+    openChangePassword();
+  } else if (code && isAccessError(error)) {
+    openAuthPage(SIGN_IN_PATH, code === 'unauthenticated' ? {} : { reason: code });
+  }
+}
+
+/** Only the server can clear the HttpOnly cookie, so a failed request leaves the admin signed in. */
+export async function signOut(): Promise<void> {
+  try {
+    await logOut();
+  } catch (error) {
+    if (getErrorCode(error) !== 'unauthenticated') {
+      toast.error('You are still signed in', { description: getErrorMessage(error) });
+      return;
+    }
+  }
+  window.location.replace(SIGN_IN_PATH);
+}

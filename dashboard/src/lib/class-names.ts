@@ -1,0 +1,11 @@
+import { type ClassValue, clsx } from 'clsx';
+import { extendTailwindMerge } from 'tailwind-merge';
+
+const mergeTailwindClasses = extendTailwindMerge({
+  extend: { theme: { radius: ['control', 'card'], shadow: ['card', 'floating'] } },
+});
+
+/** Join class names. Of two conflicting Tailwind classes, the later one wins. */
+export function cn(...classNames: ClassValue[]): string {
+  return mergeTailwindClasses(clsx(classNames));
+}

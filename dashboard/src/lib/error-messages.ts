@@ -1,0 +1,18 @@
+/** What an admin reads for each of the API's error codes, in alphabetical order. */
+export const ERROR_MESSAGES: Partial<Record<string, string>> = {
+  account_inactive: 'Account inactive – contact your admin',
+  employee_id_taken: 'Another employee already has this employee ID.',
+  export_too_large: 'This is too much for one file. Narrow the filters and try again.',
+  forbidden: 'The dashboard is for admins. Guards sign in on the phone app.',
+  id_conflict: "This couldn't be saved. Reload the page and try again.",
+  internal_error: 'The server had a problem. Try again in a moment.',
+  invalid_credentials: 'The company code, employee ID or password is wrong.',
+  last_admin: 'Your company needs at least one active admin. Make someone else an admin first.',
+  not_found: "This record doesn't exist or has been removed.",
+  password_change_required: 'Choose a new password to continue.',
+  payload_too_large: 'This is too large to upload.',
+  service_unavailable: 'The server is busy or restarting. Try again in a moment.',
+  unauthenticated: 'You have been signed out. Sign in again.',
+  user_deleted: "This employee's data has been deleted, so they can't be changed.",
+  validation_error: "Some of the details aren't valid. Check them and try again.",
+};

@@ -1,0 +1,37 @@
+export const MIN_COOLDOWN_MS = 1000;
+export const MAX_COOLDOWN_MS = 15_000;
+const COOLDOWN_FACTOR = 10;
+
+/**
+ * Throttle `refreshTag` for each tag. The first request runs at once, and those that follow merge
+ * into one run after a cooldown. The cooldown grows with the time that the refresh took, so an
+ * expensive list or a loaded server is asked less often.
+ */
+export function createRefreshThrottle(
+  refreshTag: (tag: string) => Promise<void>,
+): (tag: string) => void {
+  const busyTags = new Set<string>();
+  const pendingTags = new Set<string>();
+
+  function releaseTag(tag: string): void {
+    busyTags.delete(tag);
+    if (pendingTags.delete(tag)) {
+      requestRefresh(tag);
+    }
+  }
+
+  function requestRefresh(tag: string): void {
+    if (busyTags.has(tag)) {
+      pendingTags.add(tag);
+      return;
+    }
+    busyTags.add(tag);
+    const startMs = Date.now();
+    void refreshTag(tag).finally(() => {
+      const cooldownMs = Math.max(MIN_COOLDOWN_MS, (Date.now() - startMs) * COOLDOWN_FACTOR);
+      setTimeout(() => releaseTag(tag), Math.min(cooldownMs, MAX_COOLDOWN_MS));
+    });
+  }
+
+  return requestRefresh;
+}
