@@ -82,6 +82,11 @@ def build_checkpoint(north_m=0, **overrides):
     } | overrides
 
 
+def build_site_plan(image_url, **overrides):
+    bounds = {"north": 48.11, "south": 48.09, "east": 11.51, "west": 11.49}
+    return {"id": generate_id(), "name": "Ground floor", "imageUrl": image_url} | bounds | overrides
+
+
 def build_route(site, checkpoints, **overrides):
     return {
         "id": generate_id(),

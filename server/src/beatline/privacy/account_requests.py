@@ -13,6 +13,8 @@ from beatline.core.database import CompanySession
 from beatline.core.errors import ApiError
 from beatline.core.pagination import Page, fetch_page
 from beatline.core.records import get_record
+from beatline.mail.models import EmailKind
+from beatline.mail.queue import queue_admin_emails
 from beatline.privacy.deactivation import deactivate_user
 from beatline.privacy.deletion import delete_user_data
 from beatline.privacy.models import AccountRequest, AccountRequestStatus, AccountRequestType
@@ -34,6 +36,8 @@ def create_request(context: CaptureContext, body: AccountRequestCreate) -> Accou
         # Had the phone been online, the deactivation would have completed this request.
         request.status = AccountRequestStatus.DONE
         request.decided_at = context.deactivated_at
+    else:
+        queue_admin_emails(context.session, EmailKind.ACCOUNT_REQUEST, request.id)
     context.session.add(request)
     context.session.queue_change("account-requests")
     return request

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from beatline.accounts.models import Role, User, UserStatus
 from beatline.accounts.sessions import restrict_user_sessions
@@ -15,7 +15,7 @@ from beatline.core.clock import get_current_time
 from beatline.core.database import CompanySession
 from beatline.patrols.timeline import update_timeline_ends
 from beatline.privacy.models import AccountRequest, AccountRequestStatus, AccountRequestType
-from beatline.schedules.models import Assignment
+from beatline.schedules.lifecycle import stop_user_assignments
 from beatline.tracking.tracks import truncate_track
 
 
@@ -43,16 +43,6 @@ def end_open_shifts(session: CompanySession, user_id: UUID, at: datetime) -> Non
         session.queue_change("attendance", "live")
 
 
-def cancel_future_assignments(session: CompanySession, user_id: UUID, at: datetime) -> None:
-    session.execute(
-        update(Assignment)
-        .where(Assignment.user_id == user_id, Assignment.ends_at > at)
-        .where(Assignment.cancelled_at.is_(None))
-        .values(cancelled_at=at)
-    )
-    session.queue_change("assignments")
-
-
 def deactivate_user(session: CompanySession, user_id: UUID) -> User:
     """Deactivate the user unless they already are. The user's lock orders this with captures."""
     user = lock_editable_user(session, user_id)
@@ -67,7 +57,7 @@ def deactivate_user(session: CompanySession, user_id: UUID) -> User:
     log_change(session, AuditAction.DEACTIVATED, "users", user.id)
     restrict_user_sessions(session, user.id, now)
     end_open_shifts(session, user.id, now)
-    cancel_future_assignments(session, user.id, now)
+    stop_user_assignments(session, user.id)
     complete_pending_requests(session, user.id, AccountRequestType.DEACTIVATE, now)
     return user
 

@@ -18,6 +18,7 @@ from beatline.patrols.models import CheckpointVisit, Patrol
 from beatline.privacy.deactivation import complete_pending_requests
 from beatline.privacy.media_removal import delete_unreferenced_media
 from beatline.privacy.models import AccountRequestType
+from beatline.privacy.redaction import redact_identifiers
 from beatline.tracking.models import LocationPoint, ShiftTrack, ZoneEvent
 
 DELETED_USER_NAME = "Former employee"
@@ -77,6 +78,7 @@ def delete_user_data(session: CompanySession, user_id: UUID) -> User:
     delete_location_history(session, user.id)
     anonymize_captures(session, user.id)
     delete_unreferenced_media(session, user.id)
+    redact_identifiers(session, user, DELETED_USER_NAME)
     anonymize_profile(user)
     complete_pending_requests(session, user.id, AccountRequestType.DELETE_DATA, get_current_time())
     log_change(session, AuditAction.DELETED, "users", user.id)
