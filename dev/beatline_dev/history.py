@@ -103,7 +103,7 @@ def prepare_slot(
     staff, start = shift.staff, shift.get_slot_start(slot_index)
     if slot_index in SCHEDULED_SLOT_INDEXES:
         body = AssignmentCreate.model_validate(build_assignment_body(staff, staff.route, start))
-        create_assignment(session, body, DEMO.company.timezone)
+        create_assignment(session, body)
         if not is_assignment_missed(shift, slot_index):
             plan = plan_patrol(shift, slot_index, ROUTES_BY_NAME[staff.route])
             return [
