@@ -41,7 +41,7 @@ def test_one_invalid_row_creates_nobody(admin_client):
 
 
 def test_optional_columns_are_stored(admin_client):
-    content = build_csv(f"{VALID_LINE},ADMIN,+44 20 7946 0123", header=FULL_HEADER_LINE)
+    content = build_csv(f"{VALID_LINE},ADMIN.,+44 20 7946 0123", header=FULL_HEADER_LINE)
 
     post_import(admin_client, content)
 

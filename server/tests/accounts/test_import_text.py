@@ -17,6 +17,7 @@ TEXT_VARIANTS = {
     "title": f'"Night" staff, by name\n\n{TEXT.replace(",", ";")}',
     "empty rows": TEXT.replace("\n", "\n\n,,,\n"),
     "padded cells": TEXT.replace(",", " ,\xa0"),
+    "control characters": TEXT.replace("Çelik", "Çelik\x00").replace("G-7", "\u200bG-7"),
     "upper-case header": TEXT.replace(HEADER_LINE, HEADER_LINE.upper().replace(" ", "_")),
     "unknown column": TEXT.replace("\n", ",Notes\n"),
     "repeated header": TEXT.replace("G-7", f"{HEADER_LINE}\nG-7"),

@@ -1,5 +1,6 @@
 """The columns of an import file, and the table that each file format is read into."""
 
+import unicodedata
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
@@ -44,15 +45,16 @@ class Table:
     rows: list[Row]
 
 
-def normalize_heading(heading: str) -> str:
-    return "".join(character for character in heading.casefold() if character.isalnum())
+def normalize_label(label: str) -> str:
+    """Reduce a heading or a role to its lower-case letters and digits."""
+    return "".join(filter(str.isalnum, unicodedata.normalize("NFKC", label).casefold()))
 
 
-COLUMNS_BY_HEADING = {normalize_heading(column): column for column in Column}
+COLUMNS_BY_HEADING = {normalize_label(column): column for column in Column}
 
 
 def match_columns(row: Row) -> list[Column | None]:
-    return [COLUMNS_BY_HEADING.get(normalize_heading(cell)) for cell in row.cells]
+    return [COLUMNS_BY_HEADING.get(normalize_label(cell)) for cell in row.cells]
 
 
 def find_missing_columns(row: Row) -> list[Column]:

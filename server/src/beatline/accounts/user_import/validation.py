@@ -9,7 +9,7 @@ from pydantic_core import ErrorDetails
 
 from beatline.accounts.models import Role
 from beatline.accounts.user_import.schemas import ImportResult, ImportRow, ImportRowError
-from beatline.accounts.user_import.tables import Column, Row, Table
+from beatline.accounts.user_import.tables import Column, Row, Table, normalize_label
 
 COLUMNS_BY_FIELD = {
     "employeeId": Column.EMPLOYEE_ID,
@@ -20,12 +20,12 @@ COLUMNS_BY_FIELD = {
     "phoneWork": Column.WORK_PHONE,
 }
 ROLES_BY_LABEL = {
-    "": Role.STAFF,
     "staff": Role.STAFF,
     "guard": Role.STAFF,
     "admin": Role.ADMIN,
     "administrator": Role.ADMIN,
 }
+CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f\u200b\u202a-\u202e\ufeff]")
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+")
 MAX_QUOTED_LENGTH = 60
 
@@ -34,15 +34,20 @@ class InvalidRowError(Exception):
     """The message is written for the admin."""
 
 
+def normalize_cell(cell: str) -> str:
+    """Remove control characters, and put white space and accents in one standard form."""
+    words = CONTROL_CHARACTER.sub(" ", cell).split()
+    return unicodedata.normalize("NFC", " ".join(words))
+
+
 def read_values(table: Table, row: Row) -> dict[Column, str]:
-    """Return the text of each column, with its white space and accents in one standard form."""
     if "".join(row.cells[len(table.columns) :]).strip():
         raise InvalidRowError(
             "The row has more values than the header has columns. Put quotation marks around a "
             "value that contains a comma or semicolon."
         )
     return dict.fromkeys(Column, "") | {
-        column: unicodedata.normalize("NFC", " ".join(cell.split()))
+        column: normalize_cell(cell)
         for column, cell in zip(table.columns, row.cells, strict=False)
         if column
     }
@@ -77,7 +82,7 @@ def validate_row(table: Table, row: Row) -> ImportRow:
     values = read_values(table, row)
     reject_corrupted_values(values)
     fields: dict[str, object] = {name: values[column] for name, column in COLUMNS_BY_FIELD.items()}
-    fields["role"] = ROLES_BY_LABEL.get(values[Column.ROLE].casefold())
+    fields["role"] = ROLES_BY_LABEL.get(normalize_label(values[Column.ROLE] or Role.STAFF))
     fields["phoneWork"] = values[Column.WORK_PHONE] or None
     fields["rowNumber"] = row.number
     try:
