@@ -88,6 +88,17 @@ def serve_api(host: str, port: int, workers: int) -> None:
     )
 
 
+@cli.command("worker")
+def start_worker() -> None:
+    """Run the periodic tasks, such as alerts and email."""
+    # Imported here because loading Celery would slow the other commands.
+    from beatline.jobs.worker import run_worker
+
+    settings = load_settings(Settings)
+    click.echo(f"Starting the worker. Email is {'on' if settings.is_email_enabled else 'off'}.")
+    run_worker(settings)
+
+
 @cli.command("create-company")
 @click.option("--code", required=True, help="The company code that users enter to sign in.")
 @click.option("--name", required=True)

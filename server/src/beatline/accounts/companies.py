@@ -6,12 +6,19 @@ from sqlalchemy import select
 
 from beatline.accounts.models import Company, Role
 from beatline.accounts.passwords import generate_temporary_password
-from beatline.accounts.schemas import CompanyCreate, CompanyFields, CompanyUpdate, UserCreate
+from beatline.accounts.schemas import (
+    CompanyCreate,
+    CompanyFields,
+    CompanyResponse,
+    CompanyUpdate,
+    UserCreate,
+)
 from beatline.accounts.users import create_user, lock_company
 from beatline.audit.models import AuditAction
 from beatline.audit.service import log_change
 from beatline.core.database import CompanySession, Database
 from beatline.core.errors import ApiError
+from beatline.core.settings import Settings
 from beatline.core.validation import merge_update
 
 
@@ -52,3 +59,9 @@ def update_company(session: CompanySession, update: CompanyUpdate) -> Company:
     company.tile_url = fields.tile_url or None
     log_change(session, AuditAction.UPDATED, "company", company.id, company.name)
     return company
+
+
+def build_company_response(company: Company, settings: Settings) -> CompanyResponse:
+    response = CompanyResponse.model_validate(company)
+    response.is_email_enabled = settings.is_email_enabled
+    return response

@@ -145,3 +145,5 @@ class CompanyResponse(Schema):
     emergency_phone: str | None
     tile_url: str | None
     created_at: datetime
+    is_email_enabled: bool = False
+    """Whether the operator has configured an SMTP server."""

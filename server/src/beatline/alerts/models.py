@@ -44,8 +44,8 @@ class Alert(UserRecord):
     is_restricted_zone: Mapped[bool] = mapped_column(default=False)
     site_id: Mapped[UUID | None]
     zone_id: Mapped[UUID | None]
-    assignment_id: Mapped[UUID | None]
-    patrol_id: Mapped[UUID | None]
+    assignment_id: Mapped[UUID | None] = mapped_column(index=True)
+    patrol_id: Mapped[UUID | None] = mapped_column(index=True)
     incident_id: Mapped[UUID | None] = mapped_column(unique=True)
 
     acknowledged_by: Mapped[User | None] = relationship(foreign_keys=[acknowledged_by_id])

@@ -10,6 +10,10 @@ from beatline.patrols.timeline import update_patrols, update_timeline_ends
 from beatline.tracking.models import ShiftTrack
 from beatline.tracking.points import find_stored_instants, insert_points
 from beatline.tracking.schemas import LocationBatchResponse, LocationPointCreate
+from beatline.tracking.signal_alerts import (
+    can_disprove_signal_alert,
+    withdraw_disproved_signal_alerts,
+)
 from beatline.tracking.tracks import find_tracks, truncate_track, update_live_position, update_track
 
 
@@ -44,6 +48,8 @@ def derive_shift_state(
     context: CaptureContext, track: ShiftTrack, new_points: Sequence[LocationPointCreate]
 ) -> None:
     fixes = [Fix(point.at, point.lat, point.lng, point.accuracy_m) for point in new_points]
+    if can_disprove_signal_alert(track, new_points[0].at):
+        withdraw_disproved_signal_alerts(context.session, track)
     update_track(context.session, track, fixes)
     update_live_position(context, track, new_points[-1])
     update_patrols(context.session, track.shift, fixes)
@@ -78,6 +84,7 @@ def ingest_points(
 
 
 def apply_shift_end(session: CompanySession, shift: Shift) -> None:
-    """Update the shift's points, zone events and patrols after `shift.ends_at` has changed."""
+    """Update the shift's points, events, alerts and patrols after `shift.ends_at` has changed."""
     truncate_track(session, shift)
+    withdraw_disproved_signal_alerts(session, session.get_one(ShiftTrack, shift.id))
     update_timeline_ends(session, shift)

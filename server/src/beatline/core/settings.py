@@ -1,8 +1,9 @@
 """Settings, read from environment variables of the same names in upper case."""
 
 from pathlib import Path
+from typing import Literal
 
-from pydantic import Field, RedisDsn, SecretStr, field_validator
+from pydantic import EmailStr, Field, HttpUrl, RedisDsn, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -33,6 +34,28 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     media_directory: Path
     dashboard_directory: Path = PACKAGED_DASHBOARD_DIRECTORY
+
+    # The server's address in a browser. Without it, emails have no link to the dashboard.
+    public_url: HttpUrl | None = None
+
+    smtp_host: str | None = None
+    # Defaults to the standard port of `smtp_security`.
+    smtp_port: int | None = Field(default=None, ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+    smtp_from: EmailStr | None = None
+
+    @field_validator("smtp_from")
+    @classmethod
+    def require_sender_address(cls, smtp_from: str | None, info: ValidationInfo) -> str | None:
+        if smtp_from is None and info.data.get("smtp_host"):
+            raise ValueError("is required when SMTP_HOST is set")
+        return smtp_from
+
+    @property
+    def is_email_enabled(self) -> bool:
+        return self.smtp_host is not None
 
     @property
     def redis_prefix(self) -> str:

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from beatline.accounts.caller import Caller
 from beatline.accounts.capture_context import CaptureContext
+from beatline.alerts.keys import build_record_alert_key
 from beatline.alerts.models import Alert, AlertType
 from beatline.alerts.service import raise_alert
 from beatline.core.database import CompanySession
@@ -32,7 +33,7 @@ def notify_admins(session: CompanySession, incident: Incident) -> None:
     alert_type = AlertType.SOS if incident.is_sos else AlertType.CRITICAL_INCIDENT
     alert = Alert(
         type=alert_type,
-        deduplication_key=f"{alert_type}:{incident.id}",
+        deduplication_key=build_record_alert_key(alert_type, incident.id),
         user_id=incident.reporter_id,
         at=min(incident.created_at, incident.synced_at),
         subject_name=incident.title,

@@ -10,6 +10,10 @@ from beatline.checkpoints.rules import InvalidReason
 from beatline.core.clock import MAX_INSTANT, get_current_time
 from beatline.core.database import CompanySession
 from beatline.geo.positions import Fix
+from beatline.patrols.alerts import (
+    withdraw_disproved_missed_alert,
+    withdraw_disproved_overdue_alert,
+)
 from beatline.patrols.models import Patrol
 from beatline.patrols.rules.progress import PatrolProgress, advance_progress, create_progress
 from beatline.tracking.points import load_fixes
@@ -44,6 +48,7 @@ def rebuild_patrol(session: CompanySession, patrol: Patrol) -> None:
     )
     save_progress(patrol, progress)
     revalidate_visits(patrol)
+    withdraw_disproved_overdue_alert(session, patrol)
     queue_patrol_change(session)
 
 
@@ -93,4 +98,5 @@ def update_timeline_ends(session: CompanySession, shift: Shift) -> None:
         if timeline_end_at != patrol.timeline_end_at:
             patrol.timeline_end_at = timeline_end_at
             rebuild_patrol(session, patrol)
+            withdraw_disproved_missed_alert(session, patrol)
         next_start_at = patrol.started_at

@@ -8,6 +8,7 @@ from beatline.accounts import companies
 from beatline.accounts.dependencies import AdminCaller
 from beatline.accounts.schemas import CompanyResponse, CompanyUpdate
 from beatline.accounts.users import lock_company
+from beatline.core.dependencies import AppSettings
 from beatline.core.records import lock_record
 from beatline.routes import service as routes
 from beatline.routes.models import Route
@@ -41,11 +42,13 @@ def archive_route(id: UUID, caller: AdminCaller) -> None:
 
 
 @router.patch("/company", tags=["company"])
-def update_company(body: CompanyUpdate, caller: AdminCaller) -> CompanyResponse:
+def update_company(
+    body: CompanyUpdate, caller: AdminCaller, settings: AppSettings
+) -> CompanyResponse:
     """After a change of `timezone`, future assignments keep their local date and times."""
     with caller.begin_transaction() as session:
         previous_timezone = lock_company(session).timezone
         company = companies.update_company(session, body)
         if company.timezone != previous_timezone:
             lifecycle.move_assignments_to_timezone(session, company.zone_info)
-        return CompanyResponse.model_validate(company)
+        return companies.build_company_response(company, settings)

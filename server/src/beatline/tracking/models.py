@@ -47,6 +47,9 @@ class ShiftTrack(CompanyScoped):
     accuracy_m: Mapped[float]
     battery: Mapped[float | None]
 
+    # Time of the shift's latest `signalLost` alert that has not been withdrawn.
+    signal_alert_at: Mapped[datetime | None]
+
     shift: Mapped[Shift] = relationship()
 
 

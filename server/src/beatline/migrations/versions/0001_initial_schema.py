@@ -270,6 +270,7 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
         mysql_engine="InnoDB",
     )
+    op.create_index(op.f("ix_alerts_assignment_id"), "alerts", ["assignment_id"], unique=False)
     op.create_index(
         op.f("ix_alerts_company_id_raised_at"), "alerts", ["company_id", "raised_at"], unique=False
     )
@@ -279,6 +280,7 @@ def upgrade() -> None:
         ["company_id", "acknowledged_at", "withdrawn_at", "raised_at"],
         unique=False,
     )
+    op.create_index(op.f("ix_alerts_patrol_id"), "alerts", ["patrol_id"], unique=False)
     op.create_index(
         op.f("ix_alerts_user_id_raised_at"), "alerts", ["user_id", "raised_at"], unique=False
     )
@@ -760,6 +762,7 @@ def upgrade() -> None:
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("accuracy_m", sa.Double(), nullable=False),
         sa.Column("battery", sa.Double(), nullable=True),
+        sa.Column("signal_alert_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(["shift_id"], ["shifts.id"], name=op.f("fk_shift_tracks_shift_id")),
         sa.PrimaryKeyConstraint("shift_id"),
         mysql_charset="utf8mb4",
