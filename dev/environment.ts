@@ -31,7 +31,7 @@ export function getLoopbackUrl(portSettingName: string): string {
   return `http://127.0.0.1:${getSetting(portSettingName)}`;
 }
 
-/** The Next.js development server serves its assets only to pages on `localhost`. */
+/** For addresses that people open. Processes use `getLoopbackUrl`, which needs no name look-up. */
 export function getLocalhostUrl(portSettingName: string): string {
   return `http://localhost:${getSetting(portSettingName)}`;
 }

@@ -4,6 +4,7 @@ import time
 from collections.abc import Callable
 from contextlib import closing
 from datetime import UTC, datetime, timedelta
+from uuid import uuid4
 
 import click
 import time_machine
@@ -15,18 +16,25 @@ from beatline.core.database import Database
 from beatline.core.settings import Settings
 from beatline.migrations.runner import upgrade_database
 from beatline_dev.alerts import acknowledge_past_alerts
-from beatline_dev.api import sign_in
-from beatline_dev.assignments import ensure_due_assignment
+from beatline_dev.api import ApiSession, sign_in
 from beatline_dev.configuration import configure_company, configure_second_company, create_companies
 from beatline_dev.database import check_redis, create_database, drop_database
 from beatline_dev.demo import DEMO
 from beatline_dev.history import HISTORY_DURATION, create_history, prepare_history_tasks
+from beatline_dev.incidents import create_incidents
 from beatline_dev.local_server import run_local_server
+from beatline_dev.schedules import create_demo_login_assignments, create_schedules
 
 # Exists from the start of a seed to its end, so the next run can recognise an interrupted one.
 INCOMPLETE_SEED_MARKER = Table(
     "incomplete_seed", MetaData(), Column("id", Integer, primary_key=True)
 )
+
+
+def create_account_request(staff: ApiSession, now: datetime) -> None:
+    at = now - timedelta(hours=20)
+    with time_machine.travel(at):
+        staff.post("/account-requests", {"id": uuid4(), "type": "deactivate", "at": at})
 
 
 def create_demo_data(settings: Settings) -> None:
@@ -46,8 +54,11 @@ def create_demo_data(settings: Settings) -> None:
     create_history(history_tasks)
     with run_local_server(app) as client:
         admin = sign_in(client, DEMO.company, DEMO.company.admin)
+        create_incidents(admin, now)
         acknowledge_past_alerts(admin, now)
-        ensure_due_assignment(admin, now)
+        create_schedules(admin, now)
+        create_demo_login_assignments(admin, now)
+        create_account_request(sign_in(client, DEMO.company, DEMO.simulated_staff[-1]), now)
     click.echo(f"Seeded in {time.monotonic() - start_s:.0f} s.")
 
 
