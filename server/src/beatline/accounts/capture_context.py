@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from beatline.accounts.caller import AccountInactiveError, Caller
 from beatline.accounts.models import Company, LoginSession, User, UserStatus
@@ -14,6 +14,8 @@ from beatline.core.flags import EvidenceFlag
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 MAX_FUTURE_OFFSET = timedelta(hours=24)
+
+USER_LOCK_QUERY = select(User.status).where(User.id == bindparam("user_id")).with_for_update()
 
 
 @dataclass(frozen=True)
@@ -48,7 +50,7 @@ def lock_uploader(session: CompanySession, caller: Caller) -> datetime | None:
 
     The status is read under the lock, because it may have changed since authentication.
     """
-    status = session.scalar(select(User.status).where(User.id == caller.user.id).with_for_update())
+    status = session.scalar(USER_LOCK_QUERY, {"user_id": caller.user.id})
     if status is UserStatus.ACTIVE:
         return caller.login_session.deactivated_at
     if status is UserStatus.DELETED:

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from beatline.accounts.caller import AccountInactiveError, Caller
 from beatline.accounts.models import Company, LoginSession, User, UserStatus
@@ -14,12 +14,20 @@ from beatline.accounts.tokens import UnauthenticatedError
 from beatline.core.clock import get_current_time
 from beatline.core.database import CompanySession, Database
 from beatline.core.errors import ApiError, FieldError
+from beatline.core.models import CURRENT_TIME
 from beatline.core.records import lock_record
 
 SESSION_IDLE_TIMEOUT = timedelta(days=30)
 RESTRICTED_SESSION_LIFETIME = timedelta(days=30)
 # Bounds how often a request writes to its session row.
 SESSION_RENEWAL_INTERVAL = timedelta(minutes=10)
+
+CALLER_QUERY = (
+    select(LoginSession, User, Company)
+    .join(User, User.id == LoginSession.user_id)
+    .join(Company, Company.id == LoginSession.company_id)
+    .where(LoginSession.id == bindparam("session_id"), LoginSession.expires_at > CURRENT_TIME)
+)
 
 
 class InvalidCredentialsError(ApiError):
@@ -68,12 +76,7 @@ def create_login_session(database: Database, verified_user: User) -> LoginSessio
 def load_caller(database: Database, session_id: UUID) -> Caller:
     now = get_current_time()
     with database.begin_unscoped_transaction() as session:
-        row = session.execute(
-            select(LoginSession, User, Company)
-            .join(User, User.id == LoginSession.user_id)
-            .join(Company, Company.id == LoginSession.company_id)
-            .where(LoginSession.id == session_id, LoginSession.expires_at > now)
-        ).one_or_none()
+        row = session.execute(CALLER_QUERY, {"session_id": session_id}).one_or_none()
         if row is None:
             raise UnauthenticatedError
         login_session, user, company = row

@@ -1,4 +1,4 @@
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -16,21 +16,29 @@ from beatline.core.pagination import Page, fetch_page
 from beatline.core.records import get_record, lock_record
 
 
-def raise_alert(session: CompanySession, alert: Alert) -> None:
-    """Add `alert` to the feed once, or restore it if it was withdrawn.
+def raise_alerts(session: CompanySession, alerts: Sequence[Alert]) -> None:
+    """Add each alert to the feed once, or restore it if it was withdrawn.
 
-    The caller must hold the lock on the row of `alert.user_id`.
+    The caller must hold the lock on the row of each alert's user.
     """
-    stored_alert = session.scalar(
-        select(Alert).where(Alert.deduplication_key == alert.deduplication_key)
-    )
-    if stored_alert is None:
-        session.add(alert)
-        session.flush()
+    if not alerts:
+        return
+    new_alerts_by_key = {alert.deduplication_key: alert for alert in alerts}
+    statement = select(Alert).where(Alert.deduplication_key.in_(new_alerts_by_key))
+    for stored_alert in session.scalars(statement):
+        del new_alerts_by_key[stored_alert.deduplication_key]
+        if stored_alert.withdrawn_at is not None:
+            stored_alert.withdrawn_at = None
+            session.queue_change("alerts")
+
+    session.add_all(new_alerts_by_key.values())
+    session.flush()
+    for alert in new_alerts_by_key.values():
         session.queue_message(AlertMessage(alert=AlertResponse.model_validate(alert)))
-    elif stored_alert.withdrawn_at is not None:
-        stored_alert.withdrawn_at = None
-        session.queue_change("alerts")
+
+
+def raise_alert(session: CompanySession, alert: Alert) -> None:
+    raise_alerts(session, [alert])
 
 
 def withdraw_alerts(session: CompanySession, deduplication_keys: Collection[str]) -> None:

@@ -2,10 +2,12 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import Engine, create_engine, event, literal
+from sqlalchemy import Engine, Executable, create_engine, event, literal
 from sqlalchemy.orm import ORMExecuteState, Session, with_loader_criteria
+from sqlalchemy.orm.interfaces import ORMOption
 
 from beatline.core.column_types import BinaryUuid
 from beatline.core.models import CompanyScoped
@@ -30,6 +32,23 @@ def create_database_engine(database_url: str, query_timeout_s: int | None = None
     )
 
 
+@lru_cache(maxsize=1024)
+def build_company_criteria(company_id: UUID) -> ORMOption:
+    company_id_parameter = literal(company_id, BinaryUuid())
+    return with_loader_criteria(
+        CompanyScoped,
+        lambda model: model.company_id == company_id_parameter,
+        include_aliases=True,
+        propagate_to_loaders=False,
+    )
+
+
+@lru_cache(maxsize=512)
+def scope_statement(statement: Executable, company_id: UUID) -> Executable:
+    """Cached, so that SQLAlchemy computes the cache key of a module-level statement only once."""
+    return statement.options(build_company_criteria(company_id))
+
+
 class CompanySession(Session):
     """A session that reads, updates, deletes and adds only the rows of one company."""
 
@@ -38,13 +57,6 @@ class CompanySession(Session):
         self.company_id = company_id
         self.actor_id = actor_id
         self.queued_messages: list[Schema] = []
-        company_id_parameter = literal(company_id, BinaryUuid())
-        self.company_criteria = with_loader_criteria(
-            CompanyScoped,
-            lambda model: model.company_id == company_id_parameter,
-            include_aliases=True,
-            propagate_to_loaders=False,
-        )
 
     def queue_message(self, message: Schema) -> None:
         """Send `message` to the company's live sockets once the transaction has committed."""
@@ -62,7 +74,7 @@ def add_company_criteria(state: ORMExecuteState) -> None:
     if state.is_insert or state.execution_options.get("include_all_companies"):
         return
     assert isinstance(state.session, CompanySession)
-    state.statement = state.statement.options(state.session.company_criteria)
+    state.statement = scope_statement(state.statement, state.session.company_id)
 
 
 @event.listens_for(CompanySession, "transient_to_pending")

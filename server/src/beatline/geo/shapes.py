@@ -26,6 +26,11 @@ class Bounds(NamedTuple):
     west: float
     width: float
 
+    def intersects(self, other: "Bounds") -> bool:
+        lng_offset = (other.west - self.west) % 360
+        is_lng_overlapping = lng_offset <= self.width or 360 - lng_offset <= other.width
+        return self.south <= other.north and other.south <= self.north and is_lng_overlapping
+
 
 def build_padded_bounds(south: float, north: float, west: float, east: float) -> Bounds:
     padding = BOUNDS_PADDING_DEGREES
@@ -65,10 +70,11 @@ class Polygon:
         self._origin_lng = vertices[0].lng
         self._metres_per_lng_degree = METRES_PER_DEGREE * math.cos(math.radians(self._origin_lat))
 
-        self._polygon = shapely.Polygon([self._project_position(vertex) for vertex in vertices])
-        self._ring = self._polygon.exterior
-        shapely.prepare(self._polygon)
-        self.area_m2 = self._polygon.area
+        polygon = shapely.Polygon([self._project_position(vertex) for vertex in vertices])
+        self.area_m2 = polygon.area
+        self._ring = polygon.exterior
+        self._padded_polygon = polygon.buffer(BOUNDARY_TOLERANCE_M, quad_segs=1)
+        shapely.prepare(self._padded_polygon)
 
         lng_offsets = [normalize_longitude(vertex.lng - self._origin_lng) for vertex in vertices]
         self.bounds = build_padded_bounds(
@@ -80,9 +86,7 @@ class Polygon:
         return not self._ring.is_simple
 
     def contains_position(self, position: Coordinates) -> bool:
-        if shapely.intersects_xy(self._polygon, *self._project_position(position)):
-            return True
-        return self.compute_boundary_distance_m(position) <= BOUNDARY_TOLERANCE_M
+        return bool(shapely.intersects_xy(self._padded_polygon, *self._project_position(position)))
 
     def compute_boundary_distance_m(self, position: Coordinates) -> float:
         return float(self._ring.distance(shapely.Point(self._project_position(position))))

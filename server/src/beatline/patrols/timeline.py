@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import load_only
 
 from beatline.attendance.models import Shift
@@ -17,6 +17,23 @@ from beatline.patrols.alerts import (
 from beatline.patrols.models import Patrol
 from beatline.patrols.rules.progress import PatrolProgress, advance_progress, create_progress
 from beatline.tracking.points import load_fixes
+
+OVERLAPPING_PATROLS_QUERY = (
+    select(Patrol)
+    .where(Patrol.shift_id == bindparam("shift_id"))
+    .where(Patrol.started_at <= bindparam("last_at"))
+    .where(Patrol.timeline_end_at >= bindparam("first_at"))
+    .options(
+        load_only(
+            Patrol.user_id,
+            Patrol.started_at,
+            Patrol.ended_at,
+            Patrol.timeline_end_at,
+            Patrol.abandon_at,
+            Patrol.progress,
+        )
+    )
+)
 
 
 def queue_patrol_change(session: CompanySession) -> None:
@@ -65,22 +82,8 @@ def update_patrol(session: CompanySession, patrol: Patrol, new_fixes: Sequence[F
 
 def update_patrols(session: CompanySession, shift: Shift, new_fixes: Sequence[Fix]) -> None:
     """Apply the shift's stored `new_fixes`, in time order, to the patrols that contain them."""
-    patrols = session.scalars(
-        select(Patrol)
-        .where(Patrol.shift_id == shift.id)
-        .where(Patrol.started_at <= new_fixes[-1].at, Patrol.timeline_end_at >= new_fixes[0].at)
-        .options(
-            load_only(
-                Patrol.user_id,
-                Patrol.started_at,
-                Patrol.ended_at,
-                Patrol.timeline_end_at,
-                Patrol.abandon_at,
-                Patrol.progress,
-            )
-        )
-    ).all()
-    for patrol in patrols:
+    parameters = {"shift_id": shift.id, "first_at": new_fixes[0].at, "last_at": new_fixes[-1].at}
+    for patrol in session.scalars(OVERLAPPING_PATROLS_QUERY, parameters).all():
         first_at, last_at = patrol.started_at, patrol.timeline_end_at
         patrol_fixes = [fix for fix in new_fixes if first_at <= fix.at <= last_at]
         if patrol_fixes:

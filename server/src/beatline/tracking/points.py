@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, select
 
 from beatline.accounts.capture_context import CaptureContext
 from beatline.core.database import CompanySession
@@ -12,27 +12,35 @@ from beatline.geo.positions import Fix
 from beatline.tracking.models import LocationPoint
 from beatline.tracking.schemas import LocationPointCreate
 
+INSERT_POINTS_SQL = (
+    "INSERT INTO location_points"
+    " (company_id, user_id, at, id, lat, lng, accuracy_m, speed, battery, mocked, synced_at)"
+    " VALUES (%s, %s, %s, %s, %s, %s, %s, %s, %s, %s, %s)"
+)
+
 
 def insert_points(context: CaptureContext, points: Sequence[LocationPointCreate]) -> None:
+    """Insert through the driver, which skips SQLAlchemy's conversion of every value."""
     if not points:
         return
+    company_id, user_id = context.session.company_id.bytes, context.user_id.bytes
     rows = [
-        {
-            "company_id": context.session.company_id,
-            "user_id": context.user_id,
-            "at": point.at,
-            "id": point.id,
-            "lat": point.lat,
-            "lng": point.lng,
-            "accuracy_m": point.accuracy_m,
-            "speed": point.speed,
-            "battery": point.battery,
-            "mocked": bool(point.mocked),
-            "synced_at": context.received_at,
-        }
+        (
+            company_id,
+            user_id,
+            point.at,
+            point.id.bytes,
+            point.lat,
+            point.lng,
+            point.accuracy_m,
+            point.speed,
+            point.battery,
+            bool(point.mocked),
+            context.received_at,
+        )
         for point in points
     ]
-    context.session.connection().execute(insert(LocationPoint), rows)
+    context.session.connection().exec_driver_sql(INSERT_POINTS_SQL, rows)
 
 
 def find_stored_instants(context: CaptureContext, instants: Sequence[datetime]) -> set[datetime]:

@@ -4,12 +4,13 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.orm import aliased, contains_eager
 
 from beatline.accounts.capture_context import CaptureContext
 from beatline.attendance.models import Shift
 from beatline.core.clock import MIN_INSTANT
+from beatline.core.column_types import BinaryUuid, UtcDateTime
 from beatline.core.database import CompanySession
 from beatline.core.schemas import FixFields
 from beatline.geo.positions import Fix
@@ -19,6 +20,32 @@ from beatline.tracking.rules import ZoneState, derive_zone_events
 from beatline.tracking.schemas import LivePosition, LocationPointCreate, PositionMessage
 from beatline.tracking.zone_events import add_zone_events, replace_zone_events
 from beatline.zones.geofences import get_geofences
+
+
+def build_tracks_query() -> Select[ShiftTrack]:
+    user_id = bindparam("user_id", type_=BinaryUuid())
+    first_at = bindparam("first_at", type_=UtcDateTime())
+    earlier_shift = aliased(Shift)
+    preceding_check_in_at = (
+        select(earlier_shift.check_in_at)
+        .where(earlier_shift.user_id == user_id, earlier_shift.check_in_at < first_at)
+        .order_by(earlier_shift.check_in_at.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
+    return (
+        select(ShiftTrack)
+        .join(ShiftTrack.shift)
+        .where(Shift.user_id == user_id)
+        .where(Shift.check_in_at >= func.coalesce(preceding_check_in_at, first_at))
+        .where(Shift.check_in_at <= bindparam("last_at"))
+        .order_by(Shift.check_in_at)
+        .options(contains_eager(ShiftTrack.shift))
+    )
+
+
+# Statements on the ingest path are built once, because building one costs more than running it.
+TRACKS_QUERY = build_tracks_query()
 
 
 def create_track(session: CompanySession, shift: Shift, check_in_fix: FixFields) -> None:
@@ -39,22 +66,8 @@ def find_tracks(
     session: CompanySession, user_id: UUID, first_at: datetime, last_at: datetime
 ) -> Sequence[ShiftTrack]:
     """Return the tracks of all shifts that can contain an instant from `first_at` to `last_at`."""
-    earlier_shift = aliased(Shift)
-    preceding_check_in_at = (
-        select(earlier_shift.check_in_at)
-        .where(earlier_shift.user_id == user_id, earlier_shift.check_in_at < first_at)
-        .order_by(earlier_shift.check_in_at.desc())
-        .limit(1)
-        .scalar_subquery()
-    )
-    return session.scalars(
-        select(ShiftTrack)
-        .join(ShiftTrack.shift)
-        .where(Shift.user_id == user_id)
-        .where(Shift.check_in_at.between(func.coalesce(preceding_check_in_at, first_at), last_at))
-        .order_by(Shift.check_in_at)
-        .options(contains_eager(ShiftTrack.shift))
-    ).all()
+    parameters = {"user_id": user_id, "first_at": first_at, "last_at": last_at}
+    return session.scalars(TRACKS_QUERY, parameters).all()
 
 
 def rebuild_track(session: CompanySession, track: ShiftTrack) -> list[Fix]:

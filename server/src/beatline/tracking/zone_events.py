@@ -1,15 +1,14 @@
 """Stores derived zone events and keeps their alerts in step."""
 
 from collections.abc import Sequence
-from uuid import uuid4
 
-from sqlalchemy import select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import bindparam, insert, select
+from sqlalchemy.orm import joinedload, selectinload
 
 from beatline.accounts.caller import Caller
 from beatline.accounts.ownership import select_readable_records
 from beatline.alerts.models import Alert, AlertType
-from beatline.alerts.service import raise_alert, withdraw_alerts
+from beatline.alerts.service import raise_alerts, withdraw_alerts
 from beatline.attendance.models import Shift
 from beatline.core.database import CompanySession
 from beatline.core.filters import build_date_conditions
@@ -23,6 +22,13 @@ from beatline.zones.rules import ZoneKind
 from beatline.zones.service import build_zone_conditions
 
 ALERT_TYPES = {ZoneEventType.ENTER: AlertType.ZONE_ENTER, ZoneEventType.EXIT: AlertType.ZONE_EXIT}
+
+INSERT_ZONE_EVENTS = insert(ZoneEvent)
+ALERTING_ZONES_QUERY = (
+    select(Zone)
+    .where(Zone.id.in_(bindparam("zone_ids")), Zone.alert_on_enter | Zone.alert_on_exit)
+    .options(joinedload(Zone.revisions))
+)
 
 
 def build_alert_key(shift: Shift, transition: Transition) -> str:
@@ -47,23 +53,29 @@ def is_alert_enabled(zone: Zone, event_type: ZoneEventType) -> bool:
     return zone.alert_on_enter if event_type is ZoneEventType.ENTER else zone.alert_on_exit
 
 
+def raise_zone_alerts(
+    session: CompanySession, shift: Shift, transitions: Sequence[Transition]
+) -> None:
+    zone_ids = list({transition.zone_id for transition in transitions})
+    zones = session.scalars(ALERTING_ZONES_QUERY, {"zone_ids": zone_ids}).unique()
+    zones_by_id = {zone.id: zone for zone in zones}
+    alerts = [
+        build_alert(shift, zone, transition)
+        for transition in transitions
+        if (zone := zones_by_id.get(transition.zone_id)) and is_alert_enabled(zone, transition.type)
+    ]
+    raise_alerts(session, alerts)
+
+
 def add_zone_events(
     session: CompanySession, shift: Shift, transitions: Sequence[Transition]
 ) -> None:
     if not transitions:
         return
-    session.add_all(
-        ZoneEvent(id=uuid4(), user_id=shift.user_id, shift_id=shift.id, **transition._asdict())
-        for transition in transitions
-    )
-
-    zone_ids = {transition.zone_id for transition in transitions}
-    zones = session.scalars(select(Zone).where(Zone.id.in_(zone_ids)))
-    zones_by_id = {zone.id: zone for zone in zones}
-    for transition in transitions:
-        zone = zones_by_id[transition.zone_id]
-        if is_alert_enabled(zone, transition.type):
-            raise_alert(session, build_alert(shift, zone, transition))
+    owner = {"company_id": shift.company_id, "user_id": shift.user_id, "shift_id": shift.id}
+    rows = [owner | transition._asdict() for transition in transitions]
+    session.connection().execute(INSERT_ZONE_EVENTS, rows)
+    raise_zone_alerts(session, shift, transitions)
 
 
 def replace_zone_events(

@@ -4,10 +4,15 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
+from functools import lru_cache
 from uuid import UUID
 
 from beatline.geo.positions import Coordinates
-from beatline.geo.shapes import Shape
+from beatline.geo.shapes import Bounds, Shape
+
+# About 220 m of latitude.
+CELL_DEGREES = 0.002
+MAX_CACHED_CELLS = 4096
 
 
 class ZoneKind(StrEnum):
@@ -37,17 +42,15 @@ class GeofenceIndex:
 
     def __init__(self, geofences: Iterable[Geofence]) -> None:
         self.by_revision_id = {geofence.revision_id: geofence for geofence in geofences}
-        self._bounds = [
-            (revision_id, *geofence.shape.bounds)
-            for revision_id, geofence in self.by_revision_id.items()
-        ]
+        self._find_cell_bounds = lru_cache(MAX_CACHED_CELLS)(self._scan_cell_bounds)
 
     def find_candidate_ids(self, position: Coordinates) -> set[int]:
         """Return the ids of the revisions whose bounding box contains `position`."""
         lat, lng = position.lat, position.lng
+        cell_bounds = self._find_cell_bounds(lat // CELL_DEGREES, lng // CELL_DEGREES)
         return {
             revision_id
-            for revision_id, south, north, west, width in self._bounds
+            for revision_id, (south, north, west, width) in cell_bounds.items()
             if south <= lat <= north and (lng - west) % 360 <= width
         }
 
@@ -62,3 +65,13 @@ class GeofenceIndex:
             and geofence.shape.contains_position(position)
         ]
         return min(sites, key=lambda site: site.shape.area_m2, default=None)
+
+    def _scan_cell_bounds(self, row: float, column: float) -> dict[int, Bounds]:
+        """Return the bounding boxes that intersect one grid cell, by revision id."""
+        south = row * CELL_DEGREES
+        cell = Bounds(south, south + CELL_DEGREES, column * CELL_DEGREES, CELL_DEGREES)
+        return {
+            revision_id: geofence.shape.bounds
+            for revision_id, geofence in self.by_revision_id.items()
+            if geofence.shape.bounds.intersects(cell)
+        }
