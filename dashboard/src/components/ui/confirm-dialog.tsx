@@ -14,6 +14,8 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   variant?: 'danger' | 'primary';
+  /** Turn it off when `onConfirm` replaces this dialog with another. */
+  closesOnSuccess?: boolean;
   /** The dialog closes when the promise resolves, and shows the error when it rejects. */
   onConfirm: () => Promise<unknown>;
   onClose: () => void;
@@ -26,6 +28,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   variant = 'danger',
+  closesOnSuccess = true,
   onConfirm,
   onClose,
   children,
@@ -43,7 +46,7 @@ export function ConfirmDialog({
           <Button
             variant={variant}
             isLoading={isPending}
-            onClick={() => mutate(undefined, { onSuccess: () => onClose() })}
+            onClick={() => mutate(undefined, { onSuccess: () => closesOnSuccess && onClose() })}
           >
             {confirmLabel}
           </Button>

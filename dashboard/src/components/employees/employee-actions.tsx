@@ -1,0 +1,89 @@
+import type { UserResponse } from '@beatline/api-client';
+import { CalendarDays, Ellipsis, KeyRound, Pencil, UserCheck, UserX } from 'lucide-react';
+import { useRouter } from 'next/navigation';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import {
+  DropdownMenu,
+  DropdownMenuItem,
+  DropdownMenuSeparator,
+} from '@/components/ui/dropdown-menu';
+import { useCurrentUser } from '@/lib/session';
+
+import {
+  DeactivateDialog,
+  type EmployeeDialogProps,
+  ReactivateDialog,
+  ResetPasswordDialog,
+} from './account-dialogs';
+import { EditEmployeeDialog } from './edit-employee-dialog';
+
+const DIALOGS_BY_ACTION = {
+  edit: EditEmployeeDialog,
+  resetPassword: ResetPasswordDialog,
+  deactivate: DeactivateDialog,
+  reactivate: ReactivateDialog,
+};
+
+export type EmployeeAction = keyof typeof DIALOGS_BY_ACTION;
+
+export function EmployeeActionDialog({
+  action,
+  ...props
+}: EmployeeDialogProps & { action: EmployeeAction }): ReactNode {
+  const ActionDialog = DIALOGS_BY_ACTION[action];
+  return <ActionDialog {...props} />;
+}
+
+interface EmployeeMenuProps {
+  user: UserResponse;
+  onSelect: (action: EmployeeAction) => void;
+}
+
+function AccountMenuItems({ user, onSelect }: EmployeeMenuProps): ReactNode {
+  return (
+    <>
+      <DropdownMenuSeparator />
+      {user.status === 'active' ? (
+        <>
+          <DropdownMenuItem icon={KeyRound} onSelect={() => onSelect('resetPassword')}>
+            Reset password
+          </DropdownMenuItem>
+          <DropdownMenuItem icon={UserX} isDestructive onSelect={() => onSelect('deactivate')}>
+            Deactivate
+          </DropdownMenuItem>
+        </>
+      ) : (
+        <DropdownMenuItem icon={UserCheck} onSelect={() => onSelect('reactivate')}>
+          Reactivate
+        </DropdownMenuItem>
+      )}
+    </>
+  );
+}
+
+export function EmployeeMenu({ user, onSelect }: EmployeeMenuProps): ReactNode {
+  const router = useRouter();
+  const isCurrentUser = useCurrentUser().id === user.id;
+  const trigger = (
+    <Button variant="ghost" size="iconSm" aria-label={`Actions for ${user.name}`}>
+      <Ellipsis />
+    </Button>
+  );
+  return (
+    <DropdownMenu trigger={trigger}>
+      <DropdownMenuItem icon={Pencil} onSelect={() => onSelect('edit')}>
+        Edit
+      </DropdownMenuItem>
+      <DropdownMenuItem
+        icon={CalendarDays}
+        onSelect={() => router.push(`/schedule/?userId=${user.id}`)}
+      >
+        View schedule
+      </DropdownMenuItem>
+      {/* On their own account, these actions would sign the admin out before showing the result. */}
+      {!isCurrentUser && <AccountMenuItems user={user} onSelect={onSelect} />}
+    </DropdownMenu>
+  );
+}

@@ -1,0 +1,51 @@
+import { downloadImportTemplate } from '@beatline/api-client';
+import { useMutation } from '@tanstack/react-query';
+import { Download } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { toast } from 'sonner';
+
+import { Button } from '@/components/ui/button';
+import { FileDropzone } from '@/components/ui/file-dropzone';
+import { FormError } from '@/components/ui/form-field';
+import { DOWNLOAD_OPTIONS, downloadFile } from '@/lib/download';
+import { getErrorMessage } from '@/lib/errors';
+
+import { getImportErrorMessage } from './use-import-request';
+
+interface FileStepProps {
+  error: Error | null;
+  onSelect: (file: File) => void;
+}
+
+export function FileStep({ error, onSelect }: FileStepProps): ReactNode {
+  const templateDownload = useMutation({
+    mutationFn: () => downloadFile(downloadImportTemplate(DOWNLOAD_OPTIONS)),
+    onError: downloadError => toast.error(getErrorMessage(downloadError)),
+  });
+  return (
+    <div className="grid gap-4">
+      {error && <FormError message={getImportErrorMessage(error)} />}
+      <FileDropzone
+        label="Employee file"
+        hint="Excel (.xlsx) or CSV, up to 5,000 rows and 5 MB"
+        accept=".xlsx,.csv,.tsv,.txt"
+        onSelect={onSelect}
+      />
+      <div className="flex items-center gap-4 rounded-card border bg-background p-4">
+        <div className="flex-1">
+          <p className="font-medium">Column headings, in any order</p>
+          <p className="mt-0.5 text-xs text-muted">Employee ID, Name, Job title, Department</p>
+          <p className="text-xs text-muted">Optional: Role (Staff or Admin), Work phone</p>
+        </div>
+        <Button
+          variant="secondary"
+          isLoading={templateDownload.isPending}
+          onClick={() => templateDownload.mutate()}
+        >
+          <Download />
+          Template
+        </Button>
+      </div>
+    </div>
+  );
+}

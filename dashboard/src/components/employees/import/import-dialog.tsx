@@ -1,0 +1,75 @@
+import { LoaderCircle } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+import { Dialog } from '@/components/ui/dialog';
+import { EmptyState } from '@/components/ui/empty-state';
+import { formatCount } from '@/lib/format';
+import { useUnloadWarning } from '@/lib/hooks/use-unload-warning';
+import { useInvalidateResources } from '@/lib/query/invalidation';
+
+import { FileStep } from './file-step';
+import { PasswordDownloadDialog } from './password-download-dialog';
+import { PreviewStep } from './preview-step';
+import { useImportRequest } from './use-import-request';
+
+function ProgressStep(props: { title: string; description: string }): ReactNode {
+  return (
+    <EmptyState role="status" icon={LoaderCircle} className="[&_svg]:animate-spin" {...props} />
+  );
+}
+
+export function ImportDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const invalidate = useInvalidateResources();
+  const preview = useImportRequest({ isDryRun: true });
+  const creation = useImportRequest({ isDryRun: false });
+  useUnloadWarning(creation.isPending);
+
+  if (creation.data?.errors.length === 0) {
+    return <PasswordDownloadDialog rows={creation.data.rows} onClose={onClose} />;
+  }
+
+  function renderStep(): ReactNode {
+    const outcome = creation.data ?? preview.data;
+    if (preview.isPending) {
+      return <ProgressStep title="Checking the file…" description="Nobody is added yet." />;
+    }
+    if (!outcome) {
+      return <FileStep error={preview.error} onSelect={preview.mutate} />;
+    }
+    if (creation.isPending) {
+      return (
+        <ProgressStep
+          title={`Adding ${formatCount(outcome.rows.length, 'employee')}…`}
+          description="Keep this page open to get their passwords. A few thousand can take a minute."
+        />
+      );
+    }
+    return (
+      <PreviewStep
+        outcome={outcome}
+        error={creation.error}
+        onBack={() => {
+          preview.reset();
+          creation.reset();
+        }}
+        onConfirm={() =>
+          creation.mutate(outcome.file, {
+            onSettled: () => void invalidate('users', 'assignments'),
+          })
+        }
+      />
+    );
+  }
+
+  return (
+    <Dialog
+      size={preview.data && !creation.isPending ? 'lg' : 'md'}
+      title="Import employees"
+      description={preview.data ? 'Step 2 of 3: check and import' : 'Step 1 of 3: choose a file'}
+      // Closing during the request would discard the temporary passwords in its response.
+      onClose={() => !creation.isPending && onClose()}
+    >
+      {renderStep()}
+    </Dialog>
+  );
+}

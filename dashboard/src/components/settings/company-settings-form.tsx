@@ -1,0 +1,126 @@
+import { Building2, Map as MapIcon, ShieldCheck } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { type Control, useController } from 'react-hook-form';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { FormError, FormField } from '@/components/ui/form-field';
+import { TextField } from '@/components/ui/form-inputs';
+import { Input } from '@/components/ui/input';
+import { Notice } from '@/components/ui/notice';
+import { cn } from '@/lib/class-names';
+import { useCompany } from '@/lib/session';
+
+import { EmailSection } from './email-section';
+import type { SettingsValues } from './settings-schema';
+import { SettingsSection } from './settings-section';
+import { TimeZonePicker } from './time-zone-picker';
+import { useSettingsForm } from './use-settings-form';
+
+function CompanySection({ control }: { control: Control<SettingsValues> }): ReactNode {
+  const { code } = useCompany();
+  const { field, fieldState } = useController({ control, name: 'timezone' });
+  return (
+    <SettingsSection
+      icon={Building2}
+      title="Company"
+      description="Shown in the app and on reports."
+    >
+      <TextField control={control} name="name" label="Company name" className="col-span-full" />
+      <FormField
+        label="Time zone"
+        hint="Schedules, dates and reports use it."
+        error={fieldState.error?.message}
+      >
+        {controlProps => <TimeZonePicker {...controlProps} {...field} />}
+      </FormField>
+      <FormField label="Company code" hint="Everyone signs in with this. It can't be changed.">
+        {controlProps => <Input {...controlProps} readOnly value={code} className="bg-subtle" />}
+      </FormField>
+      {fieldState.isDirty && (
+        <Notice tone="warning" className="col-span-full">
+          Upcoming rounds keep their clock times: a 19:00 round will start at 19:00 in the new time
+          zone. Past records will be shown in the new time zone too.
+        </Notice>
+      )}
+    </SettingsSection>
+  );
+}
+
+function SafetySection({ control }: { control: Control<SettingsValues> }): ReactNode {
+  return (
+    <SettingsSection
+      icon={ShieldCheck}
+      title="Shifts and safety"
+      description="Applies to every guard and site."
+    >
+      <TextField
+        control={control}
+        name="maxShiftHours"
+        label="Maximum shift length (hours)"
+        hint="A shift with no check-out ends after this long."
+        inputMode="numeric"
+      />
+      <TextField
+        control={control}
+        name="signalLostMinutes"
+        label="No-signal alert after (minutes)"
+        hint="How long a guard on duty can send no position."
+        inputMode="numeric"
+      />
+      <TextField
+        control={control}
+        name="emergencyPhone"
+        label="Emergency number (optional)"
+        hint="Guards can call it from the SOS screen."
+        type="tel"
+      />
+    </SettingsSection>
+  );
+}
+
+export function CompanySettingsForm(): ReactNode {
+  const { form, saveSettings } = useSettingsForm();
+  const { isDirty, isSubmitting, errors } = form.formState;
+  return (
+    <form
+      noValidate
+      autoComplete="off"
+      className="grid max-w-6xl gap-4"
+      onSubmit={form.handleSubmit(saveSettings)}
+    >
+      <CompanySection control={form.control} />
+      <SafetySection control={form.control} />
+      <SettingsSection icon={MapIcon} title="Map" description="A street or satellite background.">
+        <TextField
+          control={form.control}
+          name="tileUrl"
+          label="Tile URL (optional)"
+          placeholder="https://tiles.example.com/{z}/{x}/{y}.png"
+          hint="The tile provider sees which areas admins look at. Leave it empty to show only your site plans."
+          type="url"
+          className="col-span-full"
+        />
+      </SettingsSection>
+      <EmailSection />
+      <Card className={cn('grid gap-3 px-5 py-3', isDirty && 'sticky bottom-0 shadow-floating')}>
+        <FormError message={errors.root?.message} />
+        <div className="flex items-center gap-2">
+          <p className="flex-1 text-muted">
+            {isDirty ? 'You have unsaved changes.' : 'Everything is saved.'}
+          </p>
+          <Button
+            variant="secondary"
+            disabled={!isDirty || isSubmitting}
+            onClick={() => form.reset(undefined, { keepDirtyValues: false })}
+          >
+            Discard
+          </Button>
+          <Button type="submit" disabled={!isDirty} isLoading={isSubmitting}>
+            Save changes
+          </Button>
+        </div>
+      </Card>
+    </form>
+  );
+}

@@ -1,0 +1,24 @@
+import * as yup from 'yup';
+
+const MAX_PHONE_NUMBER_LENGTH = 40;
+
+export function buildTextSchema(maxLength: number): yup.StringSchema<string> {
+  return yup.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`).defined();
+}
+
+export function buildIntegerSchema(min: number, max: number): yup.NumberSchema<number> {
+  const message = `Enter a whole number from ${min} to ${max}.`;
+  return yup
+    .number()
+    .typeError(message)
+    .integer(message)
+    .min(min, message)
+    .max(max, message)
+    .required(message);
+}
+
+/** Also accepts the empty string. */
+export const phoneNumberSchema = buildTextSchema(MAX_PHONE_NUMBER_LENGTH).matches(
+  /^\(?\+?[ (]*(\d[ ()./-]*){2,}$/,
+  { message: 'Use digits, as in +44 20 7946 0123.', excludeEmptyString: true },
+);
