@@ -33,11 +33,6 @@ export function useSettingsForm(): SettingsForm {
         body: values,
         timeout: SAVE_TIMEOUT_MS,
       });
-      if (savedCompany.tileUrl !== company.tileUrl) {
-        // The page's Content-Security-Policy names the tile origin, and is fixed once loaded.
-        window.location.reload();
-        return;
-      }
       // The time zone affects the result of every query that takes a date.
       await queryClient.invalidateQueries();
       form.reset(getSettingsValues(savedCompany), { keepDirtyValues: false });

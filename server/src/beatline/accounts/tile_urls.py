@@ -2,9 +2,9 @@
 
 import re
 
-# The origin goes into a Content-Security-Policy header, so it admits only a host name and a port.
+# Admits no credentials, and only the placeholders that Leaflet fills: it throws on any other.
 TILE_URL_PATTERN = re.compile(
-    r"(?P<origin>https?://(\{s\}\.)?[A-Za-z0-9-]+(\.[A-Za-z0-9-]+)*(:[0-9]{1,5})?)"
+    r"https?://(\{s\}\.)?[A-Za-z0-9-]+(\.[A-Za-z0-9-]+)*(:[0-9]{1,5})?"
     r"/(\{[zxyr]\}|[A-Za-z0-9._~!$&()*+,;=:@%/?-])*"
 )
 REQUIRED_PLACEHOLDERS = ("{z}", "{x}", "{y}")
@@ -19,9 +19,3 @@ def validate_tile_url(tile_url: str) -> str:
             "such as https://tiles.example.com/{z}/{x}/{y}.png"
         )
     return tile_url
-
-
-def get_tile_source(tile_url: str) -> str | None:
-    """Return the Content-Security-Policy source that admits the tiles of `tile_url`."""
-    match = TILE_URL_PATTERN.fullmatch(tile_url)
-    return match["origin"].replace("{s}", "*") if match else None

@@ -8,6 +8,9 @@ from uuid import UUID
 
 from beatline.accounts.models import User, UserStatus
 from beatline.accounts.users import lock_company
+from beatline.alerts.keys import build_record_alert_key
+from beatline.alerts.models import AlertType
+from beatline.alerts.service import withdraw_alerts
 from beatline.audit.models import AuditAction
 from beatline.audit.service import log_change
 from beatline.core.database import CompanySession
@@ -55,6 +58,7 @@ def cancel_assignment(session: CompanySession, assignment_id: UUID) -> None:
     assignment = lock_record(session, Assignment, assignment_id)
     if assignment.cancellation_reason not in PERMANENT_CANCELLATION_REASONS:
         assignment.cancel(CancellationReason.MANUAL)
+        withdraw_alerts(session, [build_record_alert_key(AlertType.MISSED_PATROL, assignment.id)])
         log_change(
             session, AuditAction.CANCELLED, "assignments", assignment.id, assignment.route_name
         )
