@@ -1,7 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
+import { createInterface } from 'node:readline';
+import { PassThrough, type Writable } from 'node:stream';
 
 import concurrently from 'concurrently';
 
@@ -18,6 +20,7 @@ import {
 import { waitForUrl } from './waitForUrl';
 
 const BEATLINE_COMMAND = `"${PYTHON_PATH}" "${BEATLINE_PATH}"`;
+const SUCCESSFUL_REQUEST_PATTERN = /uvicorn\.access: .* [23]\d\d$/;
 
 interface DevProcess {
   name: string;
@@ -40,7 +43,7 @@ function listProcesses(): DevProcess[] {
     },
     {
       name: 'api',
-      command: `${BEATLINE_COMMAND} serve --port ${getSetting('API_PORT')} > .data/api-access.log`,
+      command: `${BEATLINE_COMMAND} serve --port ${getSetting('API_PORT')}`,
       url: `${getLocalhostUrl('API_PORT')}/health`,
     },
     {
@@ -48,6 +51,7 @@ function listProcesses(): DevProcess[] {
       command: 'tsx dev/fault-proxy/main.ts',
       url: `${getLocalhostUrl('FAULT_PROXY_PORT')}/__faults`,
     },
+    { name: 'worker', command: `${BEATLINE_COMMAND} worker` },
     { name: 'simulator', command: `"${PYTHON_PATH}" -m beatline_dev.simulator` },
   ];
 }
@@ -95,6 +99,17 @@ async function printAddresses(processes: DevProcess[]): Promise<void> {
   console.log(lines.join('\n'));
 }
 
+/** Omits successful API requests, since the simulator's would scroll everything else away. */
+function createLogStream(): Writable {
+  const stream = new PassThrough();
+  createInterface(stream).on('line', line => {
+    if (!SUCCESSFUL_REQUEST_PATTERN.test(line)) {
+      console.log(line);
+    }
+  });
+  return stream;
+}
+
 loadSettings();
 process.env.API_URL = getLoopbackUrl('API_PORT');
 const commandArguments = process.argv.slice(2);
@@ -116,10 +131,10 @@ if (seed.status !== 0) {
   process.exit(1);
 }
 
-mkdirSync(`${ROOT_DIRECTORY}/.data`, { recursive: true });
 const { result } = concurrently(processes, {
   cwd: ROOT_DIRECTORY,
   killOthersOn: ['failure', 'success'],
+  outputStream: createLogStream(),
   padPrefix: true,
   prefix: 'name',
   prefixColors: ['auto'],
