@@ -1,0 +1,3 @@
+export function formatPatrolName({ routeName }: { routeName: string | null }): string {
+  return routeName ?? 'Patrol without a route';
+}

@@ -1,0 +1,54 @@
+import { format, isToday, isTomorrow, isYesterday } from 'date-fns';
+
+/** An ISO 8601 string, or milliseconds since the Unix epoch. Shown in the device's time zone. */
+type Instant = string | number;
+
+function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function formatTime(instant: Instant): string {
+  return format(instant, 'HH:mm');
+}
+
+export function formatTimeRange(start: Instant, end: Instant): string {
+  return `${formatTime(start)}–${formatTime(end)}`;
+}
+
+export function formatDate(instant: Instant): string {
+  return format(instant, 'EEEE d MMMM');
+}
+
+export function formatRelativeDate(instant: Instant): string {
+  if (isToday(instant)) {
+    return 'Today';
+  }
+  if (isYesterday(instant)) {
+    return 'Yesterday';
+  }
+  return isTomorrow(instant) ? 'Tomorrow' : formatDate(instant);
+}
+
+/** Returns "09:41" for today, and otherwise "Yesterday, 09:41". */
+export function formatDateTime(instant: Instant): string {
+  const time = formatTime(instant);
+  return isToday(instant) ? time : `${formatRelativeDate(instant)}, ${time}`;
+}
+
+/** Returns "43 min" or "3 h 05 min". */
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.max(0, Math.floor(durationMs / 60_000));
+  const hours = Math.floor(totalMinutes / 60);
+  return hours === 0
+    ? `${totalMinutes} min`
+    : `${hours} h ${padToTwoDigits(totalMinutes % 60)} min`;
+}
+
+/** Returns "18:24" or "1:18:24". */
+export function formatTimer(durationMs: number): string {
+  const totalSeconds = Math.max(0, Math.floor(durationMs / 1000));
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = padToTwoDigits(Math.floor(totalSeconds / 60) % 60);
+  const seconds = padToTwoDigits(totalSeconds % 60);
+  return hours === 0 ? `${minutes}:${seconds}` : `${hours}:${minutes}:${seconds}`;
+}

@@ -1,0 +1,112 @@
+import { logOut } from '@beatline/api-client';
+
+import { createApiClient } from '../api/createApiClient';
+import type { ApiError } from '../api/errors';
+import { filterByStatus } from '../outbox/items';
+import { ignoreFailure } from '../scheduling/ignoreFailure';
+import type { ServiceContext } from '../ServiceContext';
+import type { JsonStorage } from '../storage/JsonStorage';
+import { SyncService } from '../sync/SyncService';
+import { Uploader } from '../sync/Uploader';
+import type { Account } from './Account';
+import { loadUserData, type UserData } from './userData';
+
+function getTokenKey(userId: string): string {
+  return `token.${userId}`;
+}
+
+/** The tokens on a shared phone: the signed-in user's, and those of users with unsent items. */
+export class AccountRegistry {
+  private readonly accountsByUserId = new Map<string, Account>();
+  private readonly dataByUserId = new Map<string, UserData>();
+  /** The ids of the users who may have a token, because secure storage cannot be listed. */
+  private readonly index: JsonStorage;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly onApiError: (account: Account, error: ApiError) => void,
+  ) {
+    this.index = context.storage.createNamespace('accounts');
+  }
+
+  get accounts(): Account[] {
+    return [...this.accountsByUserId.values()];
+  }
+
+  /** Returns the account of `signedInUserId`, or null when the phone holds no token for it. */
+  async restoreAccounts(signedInUserId: string | undefined): Promise<Account | null> {
+    for (const userId of await this.index.readAllValues<string>()) {
+      const token = await this.context.adapters.secureStorage.getSecret(getTokenKey(userId));
+      if (token !== null) {
+        const account = await this.openAccount(userId, token);
+        account.isSignedOut = userId !== signedInUserId;
+      }
+    }
+    return this.accounts.find(account => !account.isSignedOut) ?? null;
+  }
+
+  /** Replaces and revokes the token from the user's previous sign-in, if it is still in use. */
+  async addAccount(userId: string, token: string): Promise<Account> {
+    await this.index.writeValue(userId, userId);
+    const previousAccount = this.accountsByUserId.get(userId);
+    const account = await this.openAccount(userId, token);
+    await this.context.adapters.secureStorage.setSecret(getTokenKey(userId), token);
+    if (previousAccount) {
+      void ignoreFailure(logOut({ client: previousAccount.client }));
+    }
+    return account;
+  }
+
+  private async openAccount(userId: string, token: string): Promise<Account> {
+    const { serverUrl } = this.context;
+    const data = this.dataByUserId.get(userId) ?? (await loadUserData(this.context, userId));
+    const client = createApiClient({
+      serverUrl,
+      token,
+      onApiError: error => this.handleApiError(account, error),
+    });
+    const sync = new SyncService(data.outbox, new Uploader(client, data.photos), () =>
+      this.handleDrained(account),
+    );
+    const account: Account = {
+      ...data,
+      serverUrl,
+      token,
+      client,
+      sync,
+      isSignedOut: false,
+      onDrained: null,
+    };
+
+    this.accountsByUserId.get(userId)?.sync.stop();
+    this.accountsByUserId.set(userId, account);
+    this.dataByUserId.set(userId, data);
+    return account;
+  }
+
+  private handleApiError(account: Account, error: ApiError): void {
+    if (error.status === 401) {
+      void ignoreFailure(this.removeAccount(account));
+    }
+    this.onApiError(account, error);
+  }
+
+  private async handleDrained(account: Account): Promise<void> {
+    account.onDrained?.();
+    if (account.isSignedOut) {
+      await account.outbox.removeItems(filterByStatus(account.outbox.items, 'acknowledged'));
+      await logOut({ client: account.client });
+      await this.removeAccount(account);
+    }
+  }
+
+  /** Deletes the token. The outbox stays for the user's next sign-in. */
+  private async removeAccount(account: Account): Promise<void> {
+    const { userId } = account;
+    account.sync.stop();
+    if (this.accountsByUserId.get(userId) === account) {
+      this.accountsByUserId.delete(userId);
+      await this.context.adapters.secureStorage.removeSecret(getTokenKey(userId));
+    }
+  }
+}

@@ -1,0 +1,111 @@
+import type { UserResponse } from '@beatline/api-client';
+import type { Client } from '@beatline/api-client/client';
+
+import type { Unsubscribe } from '../../device/system';
+import { createQueryClient, persistQueryCache } from '../api/queryCache';
+import { DutyService } from '../duty/DutyService';
+import { startNotifications } from '../notifications/startNotifications';
+import type { Outbox } from '../outbox/Outbox';
+import { ImageCache } from '../photos/ImageCache';
+import type { PhotoFiles } from '../photos/PhotoFiles';
+import { ignoreFailure } from '../scheduling/ignoreFailure';
+import type { ServiceContext } from '../ServiceContext';
+import { RefreshScheduler } from '../snapshot/RefreshScheduler';
+import { SnapshotService } from '../snapshot/SnapshotService';
+import { SosService } from '../sos/SosService';
+import type { JsonStorage } from '../storage/JsonStorage';
+import type { SyncService } from '../sync/SyncService';
+import { TrackingService } from '../tracking/TrackingService';
+import { Trail } from '../tracking/Trail';
+import type { Account } from './Account';
+
+/** The services of the signed-in user. They run whether or not a screen is mounted. */
+export class UserSession {
+  readonly client: Client;
+  readonly outbox: Outbox;
+  readonly photos: PhotoFiles;
+  readonly sync: SyncService;
+  /** Unsubmitted input. Like the outbox, it survives sign-out. */
+  readonly drafts: JsonStorage;
+  readonly queryClient = createQueryClient();
+  readonly snapshot: SnapshotService;
+  readonly duty: DutyService;
+  readonly trail: Trail;
+  readonly images: ImageCache;
+  readonly sos: SosService;
+
+  private readonly cache: JsonStorage;
+  private readonly tracking: TrackingService;
+  private readonly refreshScheduler: RefreshScheduler;
+  private readonly subscriptions: Unsubscribe[] = [];
+
+  constructor(
+    private readonly context: ServiceContext,
+    readonly account: Account,
+    /** As of sign-in. The snapshot holds the current profile. */
+    readonly user: UserResponse,
+  ) {
+    this.client = account.client;
+    this.outbox = account.outbox;
+    this.photos = account.photos;
+    this.sync = account.sync;
+    this.drafts = account.storage.createNamespace('drafts');
+    this.cache = account.storage.createNamespace('cache');
+    this.snapshot = new SnapshotService(this.client, this.cache);
+    this.duty = new DutyService(this.snapshot, this.outbox);
+    this.trail = new Trail(this.cache);
+    this.images = new ImageCache(context.adapters.imageFiles, account);
+    this.sos = new SosService(context, account, this.cache);
+    this.tracking = new TrackingService(context, this.duty, this.outbox, this.trail);
+    this.refreshScheduler = new RefreshScheduler(account, this.snapshot, this.queryClient);
+  }
+
+  /** Restores the cache and starts the services. Does not wait for the network. */
+  async start(): Promise<void> {
+    await Promise.all([this.snapshot.loadSnapshot(), this.trail.loadFixes(), this.sos.start()]);
+    this.subscriptions.push(await persistQueryCache(this.queryClient, this.cache));
+    await ignoreFailure(this.images.evictImages(this.listSitePlanUrls()));
+
+    this.duty.start();
+    this.tracking.start();
+    this.subscriptions.push(
+      startNotifications(this.context.adapters, this),
+      this.snapshot.store.subscribe(({ error }) => error === null && this.cacheSitePlans()),
+    );
+    this.refreshScheduler.start(
+      () => this.context.device.state.isInForeground || this.duty.state.shift !== null,
+    );
+  }
+
+  /** Reloads the snapshot and the queries on screen. Never rejects. */
+  async refreshData(): Promise<void> {
+    this.duty.endExpiredShift();
+    await Promise.all([this.refreshScheduler.refreshNow(), this.queryClient.invalidateQueries()]);
+  }
+
+  stop(): void {
+    this.subscriptions.forEach(unsubscribe => unsubscribe());
+    [this.refreshScheduler, this.tracking, this.duty, this.sos, this.snapshot].forEach(service =>
+      service.stop(),
+    );
+    this.context.location.clearFixes();
+    this.queryClient.clear();
+  }
+
+  /** Removes everything that the next user of the phone must not see. */
+  async clearCache(): Promise<void> {
+    await Promise.all([
+      this.cache.removeAllValues(),
+      this.images.deleteImages(),
+      this.context.adapters.notifications.setScheduledNotifications([]),
+    ]);
+  }
+
+  private listSitePlanUrls(): string[] {
+    return this.snapshot.current?.sitePlans.map(sitePlan => sitePlan.imageUrl) ?? [];
+  }
+
+  private cacheSitePlans(): void {
+    this.listSitePlanUrls().forEach(url => ignoreFailure(this.images.getImageUri(url)));
+  }
+}

@@ -1,0 +1,20 @@
+import { Outbox } from '../outbox/Outbox';
+import { PhotoFiles } from '../photos/PhotoFiles';
+import type { ServiceContext } from '../ServiceContext';
+import type { JsonStorage } from '../storage/JsonStorage';
+
+/** What the phone keeps for one user. It outlives sign-out and the user's token. */
+export interface UserData {
+  userId: string;
+  storage: JsonStorage;
+  photos: PhotoFiles;
+  outbox: Outbox;
+}
+
+export async function loadUserData(context: ServiceContext, userId: string): Promise<UserData> {
+  const storage = context.storage.createNamespace(`users/${userId}`);
+  const photos = new PhotoFiles(context.adapters.imageFiles, userId);
+  const outbox = new Outbox(storage, photos);
+  await outbox.loadItems();
+  return { userId, storage, photos, outbox };
+}
