@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PhotoCameraProps, QrScannerProps } from '../../device/images';
+import { useServices } from '../../hooks/useServices';
+import { cameraColors, radii, spacing } from '../../theme';
+import { AppText, Button, Icon } from '../common';
+import type { CameraState } from './useCamera';
+
+interface CameraViewProps {
+  camera: CameraState;
+}
+
+export function PhotoView({
+  camera,
+  facing,
+}: CameraViewProps & Pick<PhotoCameraProps, 'facing'>): ReactElement {
+  const { PhotoCamera } = useServices().adapters.camera;
+  return (
+    <CameraGate camera={camera}>
+      <PhotoCamera
+        ref={camera.handleRef}
+        facing={facing}
+        onReady={() => camera.setStatus('ready')}
+        onError={() => camera.setStatus('failed')}
+      />
+      {facing === 'front' && (
+        <View style={styles.overlay}>
+          <View style={styles.faceGuide} />
+        </View>
+      )}
+    </CameraGate>
+  );
+}
+
+export function ScannerView({
+  camera,
+  ...scannerProps
+}: CameraViewProps & Omit<QrScannerProps, 'onError'>): ReactElement {
+  const { QrScanner } = useServices().adapters.camera;
+  return (
+    <CameraGate camera={camera}>
+      <QrScanner {...scannerProps} onError={() => camera.setStatus('failed')} />
+      <View style={styles.overlay}>
+        <View style={styles.codeGuide} />
+      </View>
+    </CameraGate>
+  );
+}
+
+function CameraGate({ camera, children }: CameraViewProps & { children: ReactNode }): ReactNode {
+  if (camera.status !== 'denied' && camera.status !== 'failed') {
+    return children;
+  }
+  const isDenied = camera.status === 'denied';
+  return (
+    <View style={styles.overlay}>
+      <Icon name="no-photography" size={36} color="onFill" />
+      <AppText variant="bodyStrong" color="onFill" align="center">
+        {isDenied ? 'Camera access is off' : "The camera didn't start"}
+      </AppText>
+      {isDenied ? (
+        <AppText variant="caption" color="onHeaderMuted" align="center">
+          This step can't be completed without the camera.
+        </AppText>
+      ) : (
+        <Button
+          variant="secondary"
+          label="Retry"
+          onPress={() => camera.setStatus('starting')}
+          style={styles.retry}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The padding clears the header above and the panel below.
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingTop: 104,
+    paddingBottom: 40,
+    paddingHorizontal: spacing.xl,
+  },
+  faceGuide: {
+    flex: 1,
+    maxHeight: 320,
+    aspectRatio: 0.77,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: cameraColors.guide,
+    borderRadius: '50%',
+  },
+  codeGuide: {
+    flex: 1,
+    maxHeight: 250,
+    aspectRatio: 1,
+    borderWidth: 3,
+    borderColor: cameraColors.guide,
+    borderRadius: radii.sheet,
+  },
+  retry: { paddingHorizontal: spacing.xl },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyleHook, spacing, type ColorName } from '../../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+export interface Stat {
+  value: string;
+  label: string;
+  color?: ColorName;
+}
+
+interface StatRowProps {
+  stats: Stat[];
+}
+
+export function StatRow({ stats }: StatRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {stats.map(({ value, label, color }, index) => (
+        <View key={label} accessible style={[styles.stat, index > 0 && styles.divided]}>
+          <AppText variant="figure" color={color} align="center" maxFontSizeMultiplier={1.3}>
+            {value}
+          </AppText>
+          <AppText variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.3}>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function StatCard({ stats }: StatRowProps): ReactElement {
+  return (
+    <Card>
+      <StatRow stats={stats} />
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  row: { flexDirection: 'row' },
+  stat: { flex: 1, paddingHorizontal: spacing.xs },
+  divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
+}));

@@ -1,0 +1,69 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { useSitePlanOverlays } from '../../api/media';
+import type { Position } from '../../device/location';
+import type { MapMarker, MapViewProps } from '../../device/map';
+import { useServices } from '../../hooks/useServices';
+import { useSnapshot } from '../../hooks/useStores';
+import { useTheme } from '../../theme';
+import { CheckpointMarker, IncidentMarker, UserMarker } from './markers';
+import { buildRouteShapes, buildTrailShapes, buildZoneShape, type MapCheckpoint } from './shapes';
+
+interface SiteMapProps extends Pick<MapViewProps, 'viewport' | 'padding' | 'onPress'> {
+  /** The accessible name. */
+  label: string;
+  checkpoints?: MapCheckpoint[];
+  trail?: Position[];
+  userPosition?: Position | null;
+  incidentPosition?: Position | null;
+  isInteractive?: boolean;
+}
+
+/** The company's site plans and zones, with optional layers above them. Fills its parent. */
+export function SiteMap({
+  label,
+  checkpoints,
+  trail,
+  userPosition,
+  incidentPosition,
+  isInteractive = true,
+  ...mapProps
+}: SiteMapProps): ReactElement {
+  const { MapView } = useServices().adapters.map;
+  const { isDark } = useTheme();
+  const zones = useSnapshot()?.zones;
+  const imageOverlays = useSitePlanOverlays();
+
+  const shapes = useMemo(
+    () => [
+      ...(zones ?? []).map(buildZoneShape),
+      ...buildRouteShapes(checkpoints ?? []),
+      ...buildTrailShapes(trail ?? []),
+    ],
+    [zones, checkpoints, trail],
+  );
+
+  const markers = (checkpoints ?? []).map(({ id, lat, lng, number, state }): MapMarker => ({
+    id: `${id}-${number}-${state}`,
+    position: { lat, lng },
+    view: <CheckpointMarker number={number} state={state} />,
+  }));
+  if (incidentPosition) {
+    markers.push({ id: 'incident', position: incidentPosition, view: <IncidentMarker /> });
+  }
+  if (userPosition) {
+    markers.push({ id: 'user', position: userPosition, view: <UserMarker /> });
+  }
+
+  return (
+    <MapView
+      {...mapProps}
+      accessibilityLabel={label}
+      imageOverlays={imageOverlays}
+      shapes={shapes}
+      markers={markers}
+      isInteractive={isInteractive}
+      isDark={isDark}
+    />
+  );
+}

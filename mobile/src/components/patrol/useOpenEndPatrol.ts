@@ -1,0 +1,13 @@
+import { useRouteCheckpoints } from '../../hooks/useRouteCheckpoints';
+import { useRootNavigation } from '../../navigation/routes';
+import { findNextCheckpoint } from '../../services/duty/patrolCheckpoints';
+
+/** The returned function asks for a reason first if checkpoints are left. */
+export function useOpenEndPatrol(): () => void {
+  const navigation = useRootNavigation();
+  const hasCheckpointsLeft = findNextCheckpoint(useRouteCheckpoints()) !== null;
+  return () =>
+    hasCheckpointsLeft
+      ? navigation.navigate('EndPatrol')
+      : navigation.navigate('EndPatrolSelfie', { reason: null });
+}

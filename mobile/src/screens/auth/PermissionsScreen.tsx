@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import {
+  AppText,
+  Button,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+} from '../../components/common';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../hooks/useServices';
+import { PERMISSION_NAMES } from '../../services/device/DeviceService';
+import { PermissionRow } from './PermissionRow';
+
+export function PermissionsScreen({
+  isOnboarding = false,
+}: {
+  isOnboarding?: boolean;
+}): ReactElement {
+  const { adapters, auth, device } = useServices();
+  const isBatteryOptimized = useStore(device.store, state => state.isBatteryOptimized);
+  const finish = useAsyncAction(() =>
+    device.requestAllPermissions().finally(() => auth.completeOnboarding()),
+  );
+
+  return (
+    <Screen
+      footer={
+        isOnboarding && (
+          <Button label="Continue" isLoading={finish.isRunning} onPress={finish.run} />
+        )
+      }
+    >
+      <ScreenHeader title="Permissions" variant={isOnboarding ? 'root' : 'back'} />
+      <ScreenScrollView>
+        <AppText color="muted">
+          Beatline needs these to record your work. It tracks you only between check-in and
+          check-out.
+        </AppText>
+        <View>
+          {PERMISSION_NAMES.map((name, index) => (
+            <PermissionRow
+              key={name}
+              name={name}
+              index={index}
+              rowCount={PERMISSION_NAMES.length}
+            />
+          ))}
+        </View>
+        {isBatteryOptimized && (
+          <ListRow
+            icon="battery-alert"
+            tone="warning"
+            title="Battery optimisation"
+            subtitle="Android may stop tracking to save power. Turn it off for Beatline."
+            trailing={
+              <Button
+                variant="link"
+                label="Settings"
+                accessibilityLabel="Settings: Battery optimisation"
+                onPress={() => adapters.permissions.openBatteryOptimizationSettings()}
+              />
+            }
+          />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { useRef, useState, type ReactElement } from 'react';
+
+import { CameraLayout } from '../../components/capture/CameraLayout';
+import { ScannerView } from '../../components/capture/CameraViews';
+import { PermissionButtons } from '../../components/capture/PermissionButtons';
+import { useCamera } from '../../components/capture/useCamera';
+import { Banner, BottomPanel, Button, ButtonRow, ErrorBanner } from '../../components/common';
+import { usePermission } from '../../hooks/useStores';
+import type { RouteCheckpoint } from '../../services/duty/patrolCheckpoints';
+import type { Fix } from '../../services/rules/fixes';
+import { CheckpointSummary } from './CheckpointSummary';
+import type { VisitProblem } from './visitProblems';
+
+/** The camera reports a code on every frame. */
+const RESCAN_INTERVAL_MS = 1000;
+
+interface CheckpointScannerProps {
+  checkpoint: RouteCheckpoint;
+  fix: Fix | null;
+  problem: VisitProblem | null;
+  error: unknown;
+  onScan(content: string): void;
+  onVerify(): void;
+}
+
+export function CheckpointScanner({
+  checkpoint,
+  fix,
+  problem,
+  error,
+  onScan,
+  onVerify,
+}: CheckpointScannerProps): ReactElement {
+  const camera = useCamera();
+  const isLocationGranted = usePermission('location') === 'granted';
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const lastScanRef = useRef({ content: '', timestampMs: 0 });
+  const isVerifyOffered = checkpoint.verificationMode === 'qrOrGps' && isLocationGranted;
+
+  function handleScan(content: string): void {
+    const lastScan = lastScanRef.current;
+    if (content !== lastScan.content || Date.now() - lastScan.timestampMs >= RESCAN_INTERVAL_MS) {
+      lastScanRef.current = { content, timestampMs: Date.now() };
+      onScan(content);
+    }
+  }
+
+  return (
+    <CameraLayout
+      title="Checkpoint"
+      preview={<ScannerView camera={camera} isTorchOn={isTorchOn} onScan={handleScan} />}
+    >
+      <BottomPanel
+        footer={
+          <>
+            {error ? (
+              <ErrorBanner error={error} />
+            ) : (
+              problem && <Banner icon="error-outline" {...problem} />
+            )}
+            {(!isLocationGranted || camera.status === 'denied') && (
+              <PermissionButtons name={isLocationGranted ? 'camera' : 'location'} />
+            )}
+            <ButtonRow>
+              {camera.status !== 'denied' && (
+                <Button
+                  variant="secondary"
+                  icon={isTorchOn ? 'flashlight-off' : 'flashlight-on'}
+                  label={isTorchOn ? 'Torch off' : 'Torch on'}
+                  onPress={() => setIsTorchOn(!isTorchOn)}
+                />
+              )}
+              {isVerifyOffered && <Button icon="my-location" label="Verify" onPress={onVerify} />}
+            </ButtonRow>
+          </>
+        }
+      >
+        <CheckpointSummary
+          checkpoint={checkpoint}
+          fix={fix}
+          prompt={
+            isVerifyOffered
+              ? 'Scan its QR code, or verify by GPS.'
+              : 'Point the camera at its QR code.'
+          }
+        />
+      </BottomPanel>
+    </CameraLayout>
+  );
+}

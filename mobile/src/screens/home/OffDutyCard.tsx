@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { AppText, Badge, Button } from '../../components/common';
+import { useRootNavigation } from '../../navigation/routes';
+import { DutyCard } from './DutyCard';
+
+export function OffDutyCard(): ReactElement {
+  const navigation = useRootNavigation();
+  return (
+    <DutyCard
+      action={
+        <Button
+          icon="login"
+          label="Check in"
+          onPress={() => navigation.navigate('AttendanceCapture')}
+        />
+      }
+    >
+      <Badge icon="bedtime" label="Off duty" />
+      <AppText variant="title">Ready for your shift?</AppText>
+      <AppText variant="caption" color="muted">
+        You aren't tracked until you check in at your site.
+      </AppText>
+    </DutyCard>
+  );
+}

@@ -1,0 +1,71 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { IconButton } from '../../components/common';
+import { SiteMap } from '../../components/maps/SiteMap';
+import { computeViewport } from '../../components/maps/viewport';
+import { useRouteCheckpoints } from '../../hooks/useRouteCheckpoints';
+import { useServices } from '../../hooks/useServices';
+import { radii, sizes, spacing } from '../../theme';
+import { usePatrolTrail } from './usePatrolTrail';
+
+const ROUTE_MARGIN_M = 30;
+const FOLLOW_MARGIN_M = 120;
+
+export function PatrolMap({ patrolId }: { patrolId: string }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const checkpoints = useRouteCheckpoints();
+  const trail = usePatrolTrail(patrolId);
+  const position = useStore(useServices().location.store, state => state.lastFix) ?? trail.at(-1);
+  const hasRoute = checkpoints.length > 0;
+  const [isFollowing, setIsFollowing] = useState(!hasRoute);
+
+  const followedPosition = isFollowing ? position : null;
+  const viewport = useMemo(
+    () =>
+      followedPosition
+        ? computeViewport([followedPosition], FOLLOW_MARGIN_M)
+        : computeViewport(checkpoints, ROUTE_MARGIN_M),
+    [followedPosition, checkpoints],
+  );
+  const padding = useMemo(
+    () => ({
+      top: insets.top + sizes.touchTarget + spacing.xl,
+      right: spacing.lg,
+      bottom: radii.sheet + spacing.sm,
+      left: spacing.lg,
+    }),
+    [insets.top],
+  );
+
+  return (
+    <View style={styles.map}>
+      <SiteMap
+        label="Patrol map"
+        viewport={viewport}
+        padding={padding}
+        checkpoints={checkpoints}
+        trail={trail}
+        userPosition={position}
+      />
+      {hasRoute && position && (
+        <View style={styles.control}>
+          <IconButton
+            isFloating
+            color="info"
+            icon={isFollowing ? 'zoom-out-map' : 'my-location'}
+            label={isFollowing ? 'Show the whole route' : 'Follow my position'}
+            onPress={() => setIsFollowing(!isFollowing)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  control: { position: 'absolute', right: spacing.lg, bottom: radii.sheet + spacing.md },
+});
