@@ -3,6 +3,7 @@
 from contextlib import closing
 
 import pytest
+import time_machine
 from sqlalchemy.exc import OperationalError
 
 from beatline.core.database import Database
@@ -45,6 +46,13 @@ def database(settings):
 def server_url(settings):
     with run_server(settings) as base_url:
         yield base_url
+
+
+@pytest.fixture
+def clock():
+    """A running clock that `clock.shift` moves, for the server too."""
+    with time_machine.travel(get_past_time()) as traveller:
+        yield traveller
 
 
 @pytest.fixture

@@ -1,5 +1,6 @@
+from datetime import timedelta
+
 import pytest
-import time_machine
 
 from tests.support.builders import generate_id, get_past_time
 from tests.support.clients import read_error, read_json
@@ -31,13 +32,11 @@ def test_offline_comment_survives_an_admins_change(admin_client, staff_client, i
     assert admin_client.get_json(f"/issues/{issue['id']}")["comments"] == [comment]
 
 
-def test_former_assignee_cannot_comment_after_7_days(admin_client, staff_client, issue):
+def test_former_assignee_cannot_comment_after_7_days(admin_client, staff_client, issue, clock):
     update_issue(admin_client, issue, assigneeId=None)
+    clock.shift(timedelta(days=8))
 
-    with time_machine.travel(get_past_time(days=-8)):
-        response = post_comment(staff_client, issue)
-
-    assert read_error(response) == (404, "not_found")
+    assert read_error(post_comment(staff_client, issue)) == (404, "not_found")
 
 
 def test_unrelated_user_cannot_comment(other_staff_client, issue):
