@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -18,6 +19,14 @@ class LiveStaffResponse(LivePosition):
     shift: ShiftSummary
     patrol_id: UUID | None
     patrol: PatrolSummary | None
+
+
+class LiveSummaryResponse(Schema):
+    missed_today_count: int
+    """Missed assignments that are dated today in the company's time zone."""
+    open_alert_count: int
+    server_time: datetime
+    """Lets a client whose clock is wrong compute the age of a fix."""
 
 
 class HeartbeatMessage(Schema):

@@ -1,4 +1,4 @@
-from sqlalchemy import or_
+from sqlalchemy import or_, select
 from sqlalchemy.orm import selectinload
 
 from beatline.accounts.caller import Caller
@@ -14,6 +14,7 @@ from beatline.patrols.models import CheckpointVisit, Patrol
 from beatline.patrols.schemas import (
     PatrolCheckpoint,
     PatrolDetailResponse,
+    PatrolListItem,
     PatrolQuery,
     PatrolResponse,
     VisitQuery,
@@ -23,9 +24,21 @@ from beatline.routes.models import Route
 from beatline.zones.service import build_zone_conditions
 
 
+def add_visit_flags(session: CompanySession, patrols: list[PatrolListItem]) -> None:
+    patrols_by_id = {patrol.id: patrol for patrol in patrols}
+    rows = session.execute(
+        select(CheckpointVisit.patrol_id, CheckpointVisit.flags)
+        .where(CheckpointVisit.patrol_id.in_(patrols_by_id))
+        .distinct()
+    )
+    for patrol_id, flags in rows:
+        patrol = patrols_by_id[patrol_id]
+        patrol.visit_flags = sorted({*patrol.visit_flags, *flags})
+
+
 def list_patrols(
     session: CompanySession, caller: Caller, query: PatrolQuery
-) -> Page[PatrolResponse]:
+) -> Page[PatrolListItem]:
     statement = (
         select_readable_records(session, caller, Patrol, query.user_id)
         .where(*build_date_conditions(Patrol.started_at, query, caller.company.zone_info))
@@ -43,14 +56,16 @@ def list_patrols(
                 Patrol.visits.any(build_flag_condition(CheckpointVisit.flags, query.flag)),
             )
         )
-    return fetch_page(
+    page = fetch_page(
         session,
         statement,
         query,
         sort_columns=(Patrol.started_at, Patrol.id),
         is_descending=True,
-        build_item=PatrolResponse.model_validate,
+        build_item=PatrolListItem.model_validate,
     )
+    add_visit_flags(session, page.items)
+    return page
 
 
 def build_patrol_checkpoint(patrol: Patrol, checkpoint: Checkpoint) -> PatrolCheckpoint:

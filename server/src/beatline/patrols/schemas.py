@@ -80,6 +80,11 @@ class PatrolResponse(PatrolSummary):
     end_synced_at: datetime | None
 
 
+class PatrolListItem(PatrolResponse):
+    visit_flags: EvidenceFlags = Field(default_factory=list)
+    """The flags of all the patrol's visits and invalid attempts."""
+
+
 class VisitCreate(Schema):
     id: UUID
     patrol_id: UUID
