@@ -1,6 +1,8 @@
 /** What an admin reads for each of the API's error codes, in alphabetical order. */
 export const ERROR_MESSAGES: Partial<Record<string, string>> = {
   account_inactive: 'Account inactive – contact your admin',
+  cross_origin_request:
+    'The server refused this address. Open the dashboard from its usual address.',
   employee_id_taken: 'Another employee already has this employee ID.',
   export_too_large: 'This is too much for one file. Narrow the filters and try again.',
   forbidden: 'The dashboard is for admins. Guards sign in on the phone app.',
@@ -12,6 +14,7 @@ export const ERROR_MESSAGES: Partial<Record<string, string>> = {
   password_change_required: 'Choose a new password to continue.',
   payload_too_large: 'This is too large to upload.',
   service_unavailable: 'The server is busy or restarting. Try again in a moment.',
+  too_many_attempts: 'Too many wrong passwords. Try again in 15 minutes.',
   unauthenticated: 'You have been signed out. Sign in again.',
   user_deleted: "This employee's data has been deleted, so they can't be changed.",
   validation_error: "Some of the details aren't valid. Check them and try again.",

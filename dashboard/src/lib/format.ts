@@ -14,6 +14,14 @@ export function formatTime(instant: Instant, timeZone: string): string {
   return formatInstant(instant, timeZone, 'HH:mm');
 }
 
+export function formatTimeWithSeconds(instant: Instant, timeZone: string): string {
+  return formatInstant(instant, timeZone, 'HH:mm:ss');
+}
+
+export function formatLongDate(instant: Instant, timeZone: string): string {
+  return formatInstant(instant, timeZone, 'EEEE d MMMM yyyy');
+}
+
 export function formatDate(instant: Instant, timeZone: string): string {
   return formatInstant(instant, timeZone, 'd MMM yyyy');
 }
@@ -50,6 +58,10 @@ export function formatDuration(durationMinutes: number): string {
     return `${minutes} min`;
   }
   return minutes === 0 ? `${formatNumber(hours)} h` : `${formatNumber(hours)} h ${minutes} min`;
+}
+
+export function formatElapsed(start: Instant, end: Instant): string {
+  return formatDuration((new Date(end).getTime() - new Date(start).getTime()) / 60_000);
 }
 
 export function formatAge(ageMs: number): string {

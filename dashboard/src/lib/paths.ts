@@ -12,3 +12,11 @@ export function getPatrolPath(patrolId: string): string {
 export function getIssuePath(incidentId: string): string {
   return `/issues/detail/?id=${incidentId}`;
 }
+
+export function getLiveStaffPath(userId: string): string {
+  return `/?userId=${userId}`;
+}
+
+export function getPhoneUrl(phoneNumber: string): string {
+  return `tel:${phoneNumber.replace(/\s/g, '')}`;
+}

@@ -16,7 +16,7 @@ import { useToday } from '@/lib/hooks/use-today';
 import { setUrlParams } from '@/lib/hooks/use-url-params';
 
 interface RangeInputProps {
-  range: DateRange;
+  range: DateRange | undefined;
   onSelect: (range: DateRange) => void;
 }
 
@@ -30,7 +30,7 @@ function PresetList({ range, onSelect }: RangeInputProps): ReactNode {
           <Button
             key={preset.id}
             variant="ghost"
-            aria-pressed={presetRange.from === range.from && presetRange.to === range.to}
+            aria-pressed={presetRange.from === range?.from && presetRange.to === range.to}
             className="justify-start font-normal aria-pressed:bg-primary-tint aria-pressed:font-medium aria-pressed:text-primary-text"
             onClick={() => onSelect(presetRange)}
           >
@@ -43,8 +43,8 @@ function PresetList({ range, onSelect }: RangeInputProps): ReactNode {
 }
 
 function CustomRangeForm({ range, onSelect }: RangeInputProps): ReactNode {
-  const [from, setFrom] = useState(range.from);
-  const [to, setTo] = useState(range.to);
+  const [from, setFrom] = useState(range?.from ?? '');
+  const [to, setTo] = useState(range?.to ?? '');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const error = getRangeError({ from, to });
 
@@ -80,8 +80,8 @@ function CustomRangeForm({ range, onSelect }: RangeInputProps): ReactNode {
   );
 }
 
-/** Sets the URL parameters `from` and `to`. `range` comes from `useUrlDateRange`. */
-export function DateRangeFilter({ range }: { range: DateRange }): ReactNode {
+/** Sets the URL parameters `from` and `to`. An undefined `range` means any date. */
+export function DateRangeFilter({ range }: { range: DateRange | undefined }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   function selectRange(selectedRange: DateRange): void {
@@ -89,10 +89,11 @@ export function DateRangeFilter({ range }: { range: DateRange }): ReactNode {
     setIsOpen(false);
   }
 
+  const rangeText = range ? formatDateRange(range) : 'Any date';
   const trigger = (
-    <Button variant="secondary" aria-label={`Dates: ${formatDateRange(range)}`}>
+    <Button variant="secondary" aria-label={`Dates: ${rangeText}`}>
       <Calendar />
-      {formatDateRange(range)}
+      {rangeText}
     </Button>
   );
   return (

@@ -2,6 +2,8 @@ import { ArrowLeft } from 'lucide-react';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 
+import { AlertMenu } from '@/components/alerts/alert-menu';
+import { DisconnectedBadge } from '@/components/live/connection-badges';
 import { Button } from '@/components/ui/button';
 import { cn } from '@/lib/class-names';
 
@@ -45,12 +47,14 @@ export function Page({
           )}
           <h1 className="truncate text-lg font-semibold">{title}</h1>
           {badge}
+          <DisconnectedBadge />
         </div>
         {actions && (
           <div className="flex flex-wrap items-center gap-2 max-md:order-last max-md:w-full md:justify-end">
             {actions}
           </div>
         )}
+        <AlertMenu />
       </header>
       <div
         className={cn(

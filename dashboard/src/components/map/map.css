@@ -6,6 +6,11 @@
   outline-offset: -2px;
 }
 
+.base-map .map-pointer,
+.base-map .map-pointer .leaflet-interactive {
+  cursor: pointer;
+}
+
 .base-map .map-grid .leaflet-tile {
   background-image:
     linear-gradient(var(--color-border) 1px, transparent 1px),

@@ -43,15 +43,19 @@ export const ZoneLayer = memo(function ZoneLayer({
   );
 
   return orderedZones.map(zone => {
+    const interactive = zone.kind !== 'site' || Boolean(onSelect);
+    // Leaflet reads `interactive` only when it creates the shape.
+    const key = `${zone.id}:${interactive}`;
     const shapeProps = {
+      interactive,
       pathOptions: { ...ZONE_STYLES[zone.kind], ...(zone.id === selectedId && { weight: 4 }) },
       eventHandlers: { click: () => onSelect?.(zone.id) },
-      children: (zone.kind !== 'site' || onSelect) && <Tooltip sticky>{zone.name}</Tooltip>,
+      children: interactive && <Tooltip sticky>{zone.name}</Tooltip>,
     };
     return zone.center && zone.radiusM ? (
-      <Circle key={zone.id} center={toLatLng(zone.center)} radius={zone.radiusM} {...shapeProps} />
+      <Circle key={key} center={toLatLng(zone.center)} radius={zone.radiusM} {...shapeProps} />
     ) : (
-      <Polygon key={zone.id} positions={(zone.polygon ?? []).map(toLatLng)} {...shapeProps} />
+      <Polygon key={key} positions={(zone.polygon ?? []).map(toLatLng)} {...shapeProps} />
     );
   });
 });

@@ -30,9 +30,13 @@ export function useUrlOption<Value extends string>(
   return options.find(option => option.value === text)?.value;
 }
 
-/** The range in `from` and `to`, or that of `defaultPreset` if they are missing or invalid. */
+/** The range in `from` and `to`, or undefined if they are missing or invalid. */
+export function useOptionalUrlDateRange(): DateRange | undefined {
+  const range = { from: useUrlParam('from') ?? '', to: useUrlParam('to') ?? '' };
+  return getRangeError(range) ? undefined : range;
+}
+
 export function useUrlDateRange(defaultPreset: DatePreset): DateRange {
   const today = useToday();
-  const range = { from: useUrlParam('from') ?? '', to: useUrlParam('to') ?? '' };
-  return getRangeError(range) ? getPresetRange(defaultPreset, today) : range;
+  return useOptionalUrlDateRange() ?? getPresetRange(defaultPreset, today);
 }

@@ -41,6 +41,9 @@ function startLiveUpdates(
     onMessage: message => {
       if (message.type === 'change') {
         message.resources.forEach(requestRefresh);
+      } else if (message.type === 'alert' && message.alert.type === 'sos') {
+        // An SOS does not wait for the throttle.
+        void invalidateTag(queryClient, 'alerts');
       } else if (message.type === 'alert') {
         requestRefresh('alerts');
       }

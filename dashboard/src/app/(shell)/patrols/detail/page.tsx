@@ -1,0 +1,74 @@
+'use client';
+
+import { getPatrolOptions } from '@beatline/api-client/queries';
+import { useQuery } from '@tanstack/react-query';
+import { Footprints, Radar } from 'lucide-react';
+import Link from 'next/link';
+import type { ReactNode } from 'react';
+
+import { Page } from '@/components/layout/page';
+import { PatrolDetail } from '@/components/patrols/patrol-detail';
+import { PatrolStatusBadge } from '@/components/patrols/patrol-status-badge';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorState } from '@/components/ui/error-state';
+import { Skeleton } from '@/components/ui/skeleton';
+import { isTransientError } from '@/lib/errors';
+import { useUrlParam } from '@/lib/hooks/use-url-params';
+import { getLiveStaffPath } from '@/lib/paths';
+
+const PARENT = { label: 'Patrols', href: '/patrols/' };
+
+export default function PatrolDetailPage(): ReactNode {
+  const id = useUrlParam('id') ?? '';
+  const {
+    data: patrol,
+    error,
+    refetch,
+  } = useQuery({ ...getPatrolOptions({ path: { id } }), enabled: Boolean(id), staleTime: 0 });
+
+  if (!id || (error && !isTransientError(error))) {
+    return (
+      <Page title="Patrol" parent={PARENT}>
+        <EmptyState
+          icon={Footprints}
+          title="This patrol doesn't exist"
+          description="The link may be incomplete."
+          action={
+            <Button asChild>
+              <Link href={PARENT.href}>See all patrols</Link>
+            </Button>
+          }
+        />
+      </Page>
+    );
+  }
+  if (!patrol) {
+    return (
+      <Page title="Patrol" parent={PARENT}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton className="h-full" />}
+      </Page>
+    );
+  }
+
+  const liveMapLink = (
+    <Button asChild variant="secondary">
+      <Link href={getLiveStaffPath(patrol.userId)}>
+        <Radar />
+        Follow live
+      </Link>
+    </Button>
+  );
+  return (
+    <Page
+      title={patrol.routeName ?? 'Patrol without a route'}
+      parent={PARENT}
+      badge={<PatrolStatusBadge patrol={patrol} />}
+      actions={patrol.status === 'active' && liveMapLink}
+      isFullBleed
+      className="max-md:flex-col"
+    >
+      <PatrolDetail key={patrol.id} patrol={patrol} onNewPosition={() => void refetch()} />
+    </Page>
+  );
+}

@@ -1,0 +1,36 @@
+import type { AlertResponse } from '@beatline/api-client';
+import { CheckCheck } from 'lucide-react';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { useAcknowledgeAlerts } from '@/lib/alerts/queries';
+
+export function AcknowledgePageButton({ alerts }: { alerts: AlertResponse[] }): ReactNode {
+  const { mutateAsync } = useAcknowledgeAlerts();
+  // Fixed when the dialog opens, so that an alert that arrives meanwhile stays open.
+  const [selectedAlerts, setSelectedAlerts] = useState<AlertResponse[]>();
+  // Acknowledging an SOS tells the guard that it was seen, so it is never done in bulk.
+  const openAlerts = alerts.filter(alert => !alert.acknowledgedAt && alert.type !== 'sos');
+
+  return (
+    <>
+      {openAlerts.length > 1 && (
+        <Button variant="secondary" onClick={() => setSelectedAlerts(openAlerts)}>
+          <CheckCheck />
+          Acknowledge {openAlerts.length} alerts
+        </Button>
+      )}
+      {selectedAlerts && (
+        <ConfirmDialog
+          title={`Acknowledge ${selectedAlerts.length} alerts?`}
+          description="The open alerts on this page will be marked as seen by you, for every admin. An SOS stays open until you acknowledge it by itself."
+          confirmLabel="Acknowledge"
+          variant="primary"
+          onConfirm={() => mutateAsync(selectedAlerts)}
+          onClose={() => setSelectedAlerts(undefined)}
+        />
+      )}
+    </>
+  );
+}

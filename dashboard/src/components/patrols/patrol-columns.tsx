@@ -1,0 +1,87 @@
+import type { PatrolListItem } from '@beatline/api-client';
+import Link from 'next/link';
+import type { ReactNode } from 'react';
+
+import { FlagBadges } from '@/components/flags/flag-badges';
+import { Person } from '@/components/ui/avatar';
+import type { Column } from '@/components/ui/data-table';
+import { TwoLineCell } from '@/components/ui/two-line-cell';
+import { cn } from '@/lib/class-names';
+import { formatDistance, formatElapsed, formatTime } from '@/lib/format';
+import { getPatrolPath } from '@/lib/paths';
+
+import { PatrolStatusBadge } from './patrol-status-badge';
+
+function CheckpointProgress({ patrol }: { patrol: PatrolListItem }): ReactNode {
+  const { visitedCount, checkpointCount, status } = patrol;
+  if (checkpointCount === 0) {
+    return <span className="text-muted">–</span>;
+  }
+  const hasMissed = status !== 'active' && visitedCount < checkpointCount;
+  return (
+    <span className="flex items-center gap-3 whitespace-nowrap">
+      <span className="h-1.5 w-16 rounded-full bg-border max-xl:hidden">
+        <span
+          className={cn('block h-full rounded-full', hasMissed ? 'bg-orange-500' : 'bg-primary')}
+          style={{ width: `${(visitedCount / checkpointCount) * 100}%` }}
+        />
+      </span>
+      {visitedCount} of {checkpointCount}
+    </span>
+  );
+}
+
+export function buildPatrolColumns(timeZone: string): Column<PatrolListItem>[] {
+  return [
+    {
+      header: 'Employee',
+      className: 'max-lg:max-w-44',
+      renderCell: patrol => <Person name={patrol.userName} />,
+    },
+    {
+      header: 'Route',
+      className: 'max-lg:max-w-36',
+      renderCell: patrol => (
+        <TwoLineCell
+          text={
+            <Link
+              href={getPatrolPath(patrol.id)}
+              prefetch={false}
+              className="link -outline-offset-2"
+            >
+              {patrol.routeName ?? 'No route'}
+            </Link>
+          }
+          detail={patrol.siteName}
+        />
+      ),
+    },
+    { header: 'Started', renderCell: patrol => formatTime(patrol.startedAt, timeZone) },
+    {
+      header: 'Duration',
+      className: 'max-lg:hidden',
+      renderCell: ({ startedAt, endedAt, expectedMinutes }) => (
+        <TwoLineCell
+          text={endedAt ? formatElapsed(startedAt, endedAt) : '–'}
+          detail={expectedMinutes && `${expectedMinutes} min expected`}
+        />
+      ),
+    },
+    { header: 'Checkpoints', renderCell: patrol => <CheckpointProgress patrol={patrol} /> },
+    {
+      header: 'Distance',
+      className: 'text-right whitespace-nowrap max-lg:hidden',
+      renderCell: patrol => formatDistance(patrol.distanceM),
+    },
+    {
+      header: 'Status',
+      className: 'max-w-80 xl:pl-8',
+      renderCell: patrol => (
+        <span className="flex flex-wrap gap-1">
+          <PatrolStatusBadge patrol={patrol} />
+          <FlagBadges flags={[...new Set([...patrol.flags, ...patrol.visitFlags])]} />
+        </span>
+      ),
+    },
+  ];
+}

@@ -1,0 +1,70 @@
+import type { AlertResponse, AlertType } from '@beatline/api-client';
+
+import { formatShortDateTime, type Instant } from '../format';
+import { getIssuePath, getLiveStaffPath, getPatrolPath } from '../paths';
+import { isDelayedUpload } from '../upload-delay';
+
+export const ALERT_TYPE_OPTIONS: { value: AlertType; label: string }[] = [
+  { value: 'sos', label: 'SOS' },
+  { value: 'criticalIncident', label: 'Critical incident' },
+  { value: 'zoneEnter', label: 'Entered a zone' },
+  { value: 'zoneExit', label: 'Left a zone' },
+  { value: 'missedPatrol', label: 'Missed round' },
+  { value: 'overduePatrol', label: 'Overdue patrol' },
+  { value: 'signalLost', label: 'No signal' },
+];
+
+export interface AlertText {
+  title: string;
+  detail: string;
+}
+
+/** Describe `alert`. A time that is not on the day of `now` includes its date. */
+export function getAlertText(alert: AlertResponse, timeZone: string, now: Instant): AlertText {
+  const { userName, subjectName } = alert;
+  const time = formatShortDateTime(alert.at, timeZone, now);
+  const captureTimes = isDelayedUpload(alert.at, alert.raisedAt)
+    ? `${time}, received ${formatShortDateTime(alert.raisedAt, timeZone, now)}`
+    : time;
+  const zoneDetail = alert.isRestrictedZone ? `Restricted zone · ${captureTimes}` : captureTimes;
+
+  switch (alert.type) {
+    case 'zoneEnter':
+      return { title: `${userName} entered ${subjectName ?? 'a zone'}`, detail: zoneDetail };
+    case 'zoneExit':
+      return { title: `${userName} left ${subjectName ?? 'a zone'}`, detail: zoneDetail };
+    case 'sos':
+      return { title: `SOS from ${userName}`, detail: `Sent ${captureTimes}` };
+    case 'criticalIncident':
+      return {
+        title: `Critical incident: ${subjectName ?? 'no title'}`,
+        detail: `${userName} · ${captureTimes}`,
+      };
+    case 'missedPatrol':
+      return {
+        title: `${subjectName ?? 'Scheduled'} round missed`,
+        detail: `${userName} · due by ${time}`,
+      };
+    case 'overduePatrol':
+      return {
+        title: `${subjectName ?? 'Scheduled'} patrol overdue`,
+        detail: `${userName} · not ended by ${time}`,
+      };
+    case 'signalLost':
+      return {
+        title: `No signal from ${userName}`,
+        detail: subjectName ? `${subjectName} · ${time}` : time,
+      };
+  }
+}
+
+/** Return the path of the page that says most about `alert`. */
+export function getAlertPath(alert: AlertResponse): string {
+  if (alert.incidentId) {
+    return getIssuePath(alert.incidentId);
+  }
+  if (alert.patrolId) {
+    return getPatrolPath(alert.patrolId);
+  }
+  return alert.assignmentId ? `/schedule/?userId=${alert.userId}` : getLiveStaffPath(alert.userId);
+}

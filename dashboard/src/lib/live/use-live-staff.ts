@@ -1,0 +1,64 @@
+import type { LivePosition, LiveStaffResponse } from '@beatline/api-client';
+import { listLiveStaffOptions } from '@beatline/api-client/queries';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+import type { ListPage } from '../query/all-pages';
+import { useCompany } from '../session';
+import { sortRows } from '../sorting';
+import { useLiveMessages } from './live-provider';
+import { buildStaffMembers, type StaffMember } from './staff';
+import { useServerNow } from './use-live-summary';
+
+const POSITION_BATCH_INTERVAL_MS = 250;
+const STATUS_INTERVAL_MS = 5000;
+/** A shift or patrol that ends by a deadline sends no live message. */
+const REFETCH_INTERVAL_MS = 60_000;
+
+export interface LiveStaff {
+  /** Sorted by name. Undefined until loaded. */
+  staff: StaffMember[] | undefined;
+  error: unknown;
+  onRetry: () => void;
+}
+
+function sortByName(page: ListPage<LiveStaffResponse>): LiveStaffResponse[] {
+  return sortRows(page.items, member => member.name, 'ascending');
+}
+
+/** Each user's last streamed position. Messages are batched, so their rate does not set the render rate. */
+function useStreamedPositions(): ReadonlyMap<string, LivePosition> {
+  const [positions, setPositions] = useState<ReadonlyMap<string, LivePosition>>(new Map());
+  const latestPositions = useRef(new Map<string, LivePosition>());
+  const flushTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useLiveMessages(message => {
+    if (message.type === 'position') {
+      latestPositions.current.set(message.position.userId, message.position);
+      flushTimer.current ??= setTimeout(() => {
+        flushTimer.current = undefined;
+        setPositions(new Map(latestPositions.current));
+      }, POSITION_BATCH_INTERVAL_MS);
+    }
+  });
+  useEffect(() => () => clearTimeout(flushTimer.current), []);
+  return positions;
+}
+
+export function useLiveStaff(siteId: string | undefined): LiveStaff {
+  const { data, error, refetch } = useQuery({
+    ...listLiveStaffOptions({ query: { siteId } }),
+    select: sortByName,
+    refetchInterval: REFETCH_INTERVAL_MS,
+    // Positions are streamed only while this hook is mounted, so a cached list is out of date.
+    staleTime: 0,
+    structuralSharing: false,
+  });
+  const positions = useStreamedPositions();
+  const signalCutoffMs = useServerNow(STATUS_INTERVAL_MS) - useCompany().signalLostMinutes * 60_000;
+  const staff = useMemo(
+    () => data && buildStaffMembers(data, positions, signalCutoffMs),
+    [data, positions, signalCutoffMs],
+  );
+  return { staff, error, onRetry: refetch };
+}
