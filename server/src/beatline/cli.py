@@ -95,6 +95,7 @@ def start_worker() -> None:
     from beatline.jobs.worker import run_worker
 
     settings = load_settings(Settings)
+    require_current_schema(settings.database_url)
     click.echo(f"Starting the worker. Email is {'on' if settings.is_email_enabled else 'off'}.")
     run_worker(settings)
 

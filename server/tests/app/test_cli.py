@@ -7,7 +7,7 @@ from click.testing import CliRunner
 
 from beatline.cli import cli
 from beatline.migrations.runner import build_alembic_config
-from tests.support.environment import build_environment
+from tests.support.environment import build_environment, create_temporary_database
 
 
 @pytest.fixture
@@ -63,6 +63,15 @@ def test_missing_or_short_secret_key_stops_start_up(runner, secret_key):
 
     assert result.exit_code == 1
     assert "SECRET_KEY" in result.output
+
+
+@pytest.mark.parametrize("command_name", ["serve", "worker"])
+def test_unmigrated_database_stops_start_up_with_one_line(runner, command_name):
+    with create_temporary_database() as database_url:
+        result = runner.invoke(cli, command_name, env={"DATABASE_URL": database_url})
+
+    assert result.exit_code == 1
+    assert result.output == "Error: The database is not migrated. Run `beatline migrate` first\n"
 
 
 def test_migrations_match_the_models(settings):

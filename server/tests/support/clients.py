@@ -74,7 +74,8 @@ class ApiClient(httpx.Client):
 
     def connect_live_socket(self):
         url = str(self.base_url.copy_with(scheme="ws", path="/live"))
-        return connect(url, additional_headers={"Authorization": self.headers["Authorization"]})
+        headers = {"Authorization": self.headers.get("Authorization", "")}
+        return connect(url, additional_headers=headers)
 
 
 def receive_message(websocket, message_type):

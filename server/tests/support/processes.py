@@ -23,12 +23,12 @@ def is_port_open(port):
 
 
 @contextmanager
-def run_server_process(settings, worker_count=1):
+def run_server_process(settings, worker_count=1, log_file=subprocess.DEVNULL):
     """Run `beatline serve`, and yield its base URL and its process."""
     port = find_free_port()
     command = [BEATLINE_COMMAND, "serve", "--port", str(port), "--workers", str(worker_count)]
     environment = os.environ | build_environment(settings)
-    with subprocess.Popen(command, env=environment, stdout=subprocess.DEVNULL) as process:
+    with subprocess.Popen(command, env=environment, stderr=log_file) as process:
         try:
             wait_until(lambda: is_port_open(port), timeout_s=60)
             yield f"http://127.0.0.1:{port}", process

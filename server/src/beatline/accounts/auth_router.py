@@ -3,8 +3,13 @@ from datetime import timedelta
 from fastapi import APIRouter, Request, Response
 
 from beatline.accounts import sessions
-from beatline.accounts.caller import require_active_account, require_admin_role
-from beatline.accounts.dependencies import SESSION_COOKIE_NAME, ActiveCaller, AuthenticatedCaller
+from beatline.accounts.caller import require_admin_role
+from beatline.accounts.dependencies import (
+    SESSION_COOKIE_NAME,
+    ActiveCaller,
+    AuthenticatedCaller,
+    PasswordChangeCaller,
+)
 from beatline.accounts.origins import require_same_origin
 from beatline.accounts.schemas import LoginRequest, LoginResponse, PasswordChange, UserResponse
 from beatline.accounts.throttling import ThrottledVerifier
@@ -55,10 +60,9 @@ def log_in_to_dashboard(
 
 @router.post("/auth/change-password", status_code=204)
 def change_password(
-    body: PasswordChange, caller: AuthenticatedCaller, verifier: ThrottledVerifier
+    body: PasswordChange, caller: PasswordChangeCaller, verifier: ThrottledVerifier
 ) -> None:
     """Set the caller's password and end their other sessions."""
-    require_active_account(caller)
     sessions.change_password(caller, verifier, body)
 
 

@@ -48,6 +48,11 @@ async def authorize_uploader(caller: AuthenticatedCaller) -> Caller:
     return caller
 
 
+async def authorize_password_change(caller: AuthenticatedCaller) -> Caller:
+    require_active_account(caller)
+    return caller
+
+
 async def authorize_active_user(caller: AuthenticatedCaller) -> Caller:
     require_active_account(caller)
     require_chosen_password(caller.user)
@@ -61,5 +66,6 @@ async def authorize_admin(caller: AuthenticatedCaller) -> Caller:
 
 
 UploadCaller = Annotated[Caller, Depends(authorize_uploader)]
+PasswordChangeCaller = Annotated[Caller, Depends(authorize_password_change)]
 ActiveCaller = Annotated[Caller, Depends(authorize_active_user)]
 AdminCaller = Annotated[Caller, Depends(authorize_admin)]

@@ -6,7 +6,6 @@ from beatline.accounts.auth_router import router as auth_router
 from beatline.accounts.company_router import router as company_router
 from beatline.accounts.user_import.router import router as user_import_router
 from beatline.accounts.user_router import router as user_router
-from beatline.alerts.router import router as alert_router
 from beatline.app.health_router import router as health_router
 from beatline.attendance.router import router as attendance_router
 from beatline.captures.incident_router import router as incident_capture_router
@@ -14,6 +13,7 @@ from beatline.captures.router import router as capture_router
 from beatline.captures.snapshot_router import router as snapshot_router
 from beatline.checkpoints.router import router as checkpoint_router
 from beatline.incidents.router import router as incident_router
+from beatline.live.alert_router import router as alert_router
 from beatline.live.router import router as live_router
 from beatline.media.router import router as media_upload_router
 from beatline.patrols.assignment_router import router as assignment_router

@@ -1,15 +1,18 @@
 """Runs the periodic tasks with Celery: its worker and its scheduler, in one process."""
 
 import logging
+import logging.config
 from contextlib import closing
 from threading import BoundedSemaphore, Thread
 
 from celery import Celery
 from celery.beat import Scheduler, Service
+from celery.signals import setup_logging
 from sqlalchemy.exc import InterfaceError, OperationalError
 
 from beatline.core.clock import get_current_time
 from beatline.core.database import Database
+from beatline.core.logs import LOGGING_CONFIG
 from beatline.core.settings import Settings
 from beatline.jobs.periodic import PeriodicTask
 from beatline.jobs.schedule import PERIODIC_TASKS
@@ -19,6 +22,11 @@ logger = logging.getLogger(__name__)
 # A stalled run leaves its task one more thread, and a slow task takes no other task's threads.
 THREADS_PER_TASK = 2
 REDIS_TIMEOUT_S = 10
+
+
+@setup_logging.connect
+def configure_logging(**_: object) -> None:
+    logging.config.dictConfig(LOGGING_CONFIG)
 
 
 def register_task(app: Celery, task: PeriodicTask, database: Database, settings: Settings) -> None:
@@ -32,6 +40,9 @@ def register_task(app: Celery, task: PeriodicTask, database: Database, settings:
             task.function(database, settings)
         except (InterfaceError, OperationalError) as error:
             logger.error("Task %s cannot use the database: %s", task.name, error.orig)
+        except Exception:
+            # Celery would log the exception's message, which can quote personal data.
+            logger.exception("Task %s failed", task.name)
         finally:
             semaphore.release()
 

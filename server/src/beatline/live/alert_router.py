@@ -7,6 +7,8 @@ from beatline.accounts.dependencies import AdminCaller
 from beatline.alerts import service
 from beatline.alerts.schemas import AlertQuery, AlertResponse
 from beatline.core.pagination import Page
+from beatline.core.records import get_record
+from beatline.zones.models import Zone
 
 router = APIRouter(prefix="/alerts", tags=["alerts"])
 
@@ -15,6 +17,8 @@ router = APIRouter(prefix="/alerts", tags=["alerts"])
 def list_alerts(query: Annotated[AlertQuery, Query()], caller: AdminCaller) -> Page[AlertResponse]:
     """List alerts, most recently raised first. Withdrawn alerts are left out."""
     with caller.begin_transaction() as session:
+        if query.site_id:
+            get_record(session, Zone, query.site_id)
         return service.list_alerts(session, caller, query)
 
 
