@@ -1,14 +1,12 @@
 """Puts a real id of someone else's record into each field that can name a record."""
 
-from contextlib import closing
-
 import pytest
 
 from tests.access.expectations import STAFF_ROUTES, UPLOAD_ROUTES
 from tests.access.operations import OPERATIONS
 from tests.access.valid_requests import get_reference, send_request
 from tests.support.builders import build_jpeg
-from tests.support.clients import ClientFactory, read_error
+from tests.support.clients import read_error
 from tests.support.dataset import create_dataset
 
 CLIENT_ID_FIELD = ("body", "id")
@@ -32,31 +30,24 @@ def format_test_id(value):
 
 
 @pytest.fixture(scope="module")
-def client_factory(server_url, settings, database):
-    """Every request of this module is refused or only reads, so the tests share their data."""
-    with closing(ClientFactory(server_url, settings, database)) as factory:
-        yield factory
+def own_dataset(module_client_factory):
+    return create_dataset(module_client_factory, module_client_factory.create_company_admin())
 
 
 @pytest.fixture(scope="module")
-def own_dataset(client_factory):
-    return create_dataset(client_factory, client_factory.create_company_admin())
-
-
-@pytest.fixture(scope="module")
-def admin_dataset(client_factory, own_dataset):
+def admin_dataset(module_client_factory, own_dataset):
     """Its owner is an admin on patrol, who can make a valid request to every route."""
-    return create_dataset(client_factory, own_dataset.admin, owner_role="admin")
+    return create_dataset(module_client_factory, own_dataset.admin, owner_role="admin")
 
 
 @pytest.fixture(scope="module")
-def colleague_dataset(client_factory, own_dataset):
-    return create_dataset(client_factory, own_dataset.admin)
+def colleague_dataset(module_client_factory, own_dataset):
+    return create_dataset(module_client_factory, own_dataset.admin)
 
 
 @pytest.fixture(scope="module")
-def foreign_dataset(client_factory):
-    return create_dataset(client_factory, client_factory.create_company_admin())
+def foreign_dataset(module_client_factory):
+    return create_dataset(module_client_factory, module_client_factory.create_company_admin())
 
 
 def assert_reference_is_refused(operation, field, own_dataset, other_dataset):

@@ -8,7 +8,7 @@ from beatline.accounts.passwords import generate_temporary_password
 from beatline.accounts.schemas import UserCreate
 from beatline.accounts.user_import.duplicates import reject_duplicates
 from beatline.accounts.user_import.schemas import ImportResult
-from beatline.accounts.user_import.tables import MAX_IMPORT_SIZE_BYTES, Table
+from beatline.accounts.user_import.tables import MAX_IMPORT_SIZE_BYTES, MAX_IMPORT_SIZE_MB, Table
 from beatline.accounts.user_import.text_reader import read_text_table
 from beatline.accounts.user_import.validation import validate_table
 from beatline.accounts.user_import.workbook_reader import ZIP_SIGNATURE, read_workbook_table
@@ -20,7 +20,7 @@ HASHING_THREAD_COUNT = 4
 
 def read_table(content: bytes) -> Table:
     if len(content) > MAX_IMPORT_SIZE_BYTES:
-        message = f"file must be at most {MAX_IMPORT_SIZE_BYTES} bytes, got {len(content)}"
+        message = f"file must be at most {MAX_IMPORT_SIZE_MB} MB, got {len(content)} bytes"
         raise ApiError(413, "payload_too_large", message)
     if content.startswith(ZIP_SIGNATURE):
         return read_workbook_table(content)

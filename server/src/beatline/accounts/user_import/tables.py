@@ -9,7 +9,8 @@ from typing import NamedTuple
 
 from beatline.core.errors import ApiError
 
-MAX_IMPORT_SIZE_BYTES = 5 * 1024 * 1024
+MAX_IMPORT_SIZE_MB = 5
+MAX_IMPORT_SIZE_BYTES = MAX_IMPORT_SIZE_MB * 1024 * 1024
 MAX_ROW_COUNT = 5000
 MAX_HEADER_ROW_NUMBER = 100
 
