@@ -1,6 +1,9 @@
 /** What an admin reads for each of the API's error codes, in alphabetical order. */
 export const ERROR_MESSAGES: Partial<Record<string, string>> = {
   account_inactive: 'Account inactive – contact your admin',
+  archived: "This has been archived or ended, so it can't be changed.",
+  assignment_not_pending:
+    'A selected round has started, ended or been cancelled. Go back and check.',
   cross_origin_request:
     'The server refused this address. Open the dashboard from its usual address.',
   employee_id_taken: 'Another employee already has this employee ID.',

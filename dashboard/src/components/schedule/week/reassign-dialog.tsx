@@ -1,0 +1,74 @@
+import { reassignAssignment } from '@beatline/api-client';
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { toast } from 'sonner';
+import { v5 as deriveUuid } from 'uuid';
+import * as yup from 'yup';
+
+import { EmployeePicker } from '@/components/filters/employee-picker';
+import { Button } from '@/components/ui/button';
+import { Dialog, DialogFooter } from '@/components/ui/dialog';
+import { FormError, FormField } from '@/components/ui/form-field';
+import { formatCount } from '@/lib/format';
+import { useInvalidateResources } from '@/lib/query/invalidation';
+
+import { getAssignmentErrorMessage } from '../assignment-errors';
+import type { AssignmentActionProps } from './cancel-assignments-dialog';
+
+export function ReassignDialog({ week, assignmentIds, onClose }: AssignmentActionProps): ReactNode {
+  const invalidate = useInvalidateResources();
+  const countText = formatCount(assignmentIds.length, 'round');
+  const userIdSchema = yup
+    .string()
+    .required('Choose an employee.')
+    .notOneOf([week.userId], 'Choose someone else.');
+  const { control, formState, handleSubmit, setError } = useForm({
+    resolver: yupResolver(yup.object({ userId: userIdSchema })),
+    defaultValues: { userId: '' },
+  });
+  const { field, fieldState } = useController({ control, name: 'userId' });
+
+  async function reassignAssignments({ userId }: { userId: string }): Promise<void> {
+    try {
+      for (const id of assignmentIds) {
+        // With a derived id, a retry after a partial failure replays the requests that succeeded.
+        await reassignAssignment({
+          path: { id },
+          body: { id: deriveUuid(`${id}/${userId}`, deriveUuid.URL), userId },
+        });
+      }
+      await invalidate('assignments');
+      toast.success(`${countText} reassigned`);
+      onClose();
+    } catch (error) {
+      setError('root', { message: getAssignmentErrorMessage(error) });
+    }
+  }
+
+  return (
+    <Dialog
+      size="sm"
+      title={`Reassign ${countText}`}
+      description={`Both phones show the change when they next sync. Tell ${week.name} if they may have no signal.`}
+      onClose={onClose}
+    >
+      <form noValidate className="grid gap-4" onSubmit={handleSubmit(reassignAssignments)}>
+        <FormField label="Reassign to" error={fieldState.error?.message}>
+          {controlProps => (
+            <EmployeePicker {...controlProps} {...field} userFilter={{ status: 'active' }} />
+          )}
+        </FormField>
+        <FormError message={formState.errors.root?.message} />
+        <DialogFooter>
+          <Button variant="secondary" disabled={formState.isSubmitting} onClick={onClose}>
+            Go back
+          </Button>
+          <Button type="submit" isLoading={formState.isSubmitting}>
+            Reassign {countText}
+          </Button>
+        </DialogFooter>
+      </form>
+    </Dialog>
+  );
+}
