@@ -26,7 +26,8 @@ export function ShiftMap({ shift }: { shift: ShiftResponse }): ReactNode {
       {checkInPosition && (
         <PinMarker
           position={checkInPosition}
-          label="Check-in position"
+          label="Checked in"
+          labelSide="left"
           variant="success"
           sizePx={28}
         >
@@ -36,7 +37,8 @@ export function ShiftMap({ shift }: { shift: ShiftResponse }): ReactNode {
       {checkOutPosition && (
         <PinMarker
           position={checkOutPosition}
-          label="Check-out position"
+          label="Checked out"
+          labelSide="right"
           variant={shift.checkOut?.insideZone ? 'primary' : 'warning'}
           sizePx={28}
         >

@@ -6,7 +6,7 @@ import { useAlerts } from '@/lib/alerts/queries';
 
 import { PanelSection } from './live-panel';
 
-const ACKNOWLEDGED_ALERT_COUNT = 3;
+const ACKNOWLEDGED_ALERT_COUNT = 2;
 
 /** The open alerts, then the latest acknowledged ones. */
 export const AlertFeed = memo(function AlertFeed({

@@ -1,5 +1,5 @@
 import type { Position } from '@beatline/api-client';
-import { divIcon } from 'leaflet';
+import { divIcon, point } from 'leaflet';
 import { type ReactNode, useMemo, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Marker, Tooltip } from 'react-leaflet';
@@ -22,6 +22,8 @@ interface PinMarkerProps {
   position: Position;
   /** The accessible name and the tooltip. */
   label: string;
+  /** Shows the label permanently, on this side. */
+  labelSide?: 'left' | 'right';
   variant?: PinVariant;
   sizePx?: number;
   isSelected?: boolean;
@@ -34,6 +36,7 @@ interface PinMarkerProps {
 export function PinMarker({
   position,
   label,
+  labelSide,
   variant = 'primary',
   sizePx = 24,
   isSelected,
@@ -49,6 +52,12 @@ export function PinMarker({
     () => divIcon({ html: element, className: 'rounded-full', iconSize: [sizePx, sizePx] }),
     [element, sizePx],
   );
+  const radiusPx = sizePx / 2;
+  const labelOffsets = {
+    top: point(0, -radiusPx),
+    left: point(-radiusPx, 0),
+    right: point(radiusPx, 0),
+  };
 
   return (
     <Marker
@@ -61,7 +70,11 @@ export function PinMarker({
         keypress: event => event.originalEvent.key === 'Enter' && onClick?.(),
       }}
     >
-      <Tooltip direction="top" offset={[0, -sizePx / 2]}>
+      <Tooltip
+        permanent={Boolean(labelSide)}
+        direction={labelSide ?? 'top'}
+        offset={labelOffsets[labelSide ?? 'top']}
+      >
         {label}
       </Tooltip>
       {createPortal(

@@ -24,7 +24,7 @@ export function getAlertText(alert: AlertResponse, timeZone: string, now: Instan
   const { userName, subjectName } = alert;
   const time = formatShortDateTime(alert.at, timeZone, now);
   const captureTimes = isDelayedUpload(alert.at, alert.raisedAt)
-    ? `${time}, received ${formatShortDateTime(alert.raisedAt, timeZone, now)}`
+    ? `${time}, received ${formatShortDateTime(alert.raisedAt, timeZone, alert.at)}`
     : time;
   const zoneDetail = alert.isRestrictedZone ? `Restricted zone · ${captureTimes}` : captureTimes;
 

@@ -10,11 +10,6 @@ export const INVALID_REASON_TEXTS: Record<InvalidReason, string> = {
   outside_patrol: 'the patrol was not running at that time',
 };
 
-/** Return the ids of the checkpoints that had a valid visit by `untilMs`. */
-export function getVisitedIds(visits: readonly VisitResponse[], untilMs = Infinity): Set<string> {
-  return new Set(
-    visits
-      .filter(visit => visit.valid && Date.parse(visit.at) <= untilMs)
-      .map(visit => visit.checkpointId),
-  );
+export function getVisitedIds(visits: readonly VisitResponse[]): Set<string> {
+  return new Set(visits.filter(visit => visit.valid).map(visit => visit.checkpointId));
 }
