@@ -22,6 +22,9 @@ from beatline.privacy.account_router import router as account_router
 from beatline.privacy.audit_router import router as audit_router
 from beatline.privacy.media_router import router as media_download_router
 from beatline.privacy.request_router import router as account_request_router
+from beatline.reports.corrections.router import router as correction_router
+from beatline.reports.router import incident_router as incident_pdf_router
+from beatline.reports.router import router as report_router
 from beatline.routes.router import router as route_router
 from beatline.schedules.configuration_router import router as configuration_router
 from beatline.schedules.router import router as schedule_router
@@ -43,13 +46,16 @@ ROUTERS: list[APIRouter] = [
     checkpoint_router,
     company_router,
     configuration_router,
+    correction_router,
     health_router,
     incident_capture_router,
+    incident_pdf_router,
     incident_router,
     live_router,
     media_download_router,
     media_upload_router,
     patrol_router,
+    report_router,
     route_router,
     schedule_router,
     site_plan_router,

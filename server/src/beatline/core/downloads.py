@@ -22,11 +22,20 @@ MAX_CONCURRENT_EXPORTS = 2
 export_semaphore = RunVar[Semaphore]("export_semaphore")
 
 
+def get_semaphore(variable: RunVar[Semaphore], initial_value: int) -> Semaphore:
+    """Return the semaphore that `variable` holds for the running event loop."""
+    semaphore = variable.get(None) or Semaphore(initial_value)
+    variable.set(semaphore)
+    return semaphore
+
+
+def get_export_semaphore() -> Semaphore:
+    return get_semaphore(export_semaphore, MAX_CONCURRENT_EXPORTS)
+
+
 async def limit_concurrent_exports() -> AsyncIterator[None]:
     """Dependency that makes further exports wait without holding a thread or a connection."""
-    semaphore = export_semaphore.get(None) or Semaphore(MAX_CONCURRENT_EXPORTS)
-    export_semaphore.set(semaphore)
-    async with semaphore:
+    async with get_export_semaphore():
         yield
 
 

@@ -7,12 +7,14 @@ its memory returns to the system when it ends.
 import shutil
 import subprocess
 import sys
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
+from io import BytesIO
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from threading import Lock
 
 from pydantic_core import to_json
+from pypdfium2 import PdfDocument
 
 from beatline.core.errors import ApiError
 
@@ -22,6 +24,8 @@ COMPILER_TIMEOUT_S = 180
 
 # One compiler at a time bounds the memory that an API process can claim.
 compiler_lock = Lock()
+# PDFium is not thread-safe.
+pdfium_lock = Lock()
 
 
 def run_compiler(template_path: Path) -> bytes:
@@ -35,7 +39,10 @@ def run_compiler(template_path: Path) -> bytes:
 
 
 def render_pdf(
-    template_path: Path, data: object, files: Mapping[str, bytes] | None = None
+    template_path: Path,
+    data: object,
+    files: Mapping[str, bytes] | None = None,
+    page_offset: int | None = None,
 ) -> bytes:
     """Compile `template_path`. Call it outside a transaction, since it can take many seconds.
 
@@ -43,10 +50,31 @@ def render_pdf(
     The template can open `files` by their keys, and no other file of the host.
     """
     with TemporaryDirectory(prefix="beatline-pdf-") as directory_name:
-        directory = Path(directory_name) / "project"
-        shutil.copytree(ASSET_DIRECTORY, directory)
+        directory = Path(directory_name)
+        for asset_path in ASSET_DIRECTORY.iterdir():
+            shutil.copyfile(asset_path, directory / asset_path.name)
         shutil.copyfile(template_path, directory / "main.typ")
         (directory / "data.json").write_bytes(to_json(data))
+        (directory / "page-offset.json").write_bytes(to_json(page_offset))
         for file_name, content in (files or {}).items():
             (directory / file_name).write_bytes(content)
         return run_compiler(directory / "main.typ")
+
+
+def render_pdf_in_parts(
+    template_path: Path, parts: Sequence[object], files: Mapping[str, bytes]
+) -> bytes:
+    """Compile the template once for each of `parts`, and join the pages.
+
+    Typst needs about 16 KB of memory for each table cell, so a long table must be split.
+    """
+    if len(parts) == 1:
+        return render_pdf(template_path, parts[0], files)
+    output = BytesIO()
+    with pdfium_lock, PdfDocument.new() as document:
+        for part in parts:
+            content = render_pdf(template_path, part, files, page_offset=len(document))
+            with PdfDocument(content) as part_document:
+                document.import_pages(part_document)
+        document.save(output)
+    return output.getvalue()

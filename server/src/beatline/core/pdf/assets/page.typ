@@ -1,6 +1,8 @@
 // The page layout, colours and fonts that all PDFs share. Import no package: Typst downloads them.
 
 #let data = json("data.json")
+// Pages in the earlier parts of the document, or none if it has a single part.
+#let page-offset = json("page-offset.json")
 
 #let colors = (
   primary: rgb("#2563EB"),
@@ -29,6 +31,12 @@
 // Keeps right-to-left `value` from reordering the text around it.
 #let isolate-direction(value) = "\u{2068}" + value + "\u{2069}"
 
+#let page-number = context if page-offset == none [
+  Page #here().page() of #counter(page).final().first()
+] else [
+  Page #(page-offset + here().page())
+]
+
 #let apply-page-layout(title: "", company-name: "", footer-text: "", is-landscape: false, body) = {
   set document(title: title, author: company-name)
   set text(font: font-families, size: 9pt, fill: colors.text)
@@ -48,7 +56,7 @@
       columns: (1fr, auto),
       column-gutter: 10mm,
       footer-text,
-      context [Page #counter(page).display() of #counter(page).final().first()],
+      page-number,
     )),
   )
   show heading.where(level: 1): set text(size: 19pt, fill: colors.heading)
