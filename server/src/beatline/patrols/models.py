@@ -58,6 +58,12 @@ class Patrol(UserRecord):
         Index(None, "company_id", "started_at"),
         Index(None, "company_id", "abandon_at"),
         Index(None, "user_id", "started_at"),
+        # Covers the efficiency report, which then reads no table rows for its sums.
+        Index(
+            "ix_patrols_efficiency",
+            *("company_id", "started_at", "site_id", "user_id", "ended_at", "abandon_at", "due_at"),
+            *("checkpoint_count", "visited_count", "distance_m"),
+        ),
     )
 
     shift_id: Mapped[UUID] = mapped_column(ForeignKey("shifts.id"))
@@ -98,6 +104,9 @@ class Patrol(UserRecord):
     )
     distance_m: Mapped[float] = mapped_column(default=0)
     visited_count: Mapped[int] = mapped_column(default=0)
+    unvisited_checkpoint_ids: Mapped[list[UUID]] = mapped_column(
+        TypedJson(TypeAdapter(list[UUID])), default=list, deferred=True
+    )
 
     status: Mapped[PatrolStatus] = column_property(build_status(ended_at, abandon_at))
     # Null while the patrol is active, and for a patrol without a route.

@@ -97,6 +97,7 @@ def start_patrol(context: CaptureContext, body: PatrolStart) -> Patrol:
         configuration_at = get_configuration_time(body.started_at, body.snapshot_at)
         apply_assignment(session, patrol, assignment, configuration_at)
         assignment.has_patrol = True
+        assignment.is_started_in_time = patrol.started_at <= assignment.ends_at
     session.add(patrol)
     update_timeline_ends(session, shift)
     return patrol

@@ -53,7 +53,9 @@ def revalidate_visits(patrol: Patrol) -> None:
         if visit.invalid_reason in (None, InvalidReason.OUTSIDE_PATROL):
             is_inside = patrol.contains_instant(visit.at)
             visit.invalid_reason = None if is_inside else InvalidReason.OUTSIDE_PATROL
-    patrol.visited_count = len({visit.checkpoint_id for visit in patrol.valid_visits})
+    visited_ids = {visit.checkpoint_id for visit in patrol.valid_visits}
+    patrol.visited_count = len(visited_ids)
+    patrol.unvisited_checkpoint_ids = sorted(set(patrol.checkpoint_ids) - visited_ids)
 
 
 def rebuild_patrol(session: CompanySession, patrol: Patrol) -> None:

@@ -71,6 +71,7 @@ class Assignment(UserRecord):
     __table_args__ = (
         Index(None, "company_id", "starts_at"),
         Index(None, "company_id", "ends_at"),
+        Index(None, "company_id", "is_started_in_time", "starts_at"),
         Index(None, "user_id", "starts_at"),
         Index(None, "schedule_id", "ends_at"),
     )
@@ -88,6 +89,8 @@ class Assignment(UserRecord):
     cancellation_reason: Mapped[CancellationReason | None]
     # Set by the patrol's start, so that this package can leave a started assignment unchanged.
     has_patrol: Mapped[bool] = mapped_column(default=False)
+    # Also set by the patrol's start, so that a search for missed assignments skips most rows.
+    is_started_in_time: Mapped[bool] = mapped_column(default=False)
 
     route: Mapped[Route] = relationship()
 

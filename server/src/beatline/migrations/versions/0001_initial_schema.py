@@ -507,6 +507,69 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "timesheet_corrections",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("user_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("company_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("shift_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("site_id", sa.BINARY(length=16), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "adjustment",
+                "addition",
+                "exclusion",
+                name="correctionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("check_in_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("check_out_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("is_current", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_timesheet_corrections_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["zones.id"], name=op.f("fk_timesheet_corrections_site_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_timesheet_corrections_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        mysql_engine="InnoDB",
+    )
+    op.create_index(
+        op.f("ix_timesheet_corrections_company_id_check_in_at"),
+        "timesheet_corrections",
+        ["company_id", "check_in_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_timesheet_corrections_company_id_created_at"),
+        "timesheet_corrections",
+        ["company_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_timesheet_corrections_shift_id_is_current"),
+        "timesheet_corrections",
+        ["shift_id", "is_current"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_timesheet_corrections_user_id_check_in_at"),
+        "timesheet_corrections",
+        ["user_id", "check_in_at"],
+        unique=False,
+    )
+    op.create_table(
         "zone_revisions",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("company_id", sa.BINARY(length=16), nullable=False),
@@ -844,6 +907,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("has_patrol", sa.Boolean(), nullable=False),
+        sa.Column("is_started_in_time", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["route_id"], ["routes.id"], name=op.f("fk_assignments_route_id")),
         sa.ForeignKeyConstraint(
             ["schedule_id"], ["schedules.id"], name=op.f("fk_assignments_schedule_id")
@@ -858,6 +922,12 @@ def upgrade() -> None:
         op.f("ix_assignments_company_id_ends_at"),
         "assignments",
         ["company_id", "ends_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_assignments_company_id_is_started_in_time_starts_at"),
+        "assignments",
+        ["company_id", "is_started_in_time", "starts_at"],
         unique=False,
     )
     op.create_index(
@@ -921,6 +991,7 @@ def upgrade() -> None:
         sa.Column("progress", mysql.MEDIUMTEXT(), nullable=True),
         sa.Column("distance_m", sa.Double(), nullable=False),
         sa.Column("visited_count", sa.Integer(), nullable=False),
+        sa.Column("unvisited_checkpoint_ids", mysql.MEDIUMTEXT(), nullable=False),
         sa.ForeignKeyConstraint(
             ["assignment_id"], ["assignments.id"], name=op.f("fk_patrols_assignment_id")
         ),
@@ -950,6 +1021,23 @@ def upgrade() -> None:
         op.f("ix_patrols_company_id_started_at"),
         "patrols",
         ["company_id", "started_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_patrols_efficiency",
+        "patrols",
+        [
+            "company_id",
+            "started_at",
+            "site_id",
+            "user_id",
+            "ended_at",
+            "abandon_at",
+            "due_at",
+            "checkpoint_count",
+            "visited_count",
+            "distance_m",
+        ],
         unique=False,
     )
     op.create_index(

@@ -3,7 +3,6 @@ from beatline.reports.incidents.schemas import SeverityCounts
 from beatline.reports.rendering.csv_file import CsvTable, CsvValue
 from beatline.reports.rendering.formatting import (
     NO_VALUE,
-    convert_to_km,
     format_count,
     format_day,
     format_distance,
@@ -59,7 +58,7 @@ def build_csv_row(row: EfficiencyRow) -> list[CsvValue]:
         row.coverage_percent,
         row.on_time_percent,
         row.missed_count,
-        convert_to_km(row.distance_m),
+        row.distance_m / 1000,
         *row.incident_counts.model_dump().values(),
     ]
 

@@ -2,32 +2,34 @@
 
 from collections import Counter, defaultdict
 from datetime import date
-from typing import NamedTuple
+from typing import NamedTuple, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, case, cast, func, select, text
+from sqlalchemy import ColumnElement, Integer, cast, func, select, text
+from sqlalchemy.orm import InstrumentedAttribute
 
 from beatline.core.clock import get_day_end
 from beatline.core.database import CompanySession
 from beatline.incidents.models import Incident
 from beatline.patrols.assignment_status import ASSIGNMENT_STATUS
-from beatline.patrols.models import CheckpointVisit, Patrol
+from beatline.patrols.models import Patrol
 from beatline.reports.assignments import build_assignment_conditions
 from beatline.reports.incidents.service import build_incident_conditions
 from beatline.reports.rules import compute_duration_minutes
 from beatline.reports.scope import ReportScope
 from beatline.schedules.models import Assignment, AssignmentStatus
 
-# Only a completed or abandoned patrol with a route counts in the percentages.
-IS_PATROL_RATED = Patrol.is_on_time.is_not(None)
+KeyT = TypeVar("KeyT")
+
+# Without it, MariaDB can scan all of the company's patrols instead of the date range.
+INDEX_HINT = "FORCE INDEX (ix_patrols_efficiency)"
 
 
 class PatrolSums(NamedTuple):
-    user_id: UUID
-    day_index: int
+    """Sums over patrols with the same `is_on_time`, which is None if they are not rated."""
+
+    is_on_time: bool | None
     patrol_count: int
-    rated_count: int
-    on_time_count: int
     visited_count: int
     checkpoint_count: int
     distance_m: int
@@ -54,33 +56,41 @@ def build_day_index(scope: ReportScope) -> ColumnElement[int]:
         for local_date in scope.dates
     ]
     elapsed_minutes = func.timestampdiff(text("MINUTE"), scope.start_at, Patrol.started_at)
-    return func.interval(elapsed_minutes, *boundaries, type_=Integer).label("day_index")
+    return func.interval(elapsed_minutes, *boundaries, type_=Integer)
 
 
-def load_patrol_sums(session: CompanySession, scope: ReportScope) -> list[PatrolSums]:
-    day_index = build_day_index(scope)
+def load_patrol_sums(
+    session: CompanySession,
+    scope: ReportScope,
+    group_key: ColumnElement[KeyT] | InstrumentedAttribute[KeyT],
+) -> defaultdict[KeyT, list[PatrolSums]]:
     rows = session.execute(
         select(
-            Patrol.user_id,
-            day_index,
+            group_key.label("group_key"),
+            Patrol.is_on_time.label("rating"),
             func.count(),
-            func.count(Patrol.is_on_time),
-            func.count(case((Patrol.is_on_time.is_(True), 1))),
-            cast(func.sum(case((IS_PATROL_RATED, Patrol.visited_count), else_=0)), Integer),
-            cast(func.sum(case((IS_PATROL_RATED, Patrol.checkpoint_count), else_=0)), Integer),
+            cast(func.sum(Patrol.visited_count), Integer),
+            cast(func.sum(Patrol.checkpoint_count), Integer),
             cast(func.sum(func.round(Patrol.distance_m)), Integer),
         )
+        .select_from(Patrol)
+        .with_hint(Patrol, INDEX_HINT)
         .where(*build_patrol_conditions(scope))
-        .group_by(Patrol.user_id, text("day_index"))
+        .group_by(text("group_key"), text("rating"))
     )
-    return [PatrolSums(*row) for row in rows]
+    sums = defaultdict(list)
+    for key, is_on_time, patrol_count, visited_count, checkpoint_count, distance_m in rows:
+        sums[key].append(
+            PatrolSums(is_on_time, patrol_count, visited_count, checkpoint_count, distance_m)
+        )
+    return sums
 
 
 def load_missed_sums(session: CompanySession, scope: ReportScope) -> list[MissedSum]:
     rows = session.execute(
         select(Assignment.user_id, Assignment.date, func.count())
         .outerjoin(Patrol, Patrol.assignment_id == Assignment.id)
-        .where(*build_assignment_conditions(scope))
+        .where(*build_assignment_conditions(scope), ~Assignment.is_started_in_time)
         .where(ASSIGNMENT_STATUS.in_([AssignmentStatus.MISSED]))
         .group_by(Assignment.user_id, Assignment.date)
     )
@@ -102,33 +112,22 @@ def count_incidents(session: CompanySession, scope: ReportScope) -> dict[UUID, d
 
 def count_missed_checkpoints(session: CompanySession, scope: ReportScope) -> Counter[UUID]:
     """Count, for each checkpoint, the rated patrols that had it on their route and skipped it."""
-    is_incomplete = [
-        *build_patrol_conditions(scope),
-        Patrol.visited_count < Patrol.checkpoint_count,
-        IS_PATROL_RATED,
-    ]
-    # Grouping by a TEXT column would need a temporary table on disk.
-    route_groups = (
+    # Patrols that skipped the same checkpoints are read once. The key is a hash, because grouping
+    # by a TEXT column needs a temporary table on disk.
+    groups = (
         select(func.min(Patrol.id).label("patrol_id"), func.count().label("patrol_count"))
-        .where(*is_incomplete)
-        .group_by(func.sha2(Patrol.checkpoint_ids, 256))
+        .with_hint(Patrol, INDEX_HINT)
+        .where(*build_patrol_conditions(scope))
+        .where(Patrol.visited_count < Patrol.checkpoint_count, Patrol.is_on_time.is_not(None))
+        .group_by(func.sha2(Patrol.unvisited_checkpoint_ids, 256))
         .subquery()
     )
-    route_rows = session.execute(
-        select(Patrol.checkpoint_ids, route_groups.c.patrol_count).join(
-            route_groups, route_groups.c.patrol_id == Patrol.id
+    rows = session.execute(
+        select(Patrol.unvisited_checkpoint_ids, groups.c.patrol_count).join(
+            groups, groups.c.patrol_id == Patrol.id
         )
     )
-    due_counts: Counter[UUID] = Counter()
-    for checkpoint_ids, patrol_count in route_rows:
-        due_counts.update(dict.fromkeys(checkpoint_ids, patrol_count))
-
-    visit_rows = session.execute(
-        select(CheckpointVisit.checkpoint_id, func.count(CheckpointVisit.patrol_id.distinct()))
-        .join_from(Patrol, Patrol.visits)
-        .where(*is_incomplete, CheckpointVisit.invalid_reason.is_(None))
-        .group_by(CheckpointVisit.checkpoint_id)
-    )
-    for checkpoint_id, visit_count in visit_rows:
-        due_counts[checkpoint_id] -= visit_count
-    return +due_counts
+    counts: Counter[UUID] = Counter()
+    for checkpoint_ids, patrol_count in rows:
+        counts.update(dict.fromkeys(checkpoint_ids, patrol_count))
+    return counts

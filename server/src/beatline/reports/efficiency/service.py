@@ -1,13 +1,15 @@
-from collections import defaultdict
-from dataclasses import dataclass, field
+from collections import Counter
+from collections.abc import Mapping, Sequence
 from datetime import date
 from uuid import UUID
 
 from beatline.checkpoints.models import Checkpoint
 from beatline.core.database import CompanySession
+from beatline.patrols.models import Patrol
 from beatline.reports.efficiency.queries import (
     MissedSum,
     PatrolSums,
+    build_day_index,
     count_incidents,
     count_missed_checkpoints,
     load_missed_sums,
@@ -28,45 +30,57 @@ from beatline.reports.scope import ReportScope
 MOST_MISSED_CHECKPOINT_COUNT = 5
 
 
-@dataclass(frozen=True)
-class Activity:
-    patrols: list[PatrolSums] = field(default_factory=list)
-    missed: list[MissedSum] = field(default_factory=list)
-
-    @property
-    def is_empty(self) -> bool:
-        return not self.patrols and not self.missed
+def count_patrols(patrols: Sequence[PatrolSums], is_on_time: bool | None) -> int:
+    return sum(sums.patrol_count for sums in patrols if sums.is_on_time is is_on_time)
 
 
-def load_activity(session: CompanySession, scope: ReportScope) -> Activity:
-    return Activity(load_patrol_sums(session, scope), load_missed_sums(session, scope))
-
-
-def compute_figures(activity: Activity) -> EfficiencyFigures:
-    patrols = activity.patrols
+def compute_figures(patrols: Sequence[PatrolSums], missed_count: int) -> EfficiencyFigures:
+    rated_patrols = [sums for sums in patrols if sums.is_on_time is not None]
     return EfficiencyFigures(
         patrol_count=sum(sums.patrol_count for sums in patrols),
         coverage_percent=compute_percent(
-            sum(sums.visited_count for sums in patrols),
-            sum(sums.checkpoint_count for sums in patrols),
+            sum(sums.visited_count for sums in rated_patrols),
+            sum(sums.checkpoint_count for sums in rated_patrols),
         ),
         on_time_percent=compute_percent(
-            sum(sums.on_time_count for sums in patrols), sum(sums.rated_count for sums in patrols)
+            count_patrols(patrols, is_on_time=True),
+            sum(sums.patrol_count for sums in rated_patrols),
         ),
-        missed_count=sum(missed.missed_count for missed in activity.missed),
+        missed_count=missed_count,
         distance_m=sum(sums.distance_m for sums in patrols),
     )
 
 
+def compute_totals(
+    patrols_by_user: Mapping[UUID, Sequence[PatrolSums]], missed_sums: Sequence[MissedSum]
+) -> EfficiencyFigures:
+    return compute_figures(
+        [sums for patrols in patrols_by_user.values() for sums in patrols],
+        sum(missed.missed_count for missed in missed_sums),
+    )
+
+
+def compute_previous_totals(
+    session: CompanySession, scope: ReportScope
+) -> EfficiencyFigures | None:
+    totals = compute_totals(
+        load_patrol_sums(session, scope.previous_period, Patrol.user_id),
+        load_missed_sums(session, scope.previous_period),
+    )
+    return totals if totals.patrol_count or totals.missed_count else None
+
+
 def build_rows(
-    session: CompanySession, scope: ReportScope, activity: Activity
+    session: CompanySession,
+    scope: ReportScope,
+    patrols_by_user: Mapping[UUID, Sequence[PatrolSums]],
+    missed_sums: Sequence[MissedSum],
 ) -> list[EfficiencyRow]:
-    activity_by_user: defaultdict[UUID, Activity] = defaultdict(Activity)
-    for sums in activity.patrols:
-        activity_by_user[sums.user_id].patrols.append(sums)
-    for missed in activity.missed:
-        activity_by_user[missed.user_id].missed.append(missed)
+    missed_counts: Counter[UUID] = Counter()
+    for missed in missed_sums:
+        missed_counts[missed.user_id] += missed.missed_count
     incident_counts = count_incidents(session, scope)
+    active_user_ids = {*patrols_by_user, *missed_counts, *incident_counts}
 
     return [
         EfficiencyRow(
@@ -74,31 +88,33 @@ def build_rows(
             name=employee.name,
             employee_id=employee.employee_id,
             incident_counts=SeverityCounts(**incident_counts.get(user_id, {})),
-            **compute_figures(activity_by_user[user_id]).model_dump(),
+            **compute_figures(
+                patrols_by_user.get(user_id, []), missed_counts[user_id]
+            ).model_dump(),
         )
         for user_id, employee in load_employees(session).items()
-        if user_id in activity_by_user or user_id in incident_counts
+        if user_id in active_user_ids
     ]
 
 
-def build_daily_counts(local_date: date, activity: Activity) -> DailyPatrolCounts:
-    return DailyPatrolCounts(
-        date=local_date,
-        on_time_count=sum(sums.on_time_count for sums in activity.patrols),
-        late_count=sum(sums.rated_count - sums.on_time_count for sums in activity.patrols),
-        unrated_count=sum(sums.patrol_count - sums.rated_count for sums in activity.patrols),
-        missed_count=sum(missed.missed_count for missed in activity.missed),
-    )
+def build_days(
+    session: CompanySession, scope: ReportScope, missed_sums: Sequence[MissedSum]
+) -> list[DailyPatrolCounts]:
+    missed_counts: Counter[date] = Counter()
+    for missed in missed_sums:
+        missed_counts[missed.date] += missed.missed_count
+    patrols_by_day = load_patrol_sums(session, scope, build_day_index(scope))
 
-
-def build_days(scope: ReportScope, activity: Activity) -> list[DailyPatrolCounts]:
-    dates = scope.dates
-    activity_by_date = {local_date: Activity() for local_date in dates}
-    for sums in activity.patrols:
-        activity_by_date[dates[sums.day_index]].patrols.append(sums)
-    for missed in activity.missed:
-        activity_by_date[missed.date].missed.append(missed)
-    return [build_daily_counts(local_date, activity_by_date[local_date]) for local_date in dates]
+    return [
+        DailyPatrolCounts(
+            date=local_date,
+            on_time_count=count_patrols(patrols_by_day[day_index], is_on_time=True),
+            late_count=count_patrols(patrols_by_day[day_index], is_on_time=False),
+            unrated_count=count_patrols(patrols_by_day[day_index], is_on_time=None),
+            missed_count=missed_counts[local_date],
+        )
+        for day_index, local_date in enumerate(scope.dates)
+    ]
 
 
 def find_most_missed_checkpoints(
@@ -114,12 +130,12 @@ def find_most_missed_checkpoints(
 
 
 def compute_efficiency_report(session: CompanySession, scope: ReportScope) -> EfficiencyReport:
-    activity = load_activity(session, scope)
-    previous_activity = load_activity(session, scope.previous_period)
+    patrols_by_user = load_patrol_sums(session, scope, Patrol.user_id)
+    missed_sums = load_missed_sums(session, scope)
     return EfficiencyReport(
-        rows=build_rows(session, scope, activity),
-        totals=compute_figures(activity),
-        previous_totals=None if previous_activity.is_empty else compute_figures(previous_activity),
-        days=build_days(scope, activity),
+        rows=build_rows(session, scope, patrols_by_user, missed_sums),
+        totals=compute_totals(patrols_by_user, missed_sums),
+        previous_totals=compute_previous_totals(session, scope),
+        days=build_days(session, scope, missed_sums),
         most_missed_checkpoints=find_most_missed_checkpoints(session, scope),
     )

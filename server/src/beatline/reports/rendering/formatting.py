@@ -14,20 +14,20 @@ def format_percent(percent: float | None) -> str:
     return NO_VALUE if percent is None else f"{percent:g}%"
 
 
-def convert_to_km(distance_m: int) -> float:
-    """Round half up to one decimal."""
-    return (distance_m + 50) // 100 / 10
-
-
 def format_distance(distance_m: int) -> str:
-    return f"{convert_to_km(distance_m):,.1f} km"
+    if distance_m < 1000:
+        return f"{distance_m} m"
+    # Rounds half up, as the browser does.
+    return f"{(distance_m + 50) // 100 / 10:,.1f} km"
 
 
 def format_minutes(total_minutes: int | None) -> str:
     if total_minutes is None:
         return NO_VALUE
     hours, minutes = divmod(total_minutes, 60)
-    return f"{hours:,} h {minutes:02} min" if hours else f"{minutes} min"
+    if hours == 0:
+        return f"{minutes} min"
+    return f"{hours:,} h {minutes} min" if minutes else f"{hours:,} h"
 
 
 def format_day(local_date: date) -> str:

@@ -40,11 +40,11 @@ STATUS_LABELS = {
 }
 FLAG_LABELS = {
     EvidenceFlag.BORDERLINE: "Near the boundary",
-    EvidenceFlag.MOCK_LOCATION: "Mock location",
+    EvidenceFlag.MOCK_LOCATION: "Simulated location",
     EvidenceFlag.CLOCK_SKEW: "Phone clock wrong",
-    EvidenceFlag.STALE_CONFIGURATION: "Older set-up",
+    EvidenceFlag.STALE_CONFIGURATION: "Outdated set-up",
     EvidenceFlag.RECEIVED_AFTER_DEACTIVATION: "Sent after deactivation",
-    EvidenceFlag.EARLY_START: "Early start",
+    EvidenceFlag.EARLY_START: "Started early",
     EvidenceFlag.NO_GPS_CHECK: "No GPS check",
     EvidenceFlag.MISSING_CHECK_OUT: "No check-out",
 }
