@@ -1,5 +1,6 @@
+import type { CheckpointResponse } from '@beatline/api-client';
 import { getSetting } from '@beatline/dev/environment';
-import type { FrameLocator, Locator, Page } from '@playwright/test';
+import { expect, type FrameLocator, type Locator, type Page } from '@playwright/test';
 
 import type { Credentials } from './company';
 import { ControlPanel } from './ControlPanel';
@@ -54,5 +55,59 @@ export class Phone {
     await this.screen.getByLabel('Employee ID').fill(employeeId);
     await this.screen.getByLabel('Password', { exact: true }).fill(password);
     await this.getButton('Sign in').click();
+  }
+
+  /** Signs in, answers the permission requests, and ends on Home. */
+  async signIn(credentials: Credentials): Promise<void> {
+    await this.submitCredentials(credentials);
+    await this.getButton('Continue').click();
+    await expect(this.getText("Today's routes")).toBeVisible();
+  }
+
+  /** Starts and ends on Home. */
+  async checkIn(): Promise<void> {
+    await this.getButton('Check in').click();
+    await this.getButton('Take selfie').click();
+    await this.getButton('Confirm check-in').click();
+    await expect(this.getButton('Check out')).toBeVisible();
+  }
+
+  /** Starts and ends on Home. */
+  async checkOut(): Promise<void> {
+    await this.getButton('Check out').click();
+    await this.getButton('Take selfie').click();
+    await this.getButton('Confirm check-out').click();
+    await expect(this.getButton('Check in')).toBeVisible();
+  }
+
+  /** Starts on Home and ends on Active patrol. */
+  async startPatrol(routeName: string): Promise<void> {
+    await this.getButton('Start patrol').click();
+    await expect(this.getButton('Patrol without a route')).toBeVisible();
+    await this.screen.getByRole('button', { name: routeName }).click();
+    await this.getButton('Take selfie').click();
+    await expect(this.getButton('End patrol')).toBeVisible();
+  }
+
+  /** Moves to `checkpoint` and scans its code. Starts and ends on Active patrol. */
+  async scanCheckpoint(checkpoint: CheckpointResponse): Promise<void> {
+    await this.panel.setPosition(checkpoint);
+    await this.panel.setQrCodeInView(checkpoint.qrToken);
+    await this.getButton('Check in at checkpoint').click();
+    if (checkpoint.selfieRequired) {
+      await this.getButton('Take selfie').click();
+    }
+    await expect(this.getText(`${checkpoint.name} visited`)).toBeVisible();
+  }
+
+  /** Starts on Active patrol and ends on Home. `reason` is required while checkpoints are left. */
+  async endPatrol(reason?: string): Promise<void> {
+    await this.getButton('End patrol').click();
+    if (reason !== undefined) {
+      await this.screen.getByLabel('Reason', { exact: true }).fill(reason);
+      await this.getButton('Continue to selfie').click();
+    }
+    await this.getButton('Take selfie').click();
+    await expect(this.getButton('Start patrol')).toBeVisible();
   }
 }
