@@ -24,8 +24,9 @@ export class FakeNotificationsAdapter implements NotificationsAdapter {
     this.store.setState(({ shown }) => ({ shown: [...shown, notification] }));
   }
 
+  /** Drops the notifications whose time has passed, as the native adapter does. */
   async setScheduledNotifications(notifications: ScheduledNotification[]): Promise<void> {
-    this.store.setState({ scheduled: notifications });
+    this.store.setState({ scheduled: notifications.filter(item => item.timestampMs > Date.now()) });
   }
 
   async showTrackingNotification(notification: LocalNotification): Promise<void> {

@@ -42,6 +42,11 @@ body {
   scrollbar-width: none;
 }
 
+/* React Navigation names a different system font stack in browsers. */
+.phone-app [style*='system-ui'] {
+  font-family: inherit !important;
+}
+
 /* A phone draws no focus ring around a text input. */
 :is(.phone-app, [aria-modal]) :is(input, textarea) {
   outline: none;

@@ -1,9 +1,11 @@
 export { expect } from '@playwright/test';
 
 export * from './accessibility';
+export * from './browserNotifications';
 export * from './captures';
 export * from './company';
 export * from './fixtures';
+export * from './liveMap';
 export * from './Phone';
 export * from './positions';
 export * from './site';

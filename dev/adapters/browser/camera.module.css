@@ -22,16 +22,16 @@
   content: '';
   position: absolute;
   inset: 0;
-  background: radial-gradient(circle at 50% 38%, rgb(2 6 23 / 10%) 18%, rgb(2 6 23 / 80%) 75%);
+  background: radial-gradient(circle at 50% 55%, rgb(2 6 23 / 10%) 18%, rgb(2 6 23 / 80%) 75%);
 }
 
 .wall[data-torch='true']::after {
-  background: radial-gradient(circle at 50% 38%, rgb(255 247 214 / 22%) 22%, rgb(2 6 23 / 60%) 65%);
+  background: radial-gradient(circle at 50% 55%, rgb(255 247 214 / 22%) 22%, rgb(2 6 23 / 60%) 65%);
 }
 
 .sign {
   position: absolute;
-  top: 38%;
+  top: 55%;
   left: 50%;
   display: grid;
   gap: 8px;

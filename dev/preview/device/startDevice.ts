@@ -64,6 +64,7 @@ export async function resetDevice(): Promise<void> {
       indexedDB.deleteDatabase(name);
     }
   }
-  updatePanel(usePanelStore.getInitialState());
+  const { adminToken, faultProxyUrl } = usePanelStore.getState();
+  updatePanel({ ...usePanelStore.getInitialState(), adminToken, faultProxyUrl });
   window.location.reload();
 }

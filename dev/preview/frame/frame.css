@@ -88,6 +88,7 @@
 .notification-banner .notification {
   padding: 14px;
   border-radius: 20px;
+  background: light-dark(#f1f5f9, #26334d);
   box-shadow: 0 8px 28px rgb(2 6 23 / 35%);
   font-size: 14px;
   animation: banner-entry 250ms ease-out;

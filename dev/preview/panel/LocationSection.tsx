@@ -1,3 +1,4 @@
+import { latLng } from 'leaflet';
 import { MapPin } from 'lucide-react';
 import type { ReactElement } from 'react';
 
@@ -16,9 +17,7 @@ const SITE_PRESETS = [
 export function LocationSection(): ReactElement {
   const { position, accuracyM, hasGpsSignal, isLocationMocked, checkpoints } = usePanelStore();
   const presets = [...SITE_PRESETS, ...checkpoints];
-  const currentPreset = presets.find(
-    ({ lat, lng }) => lat === position.lat && lng === position.lng,
-  );
+  const currentPreset = presets.find(preset => latLng(position).distanceTo(preset) < 1);
 
   function moveToPreset(presetId: string): void {
     const preset = presets.find(({ id }) => id === presetId);
