@@ -52,12 +52,14 @@ export function IssueStatusBadge({ status }: { status: IncidentStatus }): ReactN
 
 export function IssueIcon({
   issue,
+  className,
 }: {
   issue: Pick<IncidentResponse, 'category' | 'isSos'>;
+  className?: string;
 }): ReactNode {
   return issue.isSos ? (
-    <IconTile icon={Siren} tone="critical" />
+    <IconTile icon={Siren} tone="critical" className={className} />
   ) : (
-    <IconTile icon={CATEGORY_ICONS[issue.category]} />
+    <IconTile icon={CATEGORY_ICONS[issue.category]} className={className} />
   );
 }

@@ -59,7 +59,7 @@ def acknowledge_alert(session: CompanySession, alert_id: UUID, admin_id: UUID) -
     if alert.acknowledged_at is None:
         alert.acknowledged_at = get_current_time()
         alert.acknowledged_by = get_record(session, User, admin_id)
-        session.queue_change("alerts")
+        session.queue_change("alerts", "incidents")
     return alert
 
 

@@ -1,0 +1,42 @@
+'use client';
+
+import { getIssueOptions } from '@beatline/api-client/queries';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { IssueStatusBadge } from '@/components/issues/issue-badges';
+import { IssueDetail } from '@/components/issues/issue-detail';
+import { IssuePlaceholder } from '@/components/issues/issue-placeholder';
+import { StatusActions } from '@/components/issues/status-actions';
+import { Page } from '@/components/layout/page';
+import { useUrlParam } from '@/lib/hooks/use-url-params';
+
+const PARENT = { label: 'Issues', href: '/issues/' };
+
+export default function IssueDetailPage(): ReactNode {
+  const id = useUrlParam('id') ?? '';
+  const issueQuery = useQuery({ ...getIssueOptions({ path: { id } }), enabled: Boolean(id) });
+  const issue = issueQuery.data;
+
+  if (!issue) {
+    return (
+      <Page title="Issue" parent={PARENT}>
+        <IssuePlaceholder
+          hasId={Boolean(id)}
+          error={issueQuery.error}
+          onRetry={() => void issueQuery.refetch()}
+        />
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title={issue.title}
+      parent={PARENT}
+      badge={<IssueStatusBadge status={issue.status} />}
+      actions={<StatusActions issue={issue} />}
+    >
+      <IssueDetail key={issue.id} issue={issue} />
+    </Page>
+  );
+}
