@@ -16,9 +16,11 @@ export const ERROR_MESSAGES: Partial<Record<string, string>> = {
   not_found: "This record doesn't exist or has been removed.",
   password_change_required: 'Choose a new password to continue.',
   payload_too_large: 'This is too large to upload.',
+  request_decided: 'Another admin has already answered this request.',
   service_unavailable: 'The server is busy or restarting. Try again in a moment.',
   too_many_attempts: 'Too many wrong passwords. Try again in 15 minutes.',
   unauthenticated: 'You have been signed out. Sign in again.',
+  user_active: 'Deactivate this employee before deleting their data.',
   user_deleted: "This employee's data has been deleted, so they can't be changed.",
   validation_error: "Some of the details aren't valid. Check them and try again.",
 };

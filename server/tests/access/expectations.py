@@ -66,6 +66,7 @@ ADMIN_ROUTES = {
     "GET /issues/counts",
     "PATCH /issues/{id}",
     "GET /live/staff",
+    "GET /live/summary",
     "GET /routes",
     "POST /routes",
     "DELETE /routes/{id}",

@@ -1,10 +1,14 @@
 from tests.support.builders import build_zone
+from tests.support.incidents import build_issue
 from tests.support.privacy import create_account_request, deactivate_user, delete_user
 
 
 def list_summaries(admin_client, **filters):
     entries = admin_client.list_items("/audit-entries", **filters)
-    return [(entry["actorName"], entry["action"], entry["recordName"]) for entry in entries]
+    return [
+        (entry["actorName"], entry["action"], entry["userName"] or entry["recordName"])
+        for entry in entries
+    ]
 
 
 def test_entries_say_who_changed_what_newest_first(admin_client, staff_client):
@@ -24,6 +28,18 @@ def test_decision_names_the_requester(admin_client, staff_client):
 
     summaries = list_summaries(admin_client, resource="account-requests")
     assert summaries == [("Ada Admin", "rejected", "Gita Guard")]
+
+
+def test_assignment_names_its_route_and_user(admin_client, assignment):
+    [entry] = admin_client.list_items("/audit-entries", resource="assignments")
+
+    assert (entry["recordName"], entry["userName"]) == ("Fence line", "Gita Guard")
+
+
+def test_issue_is_named_by_its_title(admin_client):
+    admin_client.create_record("/issues", build_issue(title="Broken lamp"))
+
+    assert list_summaries(admin_client, limit=1) == [("Ada Admin", "created", "Broken lamp")]
 
 
 def test_refused_change_is_not_logged(admin_client):

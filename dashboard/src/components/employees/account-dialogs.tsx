@@ -18,6 +18,12 @@ export interface EmployeeDialogProps {
   onClose: () => void;
 }
 
+export interface AccountConfirmationProps {
+  userName: string;
+  onConfirm: () => Promise<unknown>;
+  onClose: () => void;
+}
+
 export function ResetPasswordDialog({ user, onClose }: EmployeeDialogProps): ReactNode {
   const invalidate = useInvalidateResources();
   const [userWithPassword, setUserWithPassword] = useState<UserWithPasswordResponse>();
@@ -46,24 +52,28 @@ export function ResetPasswordDialog({ user, onClose }: EmployeeDialogProps): Rea
   );
 }
 
-export function DeactivateDialog({ user, onClose }: EmployeeDialogProps): ReactNode {
+export function DeactivationConfirmation({ userName, onConfirm, onClose }: AccountConfirmationProps): ReactNode {
   const invalidate = useInvalidateResources();
 
   async function confirmDeactivation(): Promise<void> {
-    await deactivateUser({ path: { id: user.id } });
+    await onConfirm();
     await invalidate('users', 'assignments', 'schedules', 'account-requests');
-    toast.success(`${user.name} is deactivated`);
+    toast.success(`${userName} is deactivated`);
   }
 
   return (
     <ConfirmDialog
-      title={`Deactivate ${user.name}?`}
+      title={`Deactivate ${userName}?`}
       description="They are signed out and can't sign in. Their open shift and recurring schedules end, and their upcoming rounds are cancelled. Their records are kept."
       confirmLabel="Deactivate"
       onConfirm={confirmDeactivation}
       onClose={onClose}
     />
   );
+}
+
+export function DeactivateDialog({ user, onClose }: EmployeeDialogProps): ReactNode {
+  return <DeactivationConfirmation userName={user.name} onConfirm={() => deactivateUser({ path: { id: user.id } })} onClose={onClose} />;
 }
 
 export function ReactivateDialog({ user, onClose }: EmployeeDialogProps): ReactNode {

@@ -1,5 +1,5 @@
 import type { UserResponse } from '@beatline/api-client';
-import { CalendarDays, Ellipsis, KeyRound, Pencil, UserCheck, UserX } from 'lucide-react';
+import { CalendarDays, Ellipsis, KeyRound, Pencil, Trash2, UserCheck, UserX } from 'lucide-react';
 import { useRouter } from 'next/navigation';
 import type { ReactNode } from 'react';
 
@@ -17,6 +17,7 @@ import {
   ReactivateDialog,
   ResetPasswordDialog,
 } from './account-dialogs';
+import { DeleteDataDialog } from './delete-data-dialog';
 import { EditEmployeeDialog } from './edit-employee-dialog';
 
 const DIALOGS_BY_ACTION = {
@@ -24,6 +25,7 @@ const DIALOGS_BY_ACTION = {
   resetPassword: ResetPasswordDialog,
   deactivate: DeactivateDialog,
   reactivate: ReactivateDialog,
+  deleteData: DeleteDataDialog,
 };
 
 export type EmployeeAction = keyof typeof DIALOGS_BY_ACTION;
@@ -55,9 +57,10 @@ function AccountMenuItems({ user, onSelect }: EmployeeMenuProps): ReactNode {
           </DropdownMenuItem>
         </>
       ) : (
-        <DropdownMenuItem icon={UserCheck} onSelect={() => onSelect('reactivate')}>
+<><DropdownMenuItem icon={UserCheck} onSelect={() => onSelect('reactivate')}>
           Reactivate
         </DropdownMenuItem>
+<DropdownMenuItem icon={Trash2} isDestructive onSelect={() => onSelect('deleteData')}>Delete data</DropdownMenuItem></>
       )}
     </>
   );

@@ -1,38 +1,46 @@
 """Reads the audit log. It stores people by id, so their current names are added here."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
+from uuid import UUID
 
 from sqlalchemy import select
 
 from beatline.accounts.caller import Caller
-from beatline.accounts.models import User
+from beatline.accounts.models import User, UserRecord
 from beatline.audit.models import AuditEntry
 from beatline.core.database import CompanySession
 from beatline.core.filters import build_date_conditions
 from beatline.core.pagination import Page, fetch_page
 from beatline.core.records import get_record
+from beatline.incidents.models import Incident
 from beatline.privacy.models import AccountRequest
 from beatline.privacy.schemas import AuditEntryQuery, AuditEntryResponse
+from beatline.schedules.models import Assignment, Schedule
+
+USER_RECORD_MODELS: list[type[UserRecord]] = [AccountRequest, Assignment, Schedule]
 
 
-def add_user_names(session: CompanySession, entries: Sequence[AuditEntryResponse]) -> None:
-    """Name each actor, and each record that is a user or a user's request."""
-    actor_ids = {entry.actor_id for entry in entries}
+def find_user_names(session: CompanySession, record_ids: Collection[UUID]) -> dict[UUID, str]:
+    """Return a user's name for each id that is theirs or that of one of their records."""
+    statements = [select(User.id, User.name).where(User.id.in_(record_ids))] + [
+        select(model.id, User.name).join(model.user).where(model.id.in_(record_ids))
+        for model in USER_RECORD_MODELS
+    ]
+    return {row.id: row.name for statement in statements for row in session.execute(statement)}
+
+
+def add_current_names(session: CompanySession, entries: Sequence[AuditEntryResponse]) -> None:
     record_ids = {entry.record_id for entry in entries}
-    user_names = select(User.id, User.name).where(User.id.in_(actor_ids | record_ids))
-    requester_names = (
-        select(AccountRequest.id, User.name)
-        .join(AccountRequest.user)
-        .where(AccountRequest.id.in_(record_ids))
+    actor_ids = {entry.actor_id for entry in entries if entry.actor_id}
+    user_names = find_user_names(session, record_ids | actor_ids)
+    incidents = session.execute(
+        select(Incident.id, Incident.title).where(Incident.id.in_(record_ids))
     )
-    names_by_id = {
-        record_id: name
-        for statement in (user_names, requester_names)
-        for record_id, name in session.execute(statement)
-    }
+    incident_titles = {incident.id: incident.title for incident in incidents}
     for entry in entries:
-        entry.actor_name = names_by_id[entry.actor_id] if entry.actor_id else None
-        entry.record_name = entry.record_name or names_by_id.get(entry.record_id)
+        entry.actor_name = user_names[entry.actor_id] if entry.actor_id else None
+        entry.user_name = user_names.get(entry.record_id)
+        entry.record_name = entry.record_name or incident_titles.get(entry.record_id)
 
 
 def list_entries(
@@ -54,5 +62,5 @@ def list_entries(
         is_descending=True,
         build_item=AuditEntryResponse.model_validate,
     )
-    add_user_names(session, page.items)
+    add_current_names(session, page.items)
     return page

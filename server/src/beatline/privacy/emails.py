@@ -27,5 +27,5 @@ def build_account_request_email(
             "Employee ID": request.employee_id,
             "Time": format_instant(request.at, company.zone_info),
         },
-        dashboard_path="employees/",
+        dashboard_path="employees/?tab=requests",
     )

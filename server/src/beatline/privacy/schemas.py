@@ -49,3 +49,5 @@ class AuditEntryResponse(Schema):
     resource: Resource
     record_id: UUID
     record_name: str | None
+    user_name: str | None = None
+    """The employee that the record is, or belongs to."""
