@@ -52,7 +52,11 @@ export function ResetPasswordDialog({ user, onClose }: EmployeeDialogProps): Rea
   );
 }
 
-export function DeactivationConfirmation({ userName, onConfirm, onClose }: AccountConfirmationProps): ReactNode {
+export function DeactivationConfirmation({
+  userName,
+  onConfirm,
+  onClose,
+}: AccountConfirmationProps): ReactNode {
   const invalidate = useInvalidateResources();
 
   async function confirmDeactivation(): Promise<void> {
@@ -73,7 +77,13 @@ export function DeactivationConfirmation({ userName, onConfirm, onClose }: Accou
 }
 
 export function DeactivateDialog({ user, onClose }: EmployeeDialogProps): ReactNode {
-  return <DeactivationConfirmation userName={user.name} onConfirm={() => deactivateUser({ path: { id: user.id } })} onClose={onClose} />;
+  return (
+    <DeactivationConfirmation
+      userName={user.name}
+      onConfirm={() => deactivateUser({ path: { id: user.id } })}
+      onClose={onClose}
+    />
+  );
 }
 
 export function ReactivateDialog({ user, onClose }: EmployeeDialogProps): ReactNode {

@@ -66,7 +66,12 @@ export function DeletionConfirmation({
       onClose={onClose}
     >
       <DataList title="Deleted" items={DELETED_ITEMS} icon={Trash2} tone="danger" />
-      <DataList title="Kept under “Former employee”" items={KEPT_ITEMS} icon={Archive} tone="neutral" />
+      <DataList
+        title="Kept under “Former employee”"
+        items={KEPT_ITEMS}
+        icon={Archive}
+        tone="neutral"
+      />
     </ConfirmDialog>
   );
 }

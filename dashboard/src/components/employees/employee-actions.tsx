@@ -57,10 +57,14 @@ function AccountMenuItems({ user, onSelect }: EmployeeMenuProps): ReactNode {
           </DropdownMenuItem>
         </>
       ) : (
-<><DropdownMenuItem icon={UserCheck} onSelect={() => onSelect('reactivate')}>
-          Reactivate
-        </DropdownMenuItem>
-<DropdownMenuItem icon={Trash2} isDestructive onSelect={() => onSelect('deleteData')}>Delete data</DropdownMenuItem></>
+        <>
+          <DropdownMenuItem icon={UserCheck} onSelect={() => onSelect('reactivate')}>
+            Reactivate
+          </DropdownMenuItem>
+          <DropdownMenuItem icon={Trash2} isDestructive onSelect={() => onSelect('deleteData')}>
+            Delete data
+          </DropdownMenuItem>
+        </>
       )}
     </>
   );

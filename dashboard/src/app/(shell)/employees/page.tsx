@@ -18,8 +18,19 @@ export default function EmployeesPage(): ReactNode {
   const [openDialog, setOpenDialog] = useState<'add' | 'import' | null>(null);
   const pendingRequestCount = usePendingRequestCount();
   const tabs = [
-    { value: 'employees', label: 'Employees', filters: <EmployeeFilters />, content: <EmployeeTable /> },
-    { value: 'requests', label: 'Requests', count: pendingRequestCount, filters: <RequestFilters />, content: <RequestTable /> },
+    {
+      value: 'employees',
+      label: 'Employees',
+      filters: <EmployeeFilters />,
+      content: <EmployeeTable />,
+    },
+    {
+      value: 'requests',
+      label: 'Requests',
+      count: pendingRequestCount,
+      filters: <RequestFilters />,
+      content: <RequestTable />,
+    },
   ];
   const actions = (
     <>

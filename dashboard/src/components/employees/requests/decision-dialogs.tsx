@@ -18,8 +18,15 @@ interface DecisionDialogProps {
 }
 
 export function ApprovalDialog({ request, onClose }: DecisionDialogProps): ReactNode {
-  const Confirmation = request.type === 'deleteData' ? DeletionConfirmation : DeactivationConfirmation;
-  return <Confirmation userName={request.userName} onConfirm={() => approveAccountRequest({ path: { id: request.id } })} onClose={onClose} />;
+  const Confirmation =
+    request.type === 'deleteData' ? DeletionConfirmation : DeactivationConfirmation;
+  return (
+    <Confirmation
+      userName={request.userName}
+      onConfirm={() => approveAccountRequest({ path: { id: request.id } })}
+      onClose={onClose}
+    />
+  );
 }
 
 export function RejectionDialog({ request, onClose }: DecisionDialogProps): ReactNode {

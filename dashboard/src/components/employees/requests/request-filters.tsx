@@ -17,7 +17,12 @@ export function useRequestStatusFilter(): AccountRequestStatus {
 export function RequestFilters(): ReactNode {
   return (
     <FilterBar>
-      <SelectFilter param="status" label="Status" emptyLabel="Waiting" options={DECIDED_STATUS_OPTIONS} />
+      <SelectFilter
+        param="status"
+        label="Status"
+        emptyLabel="Waiting"
+        options={DECIDED_STATUS_OPTIONS}
+      />
     </FilterBar>
   );
 }

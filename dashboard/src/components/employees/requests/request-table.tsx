@@ -51,7 +51,9 @@ export function RequestTable(): ReactNode {
   const [requestToReject, setRequestToReject] = useState<AccountRequestResponse>();
   const timeZone = useTimeZone();
   const status = useRequestStatusFilter();
-  const requests = usePagedQuery(page => listAccountRequestsOptions({ query: { status, ...page } }));
+  const requests = usePagedQuery(page =>
+    listAccountRequestsOptions({ query: { status, ...page } }),
+  );
 
   const actionColumn: Column<AccountRequestResponse> = {
     header: 'Actions',
@@ -88,8 +90,12 @@ export function RequestTable(): ReactNode {
         }
         {...requests}
       />
-      {requestToApprove && <ApprovalDialog request={requestToApprove} onClose={() => setRequestToApprove(undefined)} />}
-      {requestToReject && <RejectionDialog request={requestToReject} onClose={() => setRequestToReject(undefined)} />}
+      {requestToApprove && (
+        <ApprovalDialog request={requestToApprove} onClose={() => setRequestToApprove(undefined)} />
+      )}
+      {requestToReject && (
+        <RejectionDialog request={requestToReject} onClose={() => setRequestToReject(undefined)} />
+      )}
     </>
   );
 }

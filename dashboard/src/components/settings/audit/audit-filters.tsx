@@ -14,7 +14,12 @@ export function AuditFilters(): ReactNode {
     <FilterBar>
       <DateRangeFilter range={useOptionalUrlDateRange()} />
       <EmployeeFilter label="Changed by" emptyLabel="By anyone" />
-      <SelectFilter param="resource" label="Kind of record" emptyLabel="All changes" options={AUDITED_RESOURCES} />
+      <SelectFilter
+        param="resource"
+        label="Kind of record"
+        emptyLabel="All changes"
+        options={AUDITED_RESOURCES}
+      />
       <ClearFiltersButton params={['from', 'to', 'userId', 'resource']} />
     </FilterBar>
   );

@@ -59,7 +59,11 @@ export function AuditTable(): ReactNode {
       getRowKey={entry => entry.id}
       getGroupLabel={entry => formatLongDate(entry.at, timeZone)}
       emptyState={
-        <EmptyState icon={SearchX} title="No change matches" description="Try other dates, or clear the filters." />
+        <EmptyState
+          icon={SearchX}
+          title="No change matches"
+          description="Try other dates, or clear the filters."
+        />
       }
       {...entries}
     />
