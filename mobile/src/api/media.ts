@@ -15,6 +15,7 @@ function buildImageUriOptions(images: ImageCache, url: string): UseQueryOptions<
     queryKey: ['imageUri', url],
     queryFn: () => images.getImageUri(url),
     // A file URI becomes invalid when its photo leaves the outbox or iOS updates the app.
+    staleTime: 0,
     gcTime: 0,
     meta: { isTransient: true },
   };

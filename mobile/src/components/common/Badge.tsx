@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: radii.pill,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, fontSize: 12 },
 });

@@ -86,10 +86,9 @@ const useStyles = createStyleHook(colors => ({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 56,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.lg,
+    padding: spacing.md,
   },
   text: { flex: 1 },
-  trailing: { maxWidth: '40%' },
-  details: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  trailing: { maxWidth: '40%', marginLeft: -spacing.xs },
+  details: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 }));

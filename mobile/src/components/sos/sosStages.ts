@@ -14,7 +14,7 @@ export const SOS_STAGES: Record<SosStage, SosStageAppearance> = {
     tone: 'danger',
     icon: 'cloud-off',
     title: 'SOS not sent yet',
-    message: 'Nobody has been alerted. Beatline tries again every 5 seconds. Call if you can.',
+    message: "It hasn't got through. Beatline tries again every 5 seconds. Call if you can.",
   },
   rejected: {
     tone: 'danger',

@@ -39,11 +39,7 @@ export function CheckOutCapture({ shift, snapshot, fix }: CheckOutCaptureProps):
           hasAccurateFix ? describeCheckOutLocation(shift, snapshot.zones, fix) : WAITING_FOR_GPS
         }
       />
-      <Banner
-        tone="neutral"
-        icon="verified-user"
-        message="Location sharing stops when you check out."
-      />
+      <Banner tone="neutral" icon="verified-user" message="Checking out stops location sharing." />
     </SelfieCapture>
   );
 }

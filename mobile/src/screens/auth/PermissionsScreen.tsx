@@ -37,8 +37,7 @@ export function PermissionsScreen({
       <ScreenHeader title="Permissions" variant={isOnboarding ? 'root' : 'back'} />
       <ScreenScrollView>
         <AppText color="muted">
-          Beatline needs these to record your work. It tracks you only between check-in and
-          check-out.
+          Beatline needs these to record your work. It tracks you only while you're on duty.
         </AppText>
         <View>
           {PERMISSION_NAMES.map((name, index) => (

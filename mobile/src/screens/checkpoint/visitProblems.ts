@@ -30,7 +30,7 @@ export function describeInvalidAttempt(
     return {
       tone: 'danger',
       title: `You're ${formatDistance(computeDistanceM(fix, checkpoint))} from ${checkpoint.name}`,
-      message: `This visit doesn't count. Move to within ${formatDistance(checkpoint.radiusM)} and try again.`,
+      message: `This visit doesn't count. Try again when you're within ${formatDistance(checkpoint.radiusM)}.`,
     };
   }
   return {

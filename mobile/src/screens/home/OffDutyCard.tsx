@@ -19,7 +19,7 @@ export function OffDutyCard(): ReactElement {
       <Badge icon="bedtime" label="Off duty" />
       <AppText variant="title">Ready for your shift?</AppText>
       <AppText variant="caption" color="muted">
-        You aren't tracked until you check in at your site.
+        Tracking starts only when you check in.
       </AppText>
     </DutyCard>
   );

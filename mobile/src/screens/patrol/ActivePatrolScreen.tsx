@@ -4,12 +4,12 @@ import { BottomPanel, Screen } from '../../components/common';
 import { CheckpointProgress } from '../../components/patrol/CheckpointProgress';
 import { NoPatrolScreen } from '../../components/patrol/NoPatrolScreen';
 import { SosBanner } from '../../components/sos/SosBanner';
-import { SyncBanners } from '../../components/status/SyncBanners';
 import { TrackingBanners } from '../../components/status/TrackingBanners';
 import { formatPatrolName } from '../../formatting/patrols';
 import { useRouteCheckpoints } from '../../hooks/useRouteCheckpoints';
 import { useDuty } from '../../hooks/useStores';
 import { findNextCheckpoint } from '../../services/duty/patrolCheckpoints';
+import { AbandonedBanner } from './AbandonedBanner';
 import { NextCheckpointRow } from './NextCheckpointRow';
 import { PatrolActions } from './PatrolActions';
 import { PatrolMap } from './PatrolMap';
@@ -31,10 +31,10 @@ export function ActivePatrolScreen(): ReactElement {
       <BottomPanel footer={<PatrolActions hasCheckpointsLeft={nextCheckpoint !== null} />}>
         <SosBanner />
         <TrackingBanners />
+        <AbandonedBanner patrolId={patrol.id} />
         <PatrolStats patrol={patrol} />
         <CheckpointProgress patrol={patrol} />
         {checkpoints.length > 0 && <NextCheckpointRow checkpoint={nextCheckpoint} />}
-        <SyncBanners />
       </BottomPanel>
     </Screen>
   );

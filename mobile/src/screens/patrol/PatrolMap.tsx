@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { IconButton } from '../../components/common';
 import { SiteMap } from '../../components/maps/SiteMap';
 import { computeViewport } from '../../components/maps/viewport';
+import { SyncPill } from '../../components/status/SyncPill';
 import { useRouteCheckpoints } from '../../hooks/useRouteCheckpoints';
 import { useServices } from '../../hooks/useServices';
 import { radii, sizes, spacing } from '../../theme';
@@ -50,8 +51,9 @@ export function PatrolMap({ patrolId }: { patrolId: string }): ReactElement {
         trail={trail}
         userPosition={position}
       />
-      {hasRoute && position && (
-        <View style={styles.control}>
+      <View style={styles.controls}>
+        <SyncPill />
+        {hasRoute && position && (
           <IconButton
             isFloating
             color="info"
@@ -59,13 +61,20 @@ export function PatrolMap({ patrolId }: { patrolId: string }): ReactElement {
             label={isFollowing ? 'Show the whole route' : 'Follow my position'}
             onPress={() => setIsFollowing(!isFollowing)}
           />
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  control: { position: 'absolute', right: spacing.lg, bottom: radii.sheet + spacing.md },
+  controls: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    right: spacing.lg,
+    bottom: radii.sheet + spacing.md,
+  },
 });

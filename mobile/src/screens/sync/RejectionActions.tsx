@@ -50,9 +50,9 @@ export function RejectionActions({
       </ButtonRow>
       <ConfirmSheet
         isVisible={isSheetVisible}
-        title="Discard for good?"
+        title="Discard this item?"
         message={discardConsequence}
-        confirmLabel="Discard"
+        confirmLabel="Discard for good"
         cancelLabel="Keep"
         isDestructive
         isLoading={discard.isRunning}

@@ -54,7 +54,7 @@ export class RefreshScheduler {
     const acknowledgedItems = filterByStatus(outbox.items, 'acknowledged');
     await this.snapshot.refreshSnapshot();
     if (acknowledgedItems.length > 0) {
-      await this.queryClient.invalidateQueries();
+      await this.queryClient.invalidateQueries({ predicate: query => !query.meta?.isTransient });
       await outbox.removeItems(acknowledgedItems);
     }
   }

@@ -1,0 +1,4 @@
+export * from './captures';
+export * from './FakeApi';
+export * from './records';
+export * from './TestPhone';

@@ -1,0 +1,45 @@
+import vectors from '../../../../../test-vectors/rules.json';
+import { evaluateGeofence } from '../geofence';
+import { computePathDistanceM } from '../pathDistance';
+import { computeDistanceM } from '../positions';
+import { findInvalidReason } from '../visits';
+
+function expectDistance(actualM: number, expectedM: number) {
+  expect(Math.abs(actualM - expectedM)).toBeLessThanOrEqual(vectors.toleranceM);
+}
+
+test.each(vectors.pointDistances)('point distance: $name', ({ start, end, expectedDistanceM }) => {
+  expectDistance(computeDistanceM(start, end), expectedDistanceM);
+});
+
+test.each(vectors.geofences)('geofence: $name', ({ zone, fix, expected }) => {
+  const result = evaluateGeofence(vectors.zones[zone], fix);
+
+  expect(result).toMatchObject({
+    isInside: expected.isInside,
+    isBorderline: expected.isBorderline,
+  });
+  expectDistance(result.boundaryDistanceM, expected.boundaryDistanceM);
+});
+
+test.each(vectors.paths)('path distance: $name', ({ fixes, expectedDistanceM }) => {
+  const timedFixes = fixes.map(([offsetS, lat, lng, accuracyM]) => ({
+    timestampMs: offsetS * 1000,
+    lat,
+    lng,
+    accuracyM,
+  }));
+
+  expectDistance(computePathDistanceM(timedFixes), expectedDistanceM);
+});
+
+test.each(vectors.visits)('visit: $name', visit => {
+  const { verificationMode, selfieRequired } = visit;
+
+  const reason = findInvalidReason(
+    { ...vectors.checkpoint, verificationMode, selfieRequired },
+    visit,
+  );
+
+  expect(reason).toBe(visit.expectedInvalidReason);
+});
