@@ -75,7 +75,7 @@
   }
 
   * {
-    @apply border-border;
+    @apply border-border motion-reduce:transition-none!;
   }
 
   body {

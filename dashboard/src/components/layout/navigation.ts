@@ -18,7 +18,6 @@ export interface NavigationEntry {
   icon: LucideIcon;
 }
 
-// The browser tests import this file to visit every page, so it imports no application code.
 export const NAVIGATION_GROUPS: { label: string; entries: NavigationEntry[] }[] = [
   {
     label: 'Operations',

@@ -1,0 +1,101 @@
+import {
+  addMinutesToNow,
+  createAttendance,
+  createZone,
+  endPatrol,
+  expect,
+  formatLocalTime,
+  POSITIONS,
+  startPatrol,
+  test,
+  visitCheckpoint,
+} from '../support';
+import { getRegion } from '../support/dashboard';
+
+test.describe('a completed patrol', () => {
+  const visitAt = addMinutesToNow(-4);
+
+  test.beforeEach(async ({ adminPage, company: { staff }, site, assignment }) => {
+    const offsetVisitTime = seconds => new Date(visitAt.getTime() + seconds * 1000);
+    await createAttendance(staff, 'in', { at: offsetVisitTime(-120) });
+    const patrol = await startPatrol(staff, assignment.id, { at: offsetVisitTime(-60) });
+    await visitCheckpoint(staff, patrol.id, site.checkpoints[0], { at: visitAt });
+    await visitCheckpoint(staff, patrol.id, site.checkpoints[1], {
+      at: offsetVisitTime(30),
+      position: POSITIONS.gate,
+    });
+    await endPatrol(staff, patrol.id, { at: offsetVisitTime(60) });
+    await adminPage.goto('/admin/patrols/');
+    await adminPage.getByRole('link', { name: 'Yard and quay' }).click();
+  });
+
+  test('lists its visits, invalid attempts and missed checkpoints', async ({ adminPage }) => {
+    await expect(getRegion(adminPage, 'Timeline').getByRole('listitem')).toHaveText([
+      /Patrol started/,
+      /Warehouse A.*QR code scanned/,
+      /Workshop.*Not counted: too far from the checkpoint/,
+      /Patrol ended/,
+    ]);
+    await expect(
+      adminPage.getByRole('list', { name: 'Missed checkpoints' }).getByRole('listitem'),
+    ).toHaveText(['2. Workshop', '3. Yard crossing', '4. Berth 1']);
+  });
+
+  test("steps to a fix at the fix's own time", async ({ adminPage }) => {
+    await adminPage.getByRole('slider', { name: 'Replay time' }).fill('0');
+
+    await adminPage.getByRole('button', { name: 'Next fix' }).click();
+
+    await expect(getRegion(adminPage, 'Replay')).toContainText(
+      `Fix 2 of 4 at ${formatLocalTime(visitAt)}`,
+    );
+  });
+
+  test('plays to its last fix and stops', async ({ adminPage }) => {
+    await adminPage.getByRole('slider', { name: 'Replay time' }).fill('0');
+
+    await adminPage.getByRole('button', { name: 'Play' }).click();
+
+    await expect(getRegion(adminPage, 'Replay')).toContainText('Fix 4 of 4');
+    await expect(adminPage.getByRole('button', { name: 'Play' })).toBeVisible();
+  });
+});
+
+test.describe('attendance', () => {
+  test.beforeEach(async ({ adminPage, company }) => {
+    await createZone(company.admin);
+    await createAttendance(company.secondStaff, 'in', { mocked: true });
+    await createAttendance(company.staff, 'in', { at: addMinutesToNow(-5) });
+    await createAttendance(company.staff, 'out', { position: POSITIONS.outside300M });
+    await adminPage.goto('/admin/attendance/');
+  });
+
+  test('a shift shows whether each end was inside the site', async ({ adminPage, company }) => {
+    await adminPage
+      .getByRole('button', { name: `Open the shift of ${company.staff.name}` })
+      .click();
+
+    await expect(getRegion(adminPage, 'Check-in')).toContainText('Inside the site');
+    await expect(getRegion(adminPage, 'Check-out')).toContainText('Outside the site');
+  });
+
+  test('the flag filter keeps only the flagged shift', async ({ adminPage, company }) => {
+    await adminPage.getByRole('combobox', { name: 'Flag' }).click();
+    await adminPage.getByRole('option', { name: 'Simulated location' }).click();
+
+    await expect(adminPage.getByRole('row', { name: company.secondStaff.name })).toContainText(
+      'Simulated location',
+    );
+    await expect(adminPage.getByRole('row', { name: company.staff.name })).toBeHidden();
+  });
+
+  test('the employee filter searches and selects by keyboard', async ({ adminPage, company }) => {
+    await adminPage.getByRole('combobox', { name: 'Employee' }).press('Enter');
+    await adminPage.getByPlaceholder('Name or employee ID').fill(company.staff.name);
+    await expect(adminPage.getByRole('option')).toHaveCount(1);
+    await adminPage.keyboard.press('Enter');
+
+    await expect(adminPage.getByRole('row', { name: company.staff.name })).toBeVisible();
+    await expect(adminPage.getByRole('row', { name: company.secondStaff.name })).toBeHidden();
+  });
+});
