@@ -68,25 +68,26 @@ export function SosBanner(): ReactNode {
     }
   }, [hasSos]);
 
-  if (!hasSos) {
-    return null;
-  }
   return (
-    // The z-index, pointer events and aria-live keep the banner usable while a dialog is open.
-    <div
-      role="alert"
-      aria-live="assertive"
-      aria-label="SOS"
-      className="pointer-events-auto z-60 max-h-[35dvh] shrink-0 overflow-y-auto bg-danger text-white"
-    >
-      {alerts.map(alert => (
-        <SosRow key={alert.id} alert={alert} />
-      ))}
-      {isSoundBlocked && (
-        <p className="flex items-center gap-2 bg-black/25 px-4 py-1 text-xs md:px-6">
-          <VolumeOff className="size-3.5 shrink-0" />
-          Your browser is blocking the alarm. Click anywhere to hear it.
-        </p>
+    // An opening dialog hides everything but the existing aria-live regions from screen readers,
+    // so this one is always mounted. Its z-index and pointer events keep it above the dialog.
+    <div aria-live="assertive" className="pointer-events-auto z-60 shrink-0">
+      {hasSos && (
+        <div
+          role="alert"
+          aria-label="SOS"
+          className="max-h-[35dvh] overflow-y-auto bg-danger text-white"
+        >
+          {alerts.map(alert => (
+            <SosRow key={alert.id} alert={alert} />
+          ))}
+          {isSoundBlocked && (
+            <p className="flex items-center gap-2 bg-black/25 px-4 py-1 text-xs md:px-6">
+              <VolumeOff className="size-3.5 shrink-0" />
+              Your browser is blocking the alarm. Click anywhere to hear it.
+            </p>
+          )}
+        </div>
       )}
     </div>
   );
