@@ -12,6 +12,7 @@ from tests.support.builders import (
     build_user,
     build_zone,
     generate_id,
+    get_past_time,
 )
 from tests.support.incidents import build_incident, build_issue
 from tests.support.privacy import build_account_request
@@ -72,6 +73,15 @@ def build_capture_bodies(dataset):
 def build_admin_bodies(dataset):
     records = dataset.records
     user_id = dataset.get_id("user")
+    correction = {
+        "id": generate_id(),
+        "shiftId": dataset.get_id("shift"),
+        "userId": user_id,
+        "siteId": dataset.get_id("zone"),
+        "checkInAt": get_past_time(hours=5),
+        "checkOutAt": get_past_time(hours=4),
+        "reason": "Gate log",
+    }
     return {
         "/assignments": build_assignment(records["route"], user_id, datetime.now(UTC)),
         "/assignments/{id}/reassign": {"id": generate_id(), "userId": dataset.admin.user_id},
@@ -80,6 +90,9 @@ def build_admin_bodies(dataset):
         "/routes": build_route(records["zone"], [records["checkpoint"]]),
         "/schedules": build_schedule(records["route"], user_id),
         "/site-plans": build_site_plan(dataset.get_url("plan_image")),
+        "/timesheet-corrections/additions": correction,
+        "/timesheet-corrections/adjustments": correction,
+        "/timesheet-corrections/exclusions": correction,
         "/users": build_user(),
         "/zones": build_zone(),
     }

@@ -4,15 +4,19 @@ import os
 import subprocess
 import sys
 from contextlib import contextmanager
+from uuid import uuid4
 
 from redis import Redis
 from sqlalchemy import select
 
 from beatline.jobs.periodic import run_for_each_company
 from beatline.mail.models import PendingEmail
-from tests.support.builders import build_assignment, get_past_time
+from beatline.media.storage import get_media_path
+from beatline.privacy.deletion import delete_user_data
+from tests.support.builders import build_assignment, build_jpeg, get_past_time
 from tests.support.environment import build_environment, wait_until
 from tests.support.incidents import build_sos
+from tests.support.privacy import deactivate_user
 from tests.support.processes import BEATLINE_COMMAND
 from tests.support.tcp_proxy import TcpProxy
 
@@ -110,3 +114,18 @@ def test_failure_of_one_company_does_not_stop_the_others(
     run_for_each_company(database, raise_error)
 
     assert company_ids >= {admin_client.company.id, other_admin_client.company.id}
+
+
+def test_worker_finishes_a_file_removal_recorded_before_it_started(
+    settings, database, admin_client, staff_client, tmp_path
+):
+    selfie_id = uuid4()
+    staff_client.upload_media("selfie", build_jpeg(), selfie_id).raise_for_status()
+    deactivate_user(admin_client, staff_client)
+    with database.begin_transaction(admin_client.company.id) as session:
+        delete_user_data(session, staff_client.user.id)
+    selfie_path = get_media_path(settings, admin_client.company.id, selfie_id)
+    assert selfie_path.exists()
+
+    with run_worker_process(settings, tmp_path):
+        wait_until(lambda: not selfie_path.exists(), timeout_s=WORKER_TIMEOUT_S)

@@ -5,6 +5,7 @@ from tests.support.captures import post_patrol_end, post_points, post_visit
 from tests.support.clients import read_error
 from tests.support.incidents import build_incident, build_issue, post_comment, upload_photo
 from tests.support.privacy import delete_user
+from tests.support.reports import build_time, get_report, post_addition
 
 
 @pytest.fixture
@@ -82,6 +83,16 @@ def test_patrol_keeps_its_result(admin_client, staff_client, patrol, checkpoints
     stored_patrol = admin_client.get_json(f"/patrols/{patrol['id']}")
     assert (stored_patrol["status"], stored_patrol["visitedCount"]) == ("completed", 1)
     assert stored_patrol["distanceM"] == pytest.approx(160, abs=1)
+
+
+def test_timesheet_keeps_its_hours_and_loses_the_reason(admin_client, staff_client, site):
+    post_addition(admin_client, staff_client, site, build_time(9), build_time(11), reason="Unwell")
+
+    delete_user(admin_client, staff_client)
+
+    [row] = get_report(admin_client, "timesheets")["rows"]
+    assert (row["name"], row["durationMinutes"]) == ("Former employee", 120)
+    assert "Unwell" not in str(row)
 
 
 def test_other_users_data_is_untouched(admin_client, staff_client, other_staff_client, shift):

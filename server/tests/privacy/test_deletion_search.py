@@ -18,6 +18,7 @@ from tests.support.clients import read_json
 from tests.support.environment import wait_until
 from tests.support.incidents import build_incident, build_issue, post_comment, upload_photo
 from tests.support.privacy import create_account_request, delete_user
+from tests.support.reports import post_addition
 
 PROFILE = {
     "name": "Zofia Quillfeather",
@@ -57,9 +58,11 @@ def record_incidents(admin_client, client):
 
 
 @pytest.fixture(autouse=True)
-def history(admin_client, staff_client, assignment, checkpoints, check_in_at):
+def history(admin_client, staff_client, site, assignment, checkpoints, check_in_at):
     record_shift(staff_client, assignment, checkpoints[0], check_in_at)
     record_incidents(admin_client, staff_client)
+    shift_times = offset_time(check_in_at, hours=-3), offset_time(check_in_at, hours=-2)
+    read_json(post_addition(admin_client, staff_client, site, *shift_times, reason=MENTION), 201)
     create_account_request(staff_client, "deleteData")
     for unattached_kind in ("selfie", "incidentPhoto"):
         read_json(staff_client.upload_media(unattached_kind, build_jpeg()), 201)

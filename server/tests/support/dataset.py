@@ -17,6 +17,7 @@ from tests.support.captures import post_check_in, post_patrol_start, post_points
 from tests.support.clients import ApiClient, read_json
 from tests.support.incidents import build_incident, post_comment, update_issue
 from tests.support.privacy import create_account_request
+from tests.support.reports import post_addition
 from tests.support.schedules import build_schedule
 
 
@@ -94,4 +95,7 @@ def create_dataset(client_factory, admin, owner_role="staff"):
     records |= create_shift_records(admin, owner, starts_at, records)
     records |= create_incident_records(admin, owner)
     records["account_request"] = create_account_request(owner)
+    added_shift_times = get_past_time(hours=9), get_past_time(hours=8)
+    addition = post_addition(admin, owner, records["zone"], *added_shift_times)
+    records["correction"] = read_json(addition, 201)
     return Dataset(admin, owner, records)

@@ -15,9 +15,15 @@ from beatline.core.records import get_record
 from beatline.incidents.models import Incident
 from beatline.privacy.models import AccountRequest
 from beatline.privacy.schemas import AuditEntryQuery, AuditEntryResponse
+from beatline.reports.models import TimesheetCorrection
 from beatline.schedules.models import Assignment, Schedule
 
-USER_RECORD_MODELS: list[type[UserRecord]] = [AccountRequest, Assignment, Schedule]
+USER_RECORD_MODELS: list[type[UserRecord]] = [
+    AccountRequest,
+    Assignment,
+    Schedule,
+    TimesheetCorrection,
+]
 
 
 def find_user_names(session: CompanySession, record_ids: Collection[UUID]) -> dict[UUID, str]:

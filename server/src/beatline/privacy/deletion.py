@@ -19,9 +19,11 @@ from beatline.privacy.deactivation import complete_pending_requests
 from beatline.privacy.media_removal import delete_unreferenced_media
 from beatline.privacy.models import AccountRequestType
 from beatline.privacy.redaction import redact_identifiers
+from beatline.reports.models import TimesheetCorrection
 from beatline.tracking.models import LocationPoint, ShiftTrack, ZoneEvent
 
 DELETED_USER_NAME = "Former employee"
+DELETED_REASON_TEXT = "Reason deleted with the employee's data"
 
 
 def delete_location_history(session: CompanySession, user_id: UUID) -> None:
@@ -54,6 +56,13 @@ def anonymize_captures(session: CompanySession, user_id: UUID) -> None:
     )
 
 
+def delete_correction_reasons(session: CompanySession, user_id: UUID) -> None:
+    """A reason describes the user, for example "left early for hospital", without naming them."""
+    session.execute(
+        update(TimesheetCorrection).filter_by(user_id=user_id).values(reason=DELETED_REASON_TEXT)
+    )
+
+
 def anonymize_profile(user: User) -> None:
     """Keep the row and its restricted sessions, so that the phone gets `account_inactive`."""
     user.status = UserStatus.DELETED
@@ -78,6 +87,7 @@ def delete_user_data(session: CompanySession, user_id: UUID) -> User:
     delete_location_history(session, user.id)
     anonymize_captures(session, user.id)
     delete_unreferenced_media(session, user.id)
+    delete_correction_reasons(session, user.id)
     redact_identifiers(session, user, DELETED_USER_NAME)
     anonymize_profile(user)
     complete_pending_requests(session, user.id, AccountRequestType.DELETE_DATA, get_current_time())

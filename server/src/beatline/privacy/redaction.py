@@ -11,6 +11,7 @@ from beatline.audit.models import AuditEntry
 from beatline.core.database import CompanySession
 from beatline.incidents.models import Comment, Incident
 from beatline.patrols.models import Patrol
+from beatline.reports.models import TimesheetCorrection
 
 # Text that nobody can edit afterwards. Admins can edit the names and instructions of a site.
 TEXT_COLUMNS: list[InstrumentedAttribute[str | None]] = [
@@ -20,6 +21,7 @@ TEXT_COLUMNS: list[InstrumentedAttribute[str | None]] = [
     Incident.description,
     Incident.title,
     Patrol.end_reason,
+    TimesheetCorrection.reason,
 ]
 MIN_IDENTIFIER_LENGTH = 5
 
