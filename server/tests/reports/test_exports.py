@@ -38,7 +38,8 @@ def long_timesheet_pdf(client_factory, database, monkeypatch):
 def test_all_formats_use_the_time_zone_of_the_company(client_factory):
     admin_client = client_factory.create_company_admin("Asia/Kolkata")
     admin_client.create_record("/zones", build_zone())
-    record_shift(client_factory.create_user(admin_client), build_time(19), build_time(20))
+    staff_client = client_factory.create_user(admin_client, employeeId="G-1")
+    record_shift(staff_client, build_time(19), build_time(20))
     next_day = build_range(REPORT_DATE + timedelta(days=1))
 
     (row,) = get_report(admin_client, "timesheets", **next_day)["rows"]
@@ -47,7 +48,7 @@ def test_all_formats_use_the_time_zone_of_the_company(client_factory):
 
     assert row["date"] == "2025-06-03"
     assert csv_row["Check-in"] == "2025-06-03 00:30"
-    assert "3 Jun 2025 Gita Guard Main site 00:30 01:30" in pdf_text
+    assert "3 Jun 2025 Gita Guard G-1 Main site 00:30 01:30" in pdf_text
 
 
 def test_csv_is_utf8_with_a_byte_order_mark(client_factory, admin_client):
@@ -100,7 +101,7 @@ def test_long_pdf_numbers_its_pages_and_repeats_the_table_header(long_timesheet_
 
     assert len(pages) > 3
     for page_number, text in enumerate(pages, start=1):
-        assert "Date Employee Site In Out Status Hours" in text
+        assert "Date Employee ID Site In Out Status Hours" in text
         assert text.endswith(f"Page {page_number}")
 
 

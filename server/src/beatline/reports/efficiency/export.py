@@ -35,13 +35,13 @@ CSV_HEADER = (
     *(f"{severity.capitalize()} incidents" for severity in SeverityCounts.model_fields),
 )
 PDF_COLUMNS = (
-    Column("Employee", 4.5),
+    Column("Employee", 4),
     Column("Patrols", 1.5, is_numeric=True),
     Column("Coverage", 1.8, is_numeric=True),
     Column("On time", 1.7, is_numeric=True),
     Column("Missed", 1.5, is_numeric=True),
     Column("Distance", 2.2, is_numeric=True),
-    Column("Incidents", 4.5, is_numeric=True),
+    Column("Incidents", 5.4, is_numeric=True),
 )
 DEFINITIONS = (
     "Coverage is valid checkpoint visits over route checkpoints. A patrol is on time if it ended "

@@ -11,7 +11,12 @@ from beatline.incidents.models import Incident
 from beatline.media.storage import get_media_path
 from beatline.reports.incidents.export import SEVERITY_TONES
 from beatline.reports.incidents.service import build_incident_row
-from beatline.reports.rendering.formatting import NO_VALUE, format_date_time, format_minutes
+from beatline.reports.rendering.formatting import (
+    NO_VALUE,
+    format_date_time,
+    format_minutes,
+    isolate_direction,
+)
 from beatline.reports.rendering.sections import (
     Cell,
     Column,
@@ -72,12 +77,19 @@ def build_summary(incident: Incident, timezone: ZoneInfo) -> list[Section]:
         LabelledValue("Assigned to", row.assignee_name or NO_VALUE),
         LabelledValue("Time zone", timezone.key.replace("_", " ")),
     ]
-    return [Paragraph(row.title, row.description), FigureCards(figures), FactGrid(facts)]
+    return [
+        Paragraph(row.title, isolate_direction(row.description)),
+        FigureCards(figures),
+        FactGrid(facts),
+    ]
 
 
 def build_comment_table(incident: Incident, timezone: ZoneInfo) -> Table:
     rows: list[TableRow] = [
-        [Cell(comment.author_name, [format_date_time(comment.at, timezone)]), comment.text]
+        [
+            Cell(comment.author_name, [format_date_time(comment.at, timezone)]),
+            isolate_direction(comment.text),
+        ]
         for comment in incident.comments
     ]
     return Table("Comments", COMMENT_COLUMNS, rows, empty_text="No comments.", has_long_rows=True)

@@ -62,8 +62,11 @@ def format_time(at: datetime | None, timezone: ZoneInfo, reference_date: date) -
 
 
 def isolate_direction(user_text: str) -> str:
-    """Keep right-to-left `user_text` from reordering the text around it."""
-    return f"\N{FIRST STRONG ISOLATE}{user_text}\N{POP DIRECTIONAL ISOLATE}"
+    """Give each line of `user_text` its own direction, apart from the text around it."""
+    return "\n".join(
+        line if line.isascii() else f"\N{FIRST STRONG ISOLATE}{line}\N{POP DIRECTIONAL ISOLATE}"
+        for line in user_text.splitlines()
+    )
 
 
 def format_clock_time(at: datetime, timezone: ZoneInfo) -> str:

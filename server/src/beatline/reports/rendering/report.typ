@@ -1,6 +1,6 @@
 // Draws a `DocumentPart`. sections.py defines the data of each kind of section.
 
-#import "page.typ": apply-page-layout, colors, data, isolate-direction
+#import "page.typ": apply-page-layout, colors, data
 #import "charts.typ": draw-chart-row
 
 #show: apply-page-layout.with(
@@ -54,7 +54,7 @@
 )
 
 #let draw-inline-value(item) = box({
-  text(size: 7pt, fill: colors.muted, isolate-direction(item.label) + " ")
+  text(size: 7pt, fill: colors.muted, item.label + " ")
   text(size: 7pt, weight: "bold", fill: colors.at(item.tone), item.value)
 })
 

@@ -15,6 +15,7 @@ from beatline.reports.rendering.formatting import (
     format_minutes,
     format_percent,
     format_time,
+    isolate_direction,
 )
 from beatline.reports.rendering.sections import (
     Cell,
@@ -69,6 +70,7 @@ RESULTS: dict[AssignmentStatus, tuple[str, Tone]] = {
     AssignmentStatus.MISSED: ("Missed", "danger"),
     AssignmentStatus.CANCELLED: ("Extra patrol", "text"),
 }
+LONG_ROW_CHECKPOINT_COUNT = 20
 DEFINITIONS = (
     "A round is done if its patrol started by the end of the round's window, and missed "
     "otherwise. A checkpoint's time is that of the guard's first valid visit."
@@ -110,13 +112,14 @@ def build_csv_table(report: SiteActivityReport) -> CsvTable:
 def build_checkpoint_times(patrol: ActivityPatrol, timezone: ZoneInfo) -> list[LabelledValue]:
     items = []
     for checkpoint in patrol.checkpoints:
+        name = isolate_direction(checkpoint.name)
         if checkpoint.visited_at:
             visit_time = format_clock_time(checkpoint.visited_at, timezone)
-            items.append(LabelledValue(checkpoint.name, visit_time))
+            items.append(LabelledValue(name, visit_time))
         elif patrol.status is PatrolStatus.ACTIVE:
-            items.append(LabelledValue(checkpoint.name, "not yet", tone="muted"))
+            items.append(LabelledValue(name, "not yet", tone="muted"))
         else:
-            items.append(LabelledValue(checkpoint.name, "skipped", tone="danger"))
+            items.append(LabelledValue(name, "skipped", tone="danger"))
     return items
 
 
@@ -166,7 +169,17 @@ def build_figure_cards(report: SiteActivityReport) -> FigureCards:
 def build_pdf_sections(report: SiteActivityReport, timezone: ZoneInfo) -> list[Section]:
     if not (report.rows or report.shifts or report.incidents):
         return [Notice("No rounds, shifts or incidents at this site in this period.")]
-    round_rows = [build_round_row(row, timezone) for row in report.rows]
+    round_table = Table(
+        "Rounds",
+        ROUND_COLUMNS,
+        [build_round_row(row, timezone) for row in report.rows],
+        empty_text="No rounds were due in this period.",
+        has_long_rows=any(
+            len(row.patrol.checkpoints) > LONG_ROW_CHECKPOINT_COUNT
+            for row in report.rows
+            if row.patrol
+        ),
+    )
     shift_table = Table(
         "On duty",
         SHIFT_COLUMNS,
@@ -178,6 +191,6 @@ def build_pdf_sections(report: SiteActivityReport, timezone: ZoneInfo) -> list[S
         build_figure_cards(report),
         build_incident_table(report.incidents, timezone),
         shift_table,
-        Table("Rounds", ROUND_COLUMNS, round_rows, "No rounds were due in this period."),
+        round_table,
         Footnote(DEFINITIONS),
     ]

@@ -74,13 +74,14 @@ EMPLOYEE_COLUMNS = (
     Column("Hours", 3, is_numeric=True),
 )
 SHIFT_COLUMNS = (
-    Column("Date", 2.1),
-    Column("Employee", 3.1),
-    Column("Site", 3),
+    Column("Date", 2.2),
+    Column("Employee", 3),
+    Column("ID", 1.8),
+    Column("Site", 2.6),
     Column("In", 1.2),
-    Column("Out", 2.3),
-    Column("Status", 3.8),
-    Column("Hours", 2.7, is_numeric=True),
+    Column("Out", 2.4),
+    Column("Status", 3.2),
+    Column("Hours", 2.9, is_numeric=True),
 )
 DEFINITIONS = (
     "A shift is dated by its check-in. No hours are counted for a shift that is still open, has "
@@ -129,6 +130,7 @@ def build_shift_row(row: TimesheetRow, timezone: ZoneInfo) -> TableRow:
     return [
         format_date(row.date),
         row.name,
+        row.employee_id,
         row.site_name,
         format_time(row.check_in_at, timezone, row.date),
         format_time(row.check_out_at, timezone, row.date),

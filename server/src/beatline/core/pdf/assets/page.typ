@@ -28,21 +28,17 @@
   "Arial",
 )
 
-// Keeps right-to-left `value` from reordering the text around it.
-#let isolate-direction(value) = "\u{2068}" + value + "\u{2069}"
-
 #let page-number = context if page-offset == none [
   Page #here().page() of #counter(page).final().first()
 ] else [
   Page #(page-offset + here().page())
 ]
 
-#let apply-page-layout(title: "", company-name: "", footer-text: "", is-landscape: false, body) = {
+#let apply-page-layout(title: "", company-name: "", footer-text: "", body) = {
   set document(title: title, author: company-name)
   set text(font: font-families, size: 9pt, fill: colors.text)
   set page(
     paper: "a4",
-    flipped: is-landscape,
     margin: (x: 14mm, top: 24mm, bottom: 18mm),
     header: grid(
       columns: (auto, auto, 1fr),
