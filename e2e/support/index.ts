@@ -4,6 +4,7 @@ export * from './accessibility';
 export * from './browserNotifications';
 export * from './captures';
 export * from './company';
+export * from './downloads';
 export * from './fixtures';
 export * from './liveMap';
 export * from './Phone';

@@ -16,8 +16,11 @@ export const ERROR_MESSAGES: Partial<Record<string, string>> = {
   not_found: "This record doesn't exist or has been removed.",
   password_change_required: 'Choose a new password to continue.',
   payload_too_large: 'This is too large to upload.',
+  report_too_large: 'This report is too long. Choose fewer days, or one site or employee.',
   request_decided: 'Another admin has already answered this request.',
   service_unavailable: 'The server is busy or restarting. Try again in a moment.',
+  shift_overlap:
+    'These times overlap another shift of this employee. Change them, or first correct or exclude the other shift.',
   too_many_attempts: 'Too many wrong passwords. Try again in 15 minutes.',
   unauthenticated: 'You have been signed out. Sign in again.',
   user_active: 'Deactivate this employee before deleting their data.',

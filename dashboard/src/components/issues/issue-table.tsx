@@ -14,7 +14,7 @@ import { useTimeZone } from '@/lib/session';
 
 import { IssueIcon, IssueStatusBadge, SeverityBadge } from './issue-badges';
 
-function TitleCell({ issue }: { issue: IncidentResponse }): ReactNode {
+export function TitleCell({ issue }: { issue: IncidentResponse }): ReactNode {
   const details = [
     issue.isSos ? 'Emergency' : CATEGORY_LABELS[issue.category],
     issue.siteName,
@@ -40,7 +40,7 @@ function TitleCell({ issue }: { issue: IncidentResponse }): ReactNode {
   );
 }
 
-function ReportCell({ issue }: { issue: IncidentResponse }): ReactNode {
+export function ReportCell({ issue }: { issue: IncidentResponse }): ReactNode {
   const timeZone = useTimeZone();
   return (
     <div className="w-36">

@@ -9,6 +9,7 @@ import { IssueDetail } from '@/components/issues/issue-detail';
 import { IssuePlaceholder } from '@/components/issues/issue-placeholder';
 import { StatusActions } from '@/components/issues/status-actions';
 import { Page } from '@/components/layout/page';
+import { IncidentPdfButton } from '@/components/reports/incident-pdf-button';
 import { useUrlParam } from '@/lib/hooks/use-url-params';
 
 const PARENT = { label: 'Issues', href: '/issues/' };
@@ -34,7 +35,12 @@ export default function IssueDetailPage(): ReactNode {
       title={issue.title}
       parent={PARENT}
       badge={<IssueStatusBadge status={issue.status} />}
-      actions={<StatusActions issue={issue} />}
+      actions={
+        <>
+          <IncidentPdfButton incidentId={issue.id} />
+          <StatusActions issue={issue} />
+        </>
+      }
     >
       <IssueDetail key={issue.id} issue={issue} />
     </Page>

@@ -1,0 +1,56 @@
+import type { IncidentReportRow } from '@beatline/api-client';
+import { useRouter } from 'next/navigation';
+import type { ReactNode } from 'react';
+
+import { IssueStatusBadge, SeverityBadge } from '@/components/issues/issue-badges';
+import { ReportCell, TitleCell } from '@/components/issues/issue-table';
+import { ClientDataTable } from '@/components/ui/client-data-table';
+import type { Column } from '@/components/ui/data-table';
+import { SEVERITIES } from '@/lib/incidents';
+import { getIssuePath } from '@/lib/paths';
+import { formatOptionalDuration } from '@/lib/reports/figures';
+
+const COLUMNS: Column<IncidentReportRow>[] = [
+  {
+    header: 'Incident',
+    className: 'w-full max-w-0 min-w-44',
+    renderCell: row => <TitleCell issue={row} />,
+    getSortValue: row => row.title,
+  },
+  {
+    header: 'Severity',
+    renderCell: row => <SeverityBadge severity={row.severity} />,
+    getSortValue: row => SEVERITIES.indexOf(row.severity),
+  },
+  {
+    header: 'Status',
+    renderCell: row => <IssueStatusBadge status={row.status} />,
+    getSortValue: row => row.status,
+  },
+  {
+    header: 'Reported',
+    renderCell: row => <ReportCell issue={row} />,
+    getSortValue: row => Date.parse(row.createdAt),
+  },
+  {
+    header: 'Time to resolve',
+    className: 'text-right whitespace-nowrap',
+    renderCell: row => formatOptionalDuration(row.resolutionMinutes),
+    getSortValue: row => row.resolutionMinutes,
+  },
+];
+
+export function IncidentTable({ rows }: { rows: IncidentReportRow[] }): ReactNode {
+  const router = useRouter();
+  return (
+    <ClientDataTable
+      label="Incidents"
+      rows={rows}
+      columns={COLUMNS}
+      getRowKey={row => row.id}
+      initialSortOrder={{ header: 'Reported', direction: 'descending' }}
+      onRowClick={row => router.push(getIssuePath(row.id))}
+      emptyState={null}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import type { IncidentSeverity } from '@beatline/api-client';
+
+// Size repeats what colour says. A canvas cannot read CSS variables.
+export const SEVERITY_MARKERS: Record<IncidentSeverity, { color: string; radiusPx: number }> = {
+  critical: { color: '#991b1b', radiusPx: 10 },
+  high: { color: '#ef4444', radiusPx: 8 },
+  medium: { color: '#f59e0b', radiusPx: 6.5 },
+  low: { color: '#64748b', radiusPx: 5 },
+};

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { cn } from '@/lib/class-names';
+
+interface MeterBarProps {
+  percent: number;
+  isWarning?: boolean;
+  className?: string;
+}
+
+/** Decorative: the figure must stand beside it as text. */
+export function MeterBar({ percent, isWarning, className }: MeterBarProps): ReactNode {
+  return (
+    <span aria-hidden className={cn('block h-1.5 shrink-0 rounded-full bg-border', className)}>
+      <span
+        className={cn('block h-full rounded-full', isWarning ? 'bg-orange-500' : 'bg-primary')}
+        style={{ width: `${percent}%` }}
+      />
+    </span>
+  );
+}

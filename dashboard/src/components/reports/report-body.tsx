@@ -1,0 +1,73 @@
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/card';
+import { ErrorState } from '@/components/ui/error-state';
+import { Notice } from '@/components/ui/notice';
+import { ListSkeleton, Skeleton } from '@/components/ui/skeleton';
+import { getErrorMessage } from '@/lib/errors';
+
+/** Captures do not refresh an open report, so it loads again each time it is shown. */
+export const REPORT_QUERY_OPTIONS = { staleTime: 0, placeholderData: keepPreviousData };
+
+const STAT_CARD_COUNT = 4;
+
+export function StatGrid({ children }: { children: ReactNode }): ReactNode {
+  return <div className="grid grid-cols-2 gap-4 xl:grid-cols-4">{children}</div>;
+}
+
+function ReportSkeleton(): ReactNode {
+  return (
+    <div className="space-y-4">
+      <StatGrid>
+        {Array.from({ length: STAT_CARD_COUNT }, (_, index) => (
+          <Card key={index} className="space-y-3.5">
+            <Skeleton className="h-4 w-28" />
+            <Skeleton className="h-7 w-20" />
+            <Skeleton className="h-3 w-3/4" />
+          </Card>
+        ))}
+      </StatGrid>
+      <Card className="p-0">
+        <ListSkeleton rowCount={8} />
+      </Card>
+    </div>
+  );
+}
+
+interface ReportBodyProps<Report> {
+  query: UseQueryResult<Report>;
+  emptyState: ReactNode;
+  children: (report: Report) => ReactNode;
+}
+
+/** Renders `children` for a report that has rows, and otherwise the state that says why not. */
+export function ReportBody<Report extends { rows: unknown[] }>({
+  query: { data: report, error, isPlaceholderData, refetch },
+  emptyState,
+  children,
+}: ReportBodyProps<Report>): ReactNode {
+  if (!report && error) {
+    return (
+      <Card>
+        <ErrorState error={error} onRetry={refetch} />
+      </Card>
+    );
+  }
+  if (!report || (isPlaceholderData && report.rows.length === 0)) {
+    return <ReportSkeleton />;
+  }
+  return (
+    <div
+      aria-busy={isPlaceholderData}
+      className="space-y-4 transition-opacity aria-busy:opacity-60"
+    >
+      {error && (
+        <Notice tone="warning" role="status">
+          These figures may be out of date. {getErrorMessage(error)}
+        </Notice>
+      )}
+      {report.rows.length > 0 ? children(report) : <Card>{emptyState}</Card>}
+    </div>
+  );
+}

@@ -1,0 +1,32 @@
+import { formatDuration } from '../format';
+
+export const NO_VALUE = '–';
+
+function formatDecimal(value: number): string {
+  return value.toLocaleString('en-GB', { maximumFractionDigits: 1 });
+}
+
+export function formatPercent(percent: number | null): string {
+  return percent === null ? NO_VALUE : `${formatDecimal(percent)}%`;
+}
+
+export function formatOptionalDuration(durationMinutes: number | null): string {
+  return durationMinutes === null ? NO_VALUE : formatDuration(durationMinutes);
+}
+
+/** The difference to one decimal, or null if either period has no figure. */
+export function computeChange(value: number | null, previousValue?: number | null): number | null {
+  if (value === null || previousValue === null || previousValue === undefined) {
+    return null;
+  }
+  return Math.round((value - previousValue) * 10) / 10;
+}
+
+export function formatChange(change: number, isPercent: boolean): string {
+  if (change === 0) {
+    return 'No change';
+  }
+  const size = Math.abs(change);
+  const pointUnit = size === 1 ? ' pt' : ' pts';
+  return `${change > 0 ? '+' : '−'}${formatDecimal(size)}${isPercent ? pointUnit : ''}`;
+}

@@ -1,0 +1,171 @@
+import { randomUUID } from 'node:crypto';
+
+import { createIncident } from '@beatline/api-client';
+import type { Locator, Page } from '@playwright/test';
+
+import {
+  addMinutesToNow,
+  createAssignment,
+  createAttendance,
+  downloadFile,
+  endPatrol,
+  expect,
+  findAccessibilityViolations,
+  POSITIONS,
+  readCsvLines,
+  readPdfText,
+  startPatrol,
+  test,
+  type TestCompany,
+  type TestSite,
+  visitCheckpoint,
+} from '../support';
+
+const TIMESHEET_PATH = '/admin/reports/?tab=timesheets&from=2025-06-02&to=2025-06-02';
+
+// Not the company's time zone, which the page must use for display and input.
+test.use({ timezoneId: 'Asia/Kolkata' });
+
+function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Records a patrol of 50 minutes, against 45 expected, that visits 3 of 4 checkpoints. */
+async function recordPatrol({ admin, staff }: TestCompany, site: TestSite): Promise<void> {
+  const startsAt = addMinutesToNow(-60);
+  const assignment = await createAssignment(admin, {
+    routeId: site.route.id,
+    userId: staff.id,
+    startsAt,
+  });
+  await createAttendance(staff, 'in', { at: addMinutesToNow(-65) });
+  const patrol = await startPatrol(staff, assignment.id, { at: startsAt });
+  for (const [index, checkpoint] of site.checkpoints.slice(0, 3).entries()) {
+    await visitCheckpoint(staff, patrol.id, checkpoint, { at: addMinutesToNow(-50 + 10 * index) });
+  }
+  await endPatrol(staff, patrol.id, { at: addMinutesToNow(-10) });
+}
+
+test('3 of 4 checkpoints in 50 minutes is 75% and on time, on screen and in both files', async ({
+  adminPage: page,
+  company,
+  site,
+}) => {
+  await recordPatrol(company, site);
+
+  await page.goto('/admin/reports/');
+  const csvLines = await readCsvLines(await downloadFile(getButton(page, 'CSV')));
+  const pdfText = await readPdfText(await downloadFile(getButton(page, 'PDF')));
+
+  const cells = page.getByRole('row', { name: 'Asha Nair' }).getByRole('cell');
+  await expect(cells).toHaveText([/G-1042/, '1', '75%', '100%', '0', '916 m', '–']);
+  expect(csvLines.slice(1)).toEqual(['Asha Nair,G-1042,1,75,100,0,0.916,0,0,0,0']);
+  expect(pdfText).toContain('Asha Nair G-1042 1 75% 100% 0 916 m');
+});
+
+test("an efficiency row opens the employee's patrols", async ({
+  adminPage: page,
+  company,
+  site,
+}) => {
+  await recordPatrol(company, site);
+  await page.goto('/admin/reports/');
+
+  await page.getByRole('cell', { name: '75%' }).click();
+
+  await expect(page).toHaveURL(new RegExp(`/patrols/\\?userId=${company.staff.id}&from=.+&to=`));
+  await expect(page.getByRole('link', { name: site.route.name })).toBeVisible();
+});
+
+test('the site activity PDF lists the round and its checkpoints', async ({
+  adminPage: page,
+  company,
+  site,
+}) => {
+  await recordPatrol(company, site);
+  await page.goto('/admin/reports/');
+
+  await getButton(page, 'Site activity').click();
+  const pdfText = await readPdfText(await downloadFile(getButton(page, 'Download PDF')));
+
+  expect(pdfText).toMatch(/Yard crossing \d\d:\d\d Berth 1 skipped/);
+});
+
+test('an incident in the report opens and exports as a PDF', async ({
+  adminPage: page,
+  company,
+}) => {
+  await createIncident({
+    client: company.staff.client,
+    body: {
+      id: randomUUID(),
+      category: 'safety',
+      severity: 'high',
+      title: 'Blocked fire exit',
+      description: 'Pallets in front of door 4.',
+      createdAt: new Date().toISOString(),
+      ...POSITIONS.gate,
+    },
+  });
+  await page.goto('/admin/reports/?tab=incidents');
+  await expect(page.getByRole('region', { name: 'Map of the incidents' })).toBeVisible();
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+
+  await page.getByRole('link', { name: 'Blocked fire exit' }).click();
+  await expect(page.getByRole('heading', { level: 1, name: 'Blocked fire exit' })).toBeVisible();
+  const pdfText = await readPdfText(await downloadFile(getButton(page, 'PDF')));
+
+  expect(pdfText).toContain('Incident report Blocked fire exit Pallets in front of door 4.');
+});
+
+test('a correction gives hours to a shift without a check-out', async ({
+  adminPage: page,
+  company,
+  site,
+}) => {
+  await createAttendance(company.staff, 'in', { at: new Date('2025-06-02T18:30+01:00') });
+  await page.goto(TIMESHEET_PATH);
+  const row = page.getByRole('row', { name: site.zone.name });
+
+  await row.getByText('No check-out').click();
+  await page.getByLabel('Check-out').fill('2025-06-03T07:10');
+  await page.getByLabel('Reason').fill('Gate log');
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+  await getButton(page, 'Save correction').click();
+
+  await expect(row).toContainText('12 h 40 min');
+  await expect(row).toContainText('Maya Okafor: Gate log');
+});
+
+test('an added shift is not counted again when the phone uploads it', async ({
+  adminPage: page,
+  company,
+  site,
+}) => {
+  await page.goto(`${TIMESHEET_PATH}&siteId=${site.zone.id}`);
+  await getButton(page, 'Add shift').click();
+  const dialog = page.getByRole('dialog', { name: 'Add shift' });
+  await dialog.getByLabel('Employee').click();
+  await page.getByRole('option', { name: 'Asha Nair' }).click();
+  await dialog.getByLabel('Check-in').fill('2025-06-02T08:00');
+  await dialog.getByLabel('Check-out').fill('2025-06-02T16:00');
+  await dialog.getByLabel('Reason').fill('Phone battery was empty');
+  await dialog.getByRole('button', { name: 'Add shift' }).click();
+  await expect(dialog).toBeHidden();
+
+  await createAttendance(company.staff, 'in', { at: new Date('2025-06-02T07:55+01:00') });
+  await createAttendance(company.staff, 'out', { at: new Date('2025-06-02T16:05+01:00') });
+  await page.reload();
+
+  await expect(page.getByText('Overlaps another shift')).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: 'Hours' }).getByText('8 h', { exact: true }),
+  ).toBeVisible();
+});
+
+test('an empty range shows a sentence and no figures', async ({ adminPage: page }) => {
+  await page.goto('/admin/reports/');
+
+  await expect(page.getByText('No patrols in this period')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Checkpoint coverage' })).toBeHidden();
+});
