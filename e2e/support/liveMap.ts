@@ -5,11 +5,11 @@ export function getConnectionStatus(page: Page, status: 'Live' | 'Reconnecting')
 }
 
 export function getAlertRows(page: Page): Locator {
-  return page.getByRole('region', { name: 'Alerts' }).getByRole('listitem');
+  return page.getByRole('region', { name: 'Alerts', exact: true }).getByRole('listitem');
 }
 
 export function getOnDutyList(page: Page): Locator {
-  return page.getByRole('region', { name: 'On duty' });
+  return page.getByRole('region', { name: 'On duty', exact: true });
 }
 
 /** Resolves once the live socket is connected. */
