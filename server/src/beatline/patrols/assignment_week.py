@@ -92,7 +92,7 @@ def load_groups_by_user(
     )
     for row in rows:
         key = (row.user_id, row.occurrence_date, row.route_id, row.schedule_id)
-        assignments_by_key[key].append(WeekAssignment.model_validate(row))
+        assignments_by_key[key].append(WeekAssignment.model_validate(row._asdict()))
 
     route_ids = {route_id for _, _, route_id, _ in assignments_by_key}
     routes = session.scalars(select(Route).where(Route.id.in_(route_ids)))

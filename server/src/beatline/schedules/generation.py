@@ -5,7 +5,7 @@ from datetime import date, datetime
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import or_, select
+from sqlalchemy import or_, select, update
 
 from beatline.accounts.models import Company, User
 from beatline.accounts.users import lock_company
@@ -90,6 +90,22 @@ def build_assignment(
     )
 
 
+def update_cancellations(
+    session: CompanySession, assignments: Sequence[Assignment], reason: CancellationReason | None
+) -> None:
+    """Cancel `assignments` in one statement, or restore them if `reason` is None."""
+    changed_ids = [
+        assignment.id for assignment in assignments if assignment.cancellation_reason != reason
+    ]
+    if changed_ids:
+        session.execute(
+            update(Assignment)
+            .where(Assignment.id.in_(changed_ids))
+            .values(cancelled_at=get_current_time() if reason else None, cancellation_reason=reason)
+            .execution_options(synchronize_session=False)
+        )
+
+
 def synchronize_assignments(
     session: CompanySession, schedule: Schedule, timezone: ZoneInfo
 ) -> None:
@@ -102,6 +118,7 @@ def synchronize_assignments(
     # Windows that an admin cancelled or reassigned, or whose patrol started early.
     excluded_windows: list[Window] = []
     opened_windows: list[Window] = []
+    obsolete_assignments = []
     for assignment in find_recent_assignments(session, schedule, now):
         window = Window(assignment.starts_at, assignment.ends_at)
         if assignment.cancellation_reason in PERMANENT_CANCELLATION_REASONS:
@@ -117,19 +134,22 @@ def synchronize_assignments(
         ):
             matching_assignments[window] = assignment
         elif assignment.cancelled_at is None:
-            assignment.cancel(CancellationReason.SCHEDULE_CHANGED)
+            obsolete_assignments.append(assignment)
 
+    kept_assignments = []
     for window, occurrence_date in expected_windows.items():
         if is_window_excluded(window, excluded_windows):
             continue
         if overlaps_opened_window(window, opened_windows, now):
             continue
         if window in matching_assignments:
-            matching_assignments[window].restore()
+            kept_assignments.append(matching_assignments[window])
             matching_assignments[window].occurrence_date = occurrence_date
         else:
             session.add(build_assignment(schedule, occurrence_date, window, timezone))
 
+    update_cancellations(session, obsolete_assignments, CancellationReason.SCHEDULE_CHANGED)
+    update_cancellations(session, kept_assignments, None)
     schedule.generated_through = get_horizon_date(now, timezone)
     session.queue_change("assignments")
 

@@ -110,7 +110,3 @@ class Assignment(UserRecord):
     def cancel(self, reason: CancellationReason) -> None:
         self.cancelled_at = self.cancelled_at or get_current_time()
         self.cancellation_reason = reason
-
-    def restore(self) -> None:
-        self.cancelled_at = None
-        self.cancellation_reason = None
