@@ -18,19 +18,20 @@ const NIGHTS = {
 
 test('a recurrence is described in full', () => {
   expect(describeRecurrence(NIGHTS)).toBe(
-    '12 rounds, one every 60 minutes from 19:00 to 07:00 the next day, Monday to Friday. ' +
+    'Monday to Friday: 12 rounds, one every 60 minutes from 19:00 to 07:00 the next day. ' +
       'From Mon 1 Mar 2027 until you end it.',
   );
 });
 
 test('a one-off assignment is described with its date', () => {
   expect(describeOneOff('2027-03-02', { windowStart: '09:00', windowEnd: '10:30' })).toBe(
-    'One round, starting between 09:00 and 10:30, on Tue 2 Mar 2027.',
+    'Tue 2 Mar 2027: one round, starting between 09:00 and 10:30.',
   );
 });
 
 test.each([
-  [[1, 2, 3, 4, 5, 6, 7], 'every day'],
+  [[1, 2, 3, 4, 5, 6, 7], 'Every day'],
+  [[1, 2, 4, 5, 6, 7], 'Every day except Wednesday'],
   [[7, 6], 'Saturdays and Sundays'],
   [[1, 3, 5], 'Mondays, Wednesdays and Fridays'],
 ])('weekdays %j are described as "%s"', (weekdays, expectedText) => {

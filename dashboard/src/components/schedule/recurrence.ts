@@ -45,7 +45,10 @@ export function countDailyAssignments(recurrence: Recurrence): number {
 export function describeWeekdays(weekdays: number[]): string {
   const names = WEEKDAYS.filter(day => weekdays.includes(day.number)).map(day => day.name);
   if (names.length === WEEKDAYS.length) {
-    return 'every day';
+    return 'Every day';
+  }
+  if (names.length === WEEKDAYS.length - 1) {
+    return `Every day except ${WEEKDAYS.find(day => !weekdays.includes(day.number))?.name}`;
   }
   const areConsecutive = Math.max(...weekdays) - Math.min(...weekdays) + 1 === names.length;
   return areConsecutive && names.length > 2
@@ -58,7 +61,7 @@ function describeWindowEnd(window: LocalWindow): string {
 }
 
 function describeSingleWindow(window: LocalWindow): string {
-  return `One round, starting between ${formatLocalTime(window.windowStart)} and ${describeWindowEnd(window)}`;
+  return `one round, starting between ${formatLocalTime(window.windowStart)} and ${describeWindowEnd(window)}`;
 }
 
 function describeDay(recurrence: Recurrence): string {
@@ -72,7 +75,7 @@ function describeDay(recurrence: Recurrence): string {
 }
 
 export function describeOneOff(date: string, window: LocalWindow): string {
-  return `${describeSingleWindow(window)}, on ${formatLocalDate(date, DAY_PATTERN)}.`;
+  return `${formatLocalDate(date, DAY_PATTERN)}: ${describeSingleWindow(window)}.`;
 }
 
 export function describeRecurrence(recurrence: Recurrence): string {
@@ -80,5 +83,5 @@ export function describeRecurrence(recurrence: Recurrence): string {
   const period = recurrence.endDate
     ? `From ${start} to ${formatLocalDate(recurrence.endDate, DAY_PATTERN)}.`
     : `From ${start} until you end it.`;
-  return `${describeDay(recurrence)}, ${describeWeekdays(recurrence.weekdays)}. ${period}`;
+  return `${describeWeekdays(recurrence.weekdays)}: ${describeDay(recurrence)}. ${period}`;
 }

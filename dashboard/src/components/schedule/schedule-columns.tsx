@@ -45,7 +45,7 @@ export const SCHEDULE_COLUMNS: Column<ScheduleResponse>[] = [
     header: 'Days',
     renderCell: schedule => (
       <>
-        <p className="first-letter:uppercase">{describeWeekdays(schedule.weekdays)}</p>
+        <p>{describeWeekdays(schedule.weekdays)}</p>
         <p className="text-xs text-muted">{describePeriod(schedule)}</p>
       </>
     ),

@@ -20,7 +20,7 @@ export function ScheduleFilters(): ReactNode {
   const routeOptions = useRoutes().data?.map(route => ({ value: route.id, label: route.name }));
   return (
     <FilterBar>
-      <SearchFilter label="Search name or department" className="w-64" />
+      <SearchFilter label="Name or department" />
       <SelectFilter
         param="routeId"
         label="Route"

@@ -65,7 +65,7 @@ function SafetySection({ control }: { control: Control<SettingsValues> }): React
         control={control}
         name="signalLostMinutes"
         label="No-signal alert after (minutes)"
-        hint="How long a guard on duty can send no position."
+        hint="Alerts you when a guard on duty sends no position."
         inputMode="numeric"
       />
       <TextField
@@ -96,7 +96,7 @@ export function CompanySettingsForm(): ReactNode {
           control={form.control}
           name="tileUrl"
           label="Tile URL (optional)"
-          placeholder="https://tiles.example.com/{z}/{x}/{y}.png"
+          placeholder="For example, https://tiles.example.com/{z}/{x}/{y}.png"
           hint="The tile provider sees which areas admins look at. Leave it empty to show only your site plans."
           type="url"
           className="col-span-full"

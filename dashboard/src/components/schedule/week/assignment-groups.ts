@@ -7,9 +7,10 @@ export function getGroupKey(group: AssignmentGroup): string {
   return `${group.occurrenceDate}/${group.routeId}/${group.scheduleId}`;
 }
 
-/** Format the times from the earliest start to the latest end of `assignments`. */
-export function formatTimeSpan(assignments: WeekAssignment[], timeZone: string): string {
-  const startMs = Math.min(...assignments.map(({ startsAt }) => Date.parse(startsAt)));
-  const endMs = Math.max(...assignments.map(({ endsAt }) => Date.parse(endsAt)));
-  return `${formatTime(startMs, timeZone)} – ${formatTime(endMs, timeZone)}`;
+/** Format consecutive windows as one span ("19:00 – 07:00"), and others by their start times. */
+export function formatWindows(assignments: WeekAssignment[], timeZone: string): string {
+  const startTimes = assignments.map(({ startsAt }) => formatTime(startsAt, timeZone));
+  const endTimes = assignments.map(({ endsAt }) => formatTime(endsAt, timeZone));
+  const areConsecutive = startTimes.slice(1).every((time, index) => time === endTimes[index]);
+  return areConsecutive ? `${startTimes.at(0)} – ${endTimes.at(-1)}` : startTimes.join(', ');
 }

@@ -8,7 +8,7 @@ import { formatCount } from '@/lib/format';
 import { getPatrolPath } from '@/lib/paths';
 import { useTimeZone } from '@/lib/session';
 
-import { formatTimeSpan } from './assignment-groups';
+import { formatWindows } from './assignment-groups';
 import { getStatusLabel, STATUS_APPEARANCES } from './assignment-status';
 
 export function isCancellable({ status }: WeekAssignment): boolean {
@@ -26,7 +26,7 @@ function AssignmentRow({
   isSelected,
   onSelectedChange,
 }: AssignmentRowProps): ReactNode {
-  const timeSpan = formatTimeSpan([assignment], useTimeZone());
+  const timeSpan = formatWindows([assignment], useTimeZone());
   const { tone, icon } = STATUS_APPEARANCES[assignment.status];
   return (
     <li className="flex h-10 items-center gap-3 border-t px-4">

@@ -5,7 +5,7 @@ import { TONE_CLASSES } from '@/components/ui/tones';
 import { cn } from '@/lib/class-names';
 import { useTimeZone } from '@/lib/session';
 
-import { formatTimeSpan } from './assignment-groups';
+import { formatWindows } from './assignment-groups';
 import { STATUS_APPEARANCES, summarizeStatuses } from './assignment-status';
 
 const MAX_SPACED_SEGMENT_COUNT = 16;
@@ -13,6 +13,21 @@ const MAX_SPACED_SEGMENT_COUNT = 16;
 export function StatusSegment({ status }: { status: AssignmentStatus }): ReactNode {
   return (
     <span className={cn('h-1.5 flex-1 rounded-xs', STATUS_APPEARANCES[status].segmentClasses)} />
+  );
+}
+
+function StatusBar({ group }: { group: AssignmentGroup }): ReactNode {
+  return (
+    <span
+      className={cn(
+        'flex h-3.5 items-center',
+        group.assignments.length <= MAX_SPACED_SEGMENT_COUNT && 'gap-0.5',
+      )}
+    >
+      {group.assignments.map(assignment => (
+        <StatusSegment key={assignment.id} status={assignment.status} />
+      ))}
+    </span>
   );
 }
 
@@ -37,22 +52,15 @@ export function GroupCard({
       )}
       onClick={onClick}
     >
-      <span className={cn('block font-semibold', isCancelled && 'text-muted line-through')}>
-        {formatTimeSpan(group.assignments, timeZone)}
+      <span
+        className={cn('block truncate font-semibold', isCancelled && 'text-muted line-through')}
+      >
+        {formatWindows(group.assignments, timeZone)}
       </span>
       <span className="block truncate text-muted" title={group.routeName}>
         {group.routeName}
       </span>
-      <span
-        className={cn(
-          'flex h-3.5 items-center',
-          group.assignments.length <= MAX_SPACED_SEGMENT_COUNT && 'gap-0.5',
-        )}
-      >
-        {group.assignments.map(assignment => (
-          <StatusSegment key={assignment.id} status={assignment.status} />
-        ))}
-      </span>
+      {group.assignments.length > 1 && <StatusBar group={group} />}
       <span
         className={cn(TONE_CLASSES[tone], 'flex items-center gap-1 bg-transparent font-medium')}
       >

@@ -109,7 +109,7 @@ export function WeekGrid({ weekStart, weeks, ...actions }: WeekGridProps): React
             <tr key={week.userId}>
               <th
                 scope="row"
-                className="sticky left-0 z-10 border-t bg-surface pr-2 pl-4 font-normal"
+                className="sticky left-0 z-10 border-t bg-surface py-3 pr-2 pl-4 align-top font-normal"
               >
                 <Person
                   name={week.name}
