@@ -1,0 +1,17 @@
+import { getCompany } from '@beatline/api-client';
+
+import { expect, test } from '../support';
+
+test('edited settings are saved', async ({ adminPage, company }) => {
+  await adminPage.goto('/admin/settings/');
+  await adminPage.getByLabel('Maximum shift length').fill('13');
+  await adminPage.getByRole('combobox', { name: 'Time zone' }).click();
+  await adminPage.getByPlaceholder('City or time zone').fill('berlin');
+  await adminPage.getByRole('option', { name: 'Europe/Berlin' }).click();
+
+  await adminPage.getByRole('button', { name: 'Save changes' }).click();
+
+  await expect(adminPage.getByText('Everything is saved.')).toBeVisible();
+  const { data: settings } = await getCompany({ client: company.admin.client });
+  expect(settings).toMatchObject({ maxShiftHours: 13, timezone: 'Europe/Berlin' });
+});
