@@ -8,7 +8,6 @@ import { FormError, FormField } from '@/components/ui/form-field';
 import { TextField } from '@/components/ui/form-inputs';
 import { Input } from '@/components/ui/input';
 import { Notice } from '@/components/ui/notice';
-import { cn } from '@/lib/class-names';
 import { useCompany } from '@/lib/session';
 
 import { EmailSection } from './email-section';
@@ -103,7 +102,7 @@ export function CompanySettingsForm(): ReactNode {
         />
       </SettingsSection>
       <EmailSection />
-      <Card className={cn('grid gap-3 px-5 py-3', isDirty && 'sticky bottom-0 shadow-floating')}>
+      <Card className="grid gap-3 px-5 py-3">
         <FormError message={errors.root?.message} />
         <div className="flex items-center gap-2">
           <p className="flex-1 text-muted">

@@ -61,6 +61,10 @@ function DayCell({ week, date, today, onAdd, onSelectGroup }: DayCellProps): Rea
   );
 }
 
+function scrollToColumn(header: HTMLElement | null): void {
+  header?.scrollIntoView({ block: 'nearest', inline: 'center' });
+}
+
 interface WeekGridProps extends CellActions {
   weekStart: string;
   weeks: UserWeek[];
@@ -78,7 +82,7 @@ export function WeekGrid({ weekStart, weeks, ...actions }: WeekGridProps): React
     >
       <table
         aria-label="Rounds by employee and day"
-        className="w-full min-w-268 table-fixed border-separate border-spacing-0 text-left"
+        className="w-full min-w-278 table-fixed border-separate border-spacing-0 text-left"
       >
         <thead className="sticky top-0 z-20 bg-background text-xs text-muted">
           <tr>
@@ -91,6 +95,7 @@ export function WeekGrid({ weekStart, weeks, ...actions }: WeekGridProps): React
             {dates.map(date => (
               <th
                 key={date}
+                ref={date === today ? scrollToColumn : undefined}
                 scope="col"
                 className={cn(
                   'border-l px-3.5 font-medium',
