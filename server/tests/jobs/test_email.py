@@ -176,6 +176,18 @@ def test_only_the_refused_recipient_is_retried(
     assert len(deliver_emails()) == len(smtp_server.list_messages(address)) == 1
 
 
+def test_failure_is_logged_without_the_address(
+    staff_client, smtp_server, admin_address, deliver_emails, caplog
+):
+    smtp_server.refused_addresses.add(admin_address)
+    report_critical_incident(staff_client)
+
+    deliver_emails()
+
+    assert "SMTP code 550" in caplog.text
+    assert admin_address not in caplog.text
+
+
 def test_retries_end_after_24_hours(
     staff_client, smtp_server, admin_address, deliver_emails, clock
 ):

@@ -39,6 +39,6 @@ class SmtpServer:
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         if self.refused_addresses.intersection(envelope.rcpt_tos):
-            return "550 No such user"
+            return f"550 No such user: {envelope.rcpt_tos[0]}"
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"

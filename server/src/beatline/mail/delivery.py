@@ -4,6 +4,7 @@ import logging
 from collections.abc import Callable, Mapping
 from uuid import UUID
 
+from fastapi_mail.errors import ConnectionErrors
 from sqlalchemy import select
 
 from beatline.accounts.models import Company, User
@@ -50,10 +51,18 @@ def deliver_email(
     email.failure_count = 0
 
 
+def format_failure_reason(error: Exception) -> str:
+    """Only a connection error's message is safe to log. Others can quote the recipient."""
+    if isinstance(error, ConnectionErrors):
+        return str(error)
+    return f"{type(error).__name__}, SMTP code {getattr(error, 'code', 'unknown')}"
+
+
 def record_failure(session: CompanySession, email: PendingEmail, error: Exception) -> None:
     now = get_current_time()
     email.failure_count += 1
-    logger.warning("Attempt %d to send email %s failed: %r", email.failure_count, email.id, error)
+    reason = format_failure_reason(error)
+    logger.warning("Attempt %d to send email %s failed: %s", email.failure_count, email.id, reason)
     if now - email.created_at < RETRY_PERIOD:
         email.due_at = now + compute_retry_delay(email.failure_count)
     else:
