@@ -16,22 +16,36 @@ from beatline.zones.models import Zone
 
 # Aliases, so that a query can also join these tables.
 ALERTS = Alert.__table__.alias("incident_alerts")
-EARLIER_PATROLS = Patrol.__table__.alias("earlier_patrols")
 PATROLS = Patrol.__table__.alias("incident_patrols")
 SHIFTS = Shift.__table__.alias("incident_shifts")
 SITES = Zone.__table__.alias("incident_sites")
+
+
+def build_latest_record_id(
+    model: type[Shift | Patrol], start_column_name: str, user_id: Mapped[UUID], at: Mapped[datetime]
+) -> ColumnElement[UUID]:
+    """The user's last record that started by `at`. An index answers this without reading rows."""
+    table = model.__table__.alias()
+    start_at = table.c[start_column_name]
+    return (
+        select(table.c.id)
+        .where(table.c.user_id == user_id, start_at <= at)
+        .order_by(start_at.desc())
+        .limit(1)
+        .correlate_except(table)
+        .scalar_subquery()
+    )
 
 
 def build_site_id(
     containing_site_id: Mapped[UUID | None], reporter_id: Mapped[UUID], created_at: Mapped[datetime]
 ) -> ColumnElement[UUID | None]:
     """The site that contains the position, else the site of the reporter's shift."""
+    latest_shift_id = build_latest_record_id(Shift, "check_in_at", reporter_id, created_at)
     shift_end_at = func.coalesce(SHIFTS.c.check_out_at, SHIFTS.c.auto_end_at)
     shift_site_id = (
-        select(case((shift_end_at >= created_at, SHIFTS.c.site_id)))
-        .where(SHIFTS.c.user_id == reporter_id, SHIFTS.c.check_in_at <= created_at)
-        .order_by(SHIFTS.c.check_in_at.desc())
-        .limit(1)
+        select(SHIFTS.c.site_id)
+        .where(SHIFTS.c.id == latest_shift_id, shift_end_at >= created_at)
         .correlate_except(SHIFTS)
         .scalar_subquery()
     )
@@ -53,15 +67,7 @@ def build_patrol_id(
     reporter_id: Mapped[UUID], created_at: Mapped[datetime]
 ) -> ColumnElement[UUID | None]:
     """The reporter's patrol that has `created_at` between its start and `Patrol.path_end_at`."""
-    # A subquery of its own, which an index answers without reading the rows.
-    latest_patrol_id = (
-        select(EARLIER_PATROLS.c.id)
-        .where(EARLIER_PATROLS.c.user_id == reporter_id, EARLIER_PATROLS.c.started_at <= created_at)
-        .order_by(EARLIER_PATROLS.c.started_at.desc())
-        .limit(1)
-        .correlate_except(EARLIER_PATROLS)
-        .scalar_subquery()
-    )
+    latest_patrol_id = build_latest_record_id(Patrol, "started_at", reporter_id, created_at)
     path_end_at = case(
         (PATROLS.c.ended_at.is_(None), PATROLS.c.abandon_at), else_=PATROLS.c.timeline_end_at
     )

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy import ColumnElement, Select, func, or_, select
 from sqlalchemy.orm import selectinload
 
@@ -7,6 +9,7 @@ from beatline.accounts.ownership import (
     resolve_user_filter,
     select_readable_records,
 )
+from beatline.attendance.models import Shift
 from beatline.core.database import CompanySession
 from beatline.core.filters import build_date_conditions, build_flag_condition
 from beatline.core.pagination import Page, fetch_page
@@ -23,12 +26,25 @@ from beatline.patrols.models import Patrol
 from beatline.zones.service import build_zone_conditions
 
 
+def build_site_conditions(
+    session: CompanySession, site_id: UUID | None
+) -> list[ColumnElement[bool]]:
+    if site_id is None:
+        return []
+    # Avoids the shift look-up of `Incident.site_id` for reporters who never worked at the site.
+    is_candidate = or_(
+        Incident.containing_site_id.is_not(None),
+        Incident.user_id.in_(select(Shift.user_id).where(Shift.site_id == site_id)),
+    )
+    return [is_candidate, *build_zone_conditions(session, Incident.site_id, site_id)]
+
+
 def build_incident_conditions(
     session: CompanySession, caller: Caller, query: IncidentQuery
 ) -> list[ColumnElement[bool]]:
     conditions = [
         *build_date_conditions(Incident.created_at, query, caller.company.zone_info),
-        *build_zone_conditions(session, Incident.site_id, query.site_id),
+        *build_site_conditions(session, query.site_id),
     ]
     if query.user_id:
         conditions.append(Incident.user_id == resolve_user_filter(session, caller, query.user_id))
