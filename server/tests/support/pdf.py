@@ -1,6 +1,7 @@
 """Reads the PDFs that the server renders."""
 
 from pypdfium2 import PdfDocument
+from zxingcpp import read_barcodes
 
 
 def read_pdf_pages(content):
@@ -11,3 +12,10 @@ def read_pdf_pages(content):
 
 def read_pdf_text(content):
     return " ".join(read_pdf_pages(content))
+
+
+def read_qr_codes(content):
+    """Decode the QR codes on the rendered pages, as a camera would."""
+    with PdfDocument(content) as document:
+        images = [page.render(scale=1.5).to_pil() for page in document]
+    return [code.text for image in images for code in read_barcodes(image)]

@@ -20,10 +20,10 @@ from sqlalchemy.orm import Session
 from beatline.accounts.models import LoginThrottle
 from beatline.accounts.passwords import verify_password
 from beatline.core.clock import get_current_time
+from beatline.core.column_types import TEXT_COLLATION
 from beatline.core.database import Database
 from beatline.core.dependencies import AppDatabase, AppSettings
 from beatline.core.errors import ApiError
-from beatline.core.tables import TEXT_COLLATION
 
 MAX_FAILURE_COUNT = 10
 FAILURE_WINDOW_MINUTES = 15

@@ -1,12 +1,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Depends, Query, Response
 
 from beatline.accounts.dependencies import AdminCaller
-from beatline.checkpoints import service
+from beatline.checkpoints import qr_sheet, service
 from beatline.checkpoints.models import Checkpoint
 from beatline.checkpoints.schemas import CheckpointCreate, CheckpointResponse, CheckpointUpdate
+from beatline.core.downloads import MEDIA_TYPES, build_download_response, limit_concurrent_exports
 from beatline.core.pagination import Page, PageQuery
 from beatline.core.records import create_record_once, get_record
 
@@ -30,6 +31,22 @@ def list_checkpoints(
 ) -> Page[CheckpointResponse]:
     with caller.begin_transaction() as session:
         return service.list_checkpoints(session, query)
+
+
+@router.get(
+    "/qr-codes",
+    response_class=Response,
+    responses={200: {"content": {MEDIA_TYPES["pdf"]: {}}}},
+    dependencies=[Depends(limit_concurrent_exports, scope="function")],
+)
+def download_qr_codes(
+    caller: AdminCaller, checkpoint_id: Annotated[UUID | None, Query(alias="checkpointId")] = None
+) -> Response:
+    """Return a PDF with the label of one checkpoint, or of all of them."""
+    with caller.begin_transaction() as session:
+        labels = qr_sheet.load_labels(session, checkpoint_id)
+    content = qr_sheet.render_qr_sheet(caller.company.name, labels)
+    return build_download_response(content, "checkpoint-qr-codes", "pdf")
 
 
 @router.get("/{id}")

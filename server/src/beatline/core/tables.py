@@ -2,8 +2,6 @@ from importlib import import_module
 from pathlib import Path
 
 PACKAGE_DIRECTORY = Path(__file__).parent.parent
-# Ignores letter case and accents.
-TEXT_COLLATION = "utf8mb4_unicode_520_ci"
 
 
 def import_all_models() -> None:

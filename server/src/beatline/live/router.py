@@ -6,7 +6,8 @@ from fastapi import APIRouter, Query, WebSocket
 from beatline.accounts.dependencies import AdminCaller
 from beatline.core.pagination import Page
 from beatline.live.connection import serve_socket
-from beatline.live.schemas import LiveStaffResponse, LiveSummaryResponse
+from beatline.live.schemas import LiveStaffResponse, LiveSummaryResponse, SetupProgressResponse
+from beatline.live.setup import load_setup_progress
 from beatline.live.staff import list_staff_on_duty
 from beatline.live.summary import build_summary
 
@@ -29,6 +30,12 @@ def get_live_summary(
 ) -> LiveSummaryResponse:
     with caller.begin_transaction() as session:
         return build_summary(session, caller.company.zone_info, site_id)
+
+
+@router.get("/setup", tags=["zones", "checkpoints", "routes", "users", "assignments"])
+def get_setup_progress(caller: AdminCaller) -> SetupProgressResponse:
+    with caller.begin_transaction() as session:
+        return load_setup_progress(session)
 
 
 @router.websocket("")

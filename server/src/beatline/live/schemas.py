@@ -29,6 +29,15 @@ class LiveSummaryResponse(Schema):
     """Lets a client whose clock is wrong compute the age of a fix."""
 
 
+class SetupProgressResponse(Schema):
+    has_site: bool
+    has_checkpoint: bool
+    has_route: bool
+    has_staff: bool
+    has_assignment: bool
+    has_shift: bool
+
+
 class HeartbeatMessage(Schema):
     """Sent on connection and every 15 s, so that a client can detect a dead socket."""
 

@@ -10,7 +10,7 @@ from beatline.core.column_types import TEXT_COLLATION
 from beatline.core.database import create_database_engine
 from beatline.core.models import Base
 from beatline.core.settings import DatabaseSettings
-from beatline.core.tables import TEXT_COLLATION, import_all_models
+from beatline.core.tables import import_all_models
 
 # Set on each table, so that behaviour does not depend on the server's or database's defaults.
 TABLE_OPTIONS = {

@@ -17,9 +17,9 @@ MIN_POLYGON_AREA_M2 = 1
 def validate_ring(vertices: list[Position]) -> list[Position]:
     polygon = Polygon(vertices)
     if polygon.is_self_intersecting:
-        raise ValueError("the ring crosses itself")
+        raise ValueError("the boundary crosses itself")
     if polygon.area_m2 < MIN_POLYGON_AREA_M2:
-        raise ValueError(f"the ring must enclose at least {MIN_POLYGON_AREA_M2} square metre")
+        raise ValueError(f"the boundary must enclose at least {MIN_POLYGON_AREA_M2} square metre")
     return vertices
 
 
