@@ -64,6 +64,15 @@ export class Phone {
     await expect(this.getText("Today's routes")).toBeVisible();
   }
 
+  /** Also completes the forced password change. Ends on Home. */
+  async signInWithTemporaryPassword(credentials: Credentials): Promise<void> {
+    await this.submitCredentials(credentials);
+    await this.screen.getByLabel('New password', { exact: true }).fill('a password of my own');
+    await this.screen.getByLabel('Confirm password', { exact: true }).fill('a password of my own');
+    await this.getButton('Save password').click();
+    await this.getButton('Continue').click();
+  }
+
   /** Starts and ends on Home. */
   async checkIn(): Promise<void> {
     await this.getButton('Check in').click();

@@ -1,6 +1,7 @@
 export { expect } from '@playwright/test';
 
 export * from './accessibility';
+export * from './adminActions';
 export * from './browserNotifications';
 export * from './captures';
 export * from './company';

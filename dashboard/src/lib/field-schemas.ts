@@ -6,15 +6,21 @@ export function buildTextSchema(maxLength: number): yup.StringSchema<string> {
   return yup.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`).defined();
 }
 
+export const MAX_NAME_LENGTH = 200;
+
+export const nameSchema = buildTextSchema(MAX_NAME_LENGTH).required('Enter a name.');
+
+export function buildNumberSchema(
+  min: number,
+  max: number,
+  message = `Enter a number from ${min} to ${max}.`,
+): yup.NumberSchema<number> {
+  return yup.number().typeError(message).min(min, message).max(max, message).required(message);
+}
+
 export function buildIntegerSchema(min: number, max: number): yup.NumberSchema<number> {
   const message = `Enter a whole number from ${min} to ${max}.`;
-  return yup
-    .number()
-    .typeError(message)
-    .integer(message)
-    .min(min, message)
-    .max(max, message)
-    .required(message);
+  return buildNumberSchema(min, max, message).integer(message);
 }
 
 /** Also accepts the empty string. */

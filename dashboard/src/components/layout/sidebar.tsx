@@ -2,6 +2,7 @@ import Link from 'next/link';
 import { usePathname } from 'next/navigation';
 import type { ReactNode } from 'react';
 
+import { NextStepLink } from '@/components/setup/next-step-link';
 import { CountBadge } from '@/components/ui/badge';
 import { Tooltip } from '@/components/ui/tooltip';
 import { cn } from '@/lib/class-names';
@@ -88,6 +89,7 @@ export function Sidebar({ isCollapsed = false, onNavigate, footer }: SidebarProp
           </div>
         ))}
       </div>
+      {!isCollapsed && <NextStepLink />}
       <div className="space-y-1 p-3">
         {footer}
         <UserMenu isCollapsed={isCollapsed} />

@@ -2,6 +2,7 @@ import dynamic from 'next/dynamic';
 import { type ReactNode, useMemo } from 'react';
 
 import { MapSkeleton } from '@/components/map/map-skeleton';
+import { SetupChecklist } from '@/components/setup/setup-checklist';
 import { setUrlParams, useUrlParam } from '@/lib/hooks/use-url-params';
 import { searchStaff } from '@/lib/live/staff';
 import { useLiveStaff } from '@/lib/live/use-live-staff';
@@ -38,7 +39,9 @@ export function LiveView(): ReactNode {
           selectedMember={selectedMember}
           onSelect={selectUser}
         />
-        <LiveCounts siteId={siteId} staff={staff} />
+        <SetupChecklist className="absolute inset-4 my-auto h-fit max-h-[calc(100%-2rem)]">
+          <LiveCounts siteId={siteId} staff={staff} />
+        </SetupChecklist>
         {selectedMember && <StaffCard member={selectedMember} onClose={() => selectUser()} />}
         {staff && selectedUserId && !selectedMember && (
           <OffDutyCard

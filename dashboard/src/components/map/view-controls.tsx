@@ -1,11 +1,11 @@
 import type { Position } from '@beatline/api-client';
 import { Maximize, Minus, Plus } from 'lucide-react';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { createPortal } from 'react-dom';
 import { useMap } from 'react-leaflet';
 
 import { Button } from '@/components/ui/button';
 
+import { MapOverlay } from './map-overlay';
 import { useToLatLng } from './projection';
 
 const MAX_FIT_ZOOM = 18;
@@ -55,15 +55,13 @@ export function ViewControls({
     { label: 'Zoom out', icon: Minus, onClick: () => map.zoomOut() },
     { label: 'Fit to view', icon: Maximize, onClick: fitView, disabled: !canFit },
   ];
-  // Outside Leaflet's container, a click on a button is not also a click on the map.
-  return createPortal(
-    <div className="absolute right-4 bottom-4 z-1000 flex flex-col rounded-control border bg-surface shadow-card">
+  return (
+    <MapOverlay className="right-4 bottom-4 flex flex-col rounded-control border bg-surface shadow-card">
       {buttons.map(({ label, icon: Icon, ...props }) => (
         <Button key={label} variant="ghost" size="icon" aria-label={label} title={label} {...props}>
           <Icon />
         </Button>
       ))}
-    </div>,
-    map.getContainer().parentElement ?? map.getContainer(),
+    </MapOverlay>
   );
 }

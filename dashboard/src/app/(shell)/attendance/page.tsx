@@ -16,6 +16,7 @@ import { SiteFilter } from '@/components/filters/site-filter';
 import { buildFlagOptions, FlagFilter } from '@/components/flags/flag-filter';
 import { Page } from '@/components/layout/page';
 import { DataTable } from '@/components/ui/data-table';
+import { SetupChecklist } from '@/components/setup/setup-checklist';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { SelectOption } from '@/components/ui/select';
 import { formatLongDate } from '@/lib/format';
@@ -82,11 +83,13 @@ export default function AttendancePage(): ReactNode {
         getGroupLabel={shift => formatLongDate(shift.checkInAt, timeZone)}
         onRowClick={openShift}
         emptyState={
-          <EmptyState
-            icon={CalendarCheck}
-            title="No shifts found"
-            description="A shift appears when a guard checks in. Try other dates or fewer filters."
-          />
+          <SetupChecklist>
+            <EmptyState
+              icon={CalendarCheck}
+              title="No shifts found"
+              description="A shift appears when a guard checks in. Try other dates or fewer filters."
+            />
+          </SetupChecklist>
         }
       />
       {shiftId && (

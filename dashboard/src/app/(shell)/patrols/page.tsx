@@ -18,6 +18,7 @@ import { buildPatrolColumns } from '@/components/patrols/patrol-columns';
 import { PATROL_STATUS_OPTIONS } from '@/components/patrols/patrol-status-badge';
 import { Button } from '@/components/ui/button';
 import { DataTable } from '@/components/ui/data-table';
+import { SetupChecklist } from '@/components/setup/setup-checklist';
 import { EmptyState } from '@/components/ui/empty-state';
 import { formatLongDate } from '@/lib/format';
 import { useUrlDateRange, useUrlOption, useUrlParam } from '@/lib/hooks/use-url-params';
@@ -83,16 +84,18 @@ export default function PatrolsPage(): ReactNode {
         getGroupLabel={patrol => formatLongDate(patrol.startedAt, timeZone)}
         onRowClick={patrol => router.push(getPatrolPath(patrol.id))}
         emptyState={
-          <EmptyState
-            icon={Footprints}
-            title="No patrols found"
-            description="Try other dates or fewer filters, or schedule a round."
-            action={
-              <Button asChild variant="secondary">
-                <Link href="/schedule/">Open the schedule</Link>
-              </Button>
-            }
-          />
+          <SetupChecklist>
+            <EmptyState
+              icon={Footprints}
+              title="No patrols found"
+              description="Try other dates or fewer filters, or schedule a round."
+              action={
+                <Button asChild variant="secondary">
+                  <Link href="/schedule/">Open the schedule</Link>
+                </Button>
+              }
+            />
+          </SetupChecklist>
         }
       />
     </Page>

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 
 import { ClearFiltersButton } from '@/components/filters/clear-filters-button';
 import { Card, CardHeader } from '@/components/ui/card';
+import { SetupChecklist } from '@/components/setup/setup-checklist';
 import { EmptyState } from '@/components/ui/empty-state';
 
 import { CountList } from '../count-list';
@@ -40,12 +41,14 @@ export function EfficiencyTab(): ReactNode {
     ...REPORT_QUERY_OPTIONS,
   });
   const emptyState = (
-    <EmptyState
-      icon={Footprints}
-      title="No patrols in this period"
-      description="Figures appear once a guard patrols or misses a round. Try other dates."
-      action={<ClearFiltersButton params={['from', 'to', 'siteId', 'userId']} />}
-    />
+    <SetupChecklist>
+      <EmptyState
+        icon={Footprints}
+        title="No patrols in this period"
+        description="Figures appear once a guard patrols or misses a round. Try other dates."
+        action={<ClearFiltersButton params={['from', 'to', 'siteId', 'userId']} />}
+      />
+    </SetupChecklist>
   );
   return (
     <ReportBody query={query} emptyState={emptyState}>

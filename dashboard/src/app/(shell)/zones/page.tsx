@@ -1,0 +1,46 @@
+'use client';
+
+import { Plus, Upload } from 'lucide-react';
+import dynamic from 'next/dynamic';
+import { type ReactNode, useState } from 'react';
+
+import { Page } from '@/components/layout/page';
+import { MapSkeleton } from '@/components/map/map-skeleton';
+import { Button } from '@/components/ui/button';
+import { ZoneImportDialog } from '@/components/zones/import/zone-import-dialog';
+import { PrintCodesButton } from '@/components/zones/print-codes-button';
+import { type Selection, TABS } from '@/components/zones/selection';
+import { useUrlParam } from '@/lib/hooks/use-url-params';
+
+const ZonesWorkspace = dynamic(
+  async () => (await import('@/components/zones/zones-workspace')).ZonesWorkspace,
+  { ssr: false, loading: MapSkeleton },
+);
+
+export default function ZonesPage(): ReactNode {
+  const tabValue = useUrlParam('tab');
+  const tab = TABS.find(({ value }) => value === tabValue) ?? TABS[0];
+  const [selection, setSelection] = useState<Selection>();
+  const [isImportOpen, setIsImportOpen] = useState(false);
+
+  const actions = (
+    <>
+      <Button variant="secondary" onClick={() => setIsImportOpen(true)}>
+        <Upload />
+        Import
+      </Button>
+      {tab.value === 'checkpoints' && <PrintCodesButton />}
+      <Button onClick={() => setSelection({ tab: tab.value })}>
+        <Plus />
+        {tab.addLabel}
+      </Button>
+    </>
+  );
+
+  return (
+    <Page title="Zones" actions={!selection && actions} isFullBleed>
+      <ZonesWorkspace selection={selection} onSelect={setSelection} />
+      {isImportOpen && <ZoneImportDialog onClose={() => setIsImportOpen(false)} />}
+    </Page>
+  );
+}

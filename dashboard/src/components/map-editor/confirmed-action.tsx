@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react';
+import { type ReactNode, useState } from 'react';
+import { toast } from 'sonner';
+
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { IconButton } from '@/components/ui/icon-button';
+import { type Resource, useInvalidateResources } from '@/lib/query/invalidation';
+
+interface ConfirmedActionProps {
+  icon: LucideIcon;
+  label: string;
+  question: string;
+  consequence: string;
+  successMessage: string;
+  resource: Resource;
+  sendRequest: () => Promise<unknown>;
+  onDone?: () => void;
+}
+
+/** An icon button for an action that cannot be undone. */
+export function ConfirmedAction(props: ConfirmedActionProps): ReactNode {
+  const invalidate = useInvalidateResources();
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function runAction(): Promise<void> {
+    await props.sendRequest();
+    await invalidate(props.resource);
+    toast.success(props.successMessage);
+    props.onDone?.();
+  }
+
+  return (
+    <>
+      <IconButton icon={props.icon} label={props.label} onClick={() => setIsOpen(true)} />
+      {isOpen && (
+        <ConfirmDialog
+          title={props.question}
+          description={props.consequence}
+          confirmLabel={props.label}
+          onConfirm={runAction}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

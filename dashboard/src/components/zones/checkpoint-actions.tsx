@@ -1,0 +1,51 @@
+import {
+  archiveCheckpoint,
+  type CheckpointResponse,
+  rotateCheckpointToken,
+} from '@beatline/api-client';
+import { Archive, RefreshCw } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+import { ConfirmedAction } from '@/components/map-editor/confirmed-action';
+import { useRoutes } from '@/lib/query/configuration';
+
+import { PrintCodesButton } from './print-codes-button';
+
+interface CheckpointActionsProps {
+  checkpoint: CheckpointResponse;
+  onArchived: () => void;
+}
+
+export function CheckpointActions({ checkpoint, onArchived }: CheckpointActionsProps): ReactNode {
+  const { id, name } = checkpoint;
+  const routeNames = (useRoutes().data ?? [])
+    .filter(route => route.checkpointIds.includes(id))
+    .map(route => route.name);
+  const routeNotice =
+    routeNames.length > 0 ? `It leaves these routes: ${routeNames.join(', ')}. ` : '';
+
+  return (
+    <>
+      <PrintCodesButton checkpointId={id} />
+      <ConfirmedAction
+        icon={RefreshCw}
+        label="Replace QR code"
+        question={`Replace the QR code of ${name}?`}
+        consequence="The code that hangs there now, and any copy of it, stops working as soon as each phone syncs. Print the new one and put it up."
+        successMessage="QR code replaced. Print the new one."
+        resource="checkpoints"
+        sendRequest={() => rotateCheckpointToken({ path: { id } })}
+      />
+      <ConfirmedAction
+        icon={Archive}
+        label="Archive checkpoint"
+        question={`Archive ${name}?`}
+        consequence={`Guards can no longer check in at it. ${routeNotice}Past visits are kept.`}
+        successMessage={`${name} archived`}
+        resource="checkpoints"
+        sendRequest={() => archiveCheckpoint({ path: { id } })}
+        onDone={onArchived}
+      />
+    </>
+  );
+}
