@@ -23,6 +23,8 @@ import { CheckpointPicker } from './checkpoint-picker';
 import { resolveCheckpoints } from './route-checkpoints';
 
 const DEFAULT_EXPECTED_MINUTES = 30;
+// Reactivating a route restores all of its assignments.
+const UPDATE_TIMEOUT_MS = 120_000;
 
 const routeSchema = yup.object({
   name: nameSchema,
@@ -59,7 +61,7 @@ export function RouteEditor({ route, checkpoints, onClose }: RouteEditorProps): 
   const checkpointIds = useController({ control, name: 'checkpointIds' });
   const saveRoute = useSaveRecord<RouteValues>('routes', route?.id, {
     create: createRoute,
-    update: updateRoute,
+    update: options => updateRoute({ ...options, timeout: UPDATE_TIMEOUT_MS }),
   });
 
   const actions = route && (

@@ -1,6 +1,6 @@
 // Six labels a page, with dashed lines to cut along.
 
-#import "page.typ": apply-page-layout, colors, data, isolate-direction
+#import "page.typ": apply-page-layout, colors, data
 
 #show: apply-page-layout.with(
   title: "Checkpoint QR codes",
@@ -11,7 +11,7 @@
 #let render-label(label) = {
   let character-count = label.name.clusters().len()
   let name-size = if character-count <= 28 { 15pt } else if character-count <= 70 { 11pt } else { 7pt }
-  let location = if label.zone_name == none { () } else { (isolate-direction(label.zone_name),) }
+  let location = if label.zone_name == none { () } else { (box(label.zone_name),) }
   stack(
     spacing: 2.5mm,
     text(size: name-size, weight: "bold", fill: colors.heading, label.name),
