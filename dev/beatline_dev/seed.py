@@ -25,7 +25,7 @@ from beatline_dev.incidents import create_incidents
 from beatline_dev.local_server import run_local_server
 from beatline_dev.schedules import create_demo_login_assignments, create_schedules
 
-# Exists from the start of a seed to its end, so the next run can recognise an interrupted one.
+# Exists from the start of a seed to its end, so the next run can recognise a killed one.
 INCOMPLETE_SEED_MARKER = Table(
     "incomplete_seed", MetaData(), Column("id", Integer, primary_key=True)
 )
@@ -69,14 +69,19 @@ def prepare_database(database_url: str, seed_database: Callable[[], None]) -> No
         drop_database(database_url)
         create_database(database_url)
 
+    if inspect(engine).get_table_names():
+        upgrade_database(database_url)
+        return
+
     # MySQL cannot roll back a migration, so the marker also covers the first one.
-    is_empty = not inspect(engine).get_table_names()
-    if is_empty:
-        INCOMPLETE_SEED_MARKER.create(engine)
-    upgrade_database(database_url)
-    if is_empty:
+    INCOMPLETE_SEED_MARKER.create(engine)
+    try:
+        upgrade_database(database_url)
         seed_database()
-        INCOMPLETE_SEED_MARKER.drop(engine)
+    except BaseException:
+        drop_database(database_url)
+        raise
+    INCOMPLETE_SEED_MARKER.drop(engine)
 
 
 @click.command()

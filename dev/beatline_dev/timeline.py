@@ -29,6 +29,11 @@ MOCKED_CHECK_IN_PROBABILITY = 0.03
 OFF_SITE_CHECK_OUT_PROBABILITY = 0.04
 DEFAULT_SKIP_PROBABILITY = 0.015
 SKIP_PROBABILITIES = {"East gate": 0.25, "Pump house": 0.3, "Tank 6": 0.15, "Berth 2": 0.08}
+END_REASONS = [
+    "A trailer was parked in front of the checkpoint.",
+    "Contractors had the area fenced off.",
+    "I was on the radio to the gatehouse and walked past it.",
+]
 BUS_STOP = PlanPoint(x=470, y=80)
 
 
@@ -47,6 +52,7 @@ class PatrolPlan:
     started_at: datetime
     ended_at: datetime
     visits: list[tuple[datetime, DemoCheckpoint]]
+    end_reason: str | None
 
 
 def build_fix(point: PlanPoint, random: Random) -> dict[str, float]:
@@ -101,7 +107,8 @@ def plan_patrol(shift: Shift, slot_index: int, route: DemoRoute) -> PatrolPlan:
     return_duration_s = compute_length_m([track.last_point, *return_path]) / RETURN_SPEED_MPS
     track.add_pause(slot_start + SLOT_DURATION - timedelta(seconds=return_duration_s) - ended_at)
     track.add_walk(return_path, RETURN_SPEED_MPS)
-    return PatrolPlan(patrol_id, track, started_at, ended_at, visits)
+    end_reason = random.choice(END_REASONS) if len(visits) < len(legs) else None
+    return PatrolPlan(patrol_id, track, started_at, ended_at, visits, end_reason)
 
 
 def build_visit(patrol_id: str, at: datetime, checkpoint: DemoCheckpoint, qr_token: str) -> Capture:
@@ -134,6 +141,7 @@ def build_patrol_captures(
     }
     end_body = {
         "endedAt": plan.ended_at,
+        "endReason": plan.end_reason,
         "endLoc": build_fix(plan.track.get_point(plan.ended_at), random),
     }
     visits = [

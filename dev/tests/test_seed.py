@@ -6,9 +6,10 @@ import click
 import pytest
 from dotenv import dotenv_values
 from sqlalchemy import NullPool, create_engine, inspect, make_url
+from sqlalchemy.exc import OperationalError
 
-from beatline_dev.database import drop_database
-from beatline_dev.seed import prepare_database
+from beatline_dev.database import create_database, drop_database
+from beatline_dev.seed import INCOMPLETE_SEED_MARKER, prepare_database
 
 DEV_DIRECTORY = Path(__file__).parent.parent
 
@@ -36,10 +37,18 @@ def test_database_is_seeded_only_once(database_url):
     assert seed_database.call_count == 1
 
 
-def test_interrupted_seed_is_discarded_and_repeated(database_url):
-    engine = create_engine(database_url, poolclass=NullPool)
+def test_interrupted_seed_drops_the_database(database_url):
     with pytest.raises(KeyboardInterrupt):
         prepare_database(database_url, Mock(side_effect=KeyboardInterrupt))
+
+    with pytest.raises(OperationalError, match="Unknown database"):
+        create_engine(database_url, poolclass=NullPool).connect()
+
+
+def test_killed_seed_is_discarded_and_repeated(database_url):
+    engine = create_engine(database_url, poolclass=NullPool)
+    create_database(database_url)
+    INCOMPLETE_SEED_MARKER.create(engine)
     with engine.begin() as connection:
         connection.exec_driver_sql("CREATE TABLE partial_data (id INT PRIMARY KEY)")
     seed_database = Mock()

@@ -27,11 +27,9 @@ export const test = baseTest.extend<
   TestFixtures,
   { apiUrl: string; companyFactory: CompanyFactory }
 >({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   apiUrl: [({}, use) => use(getSetting('E2E_API_URL')), { scope: 'worker' }],
 
   companyFactory: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, use) => {
       const factory = new CompanyFactory();
       await use(factory);
