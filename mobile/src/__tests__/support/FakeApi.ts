@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import type { LocationPointCreate } from '@beatline/api-client';
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 
 import { applyCapture } from './applyCapture';
@@ -30,7 +31,7 @@ export function buildErrorResponse(status: number, code: string): ApiResponse {
   return { status, data: { code, message: code } };
 }
 
-function buildAcknowledgement({ path, body }: ApiRequest) {
+function buildAcknowledgement({ path, body }: ApiRequest): object {
   if (path === '/location-points') {
     return { storedCount: body.points.length };
   }
@@ -78,16 +79,16 @@ export class FakeApi {
     return response;
   };
 
-  listRequests(path: string) {
+  listRequests(path: string): ApiRequest[] {
     return this.requests.filter(request => request.path === path);
   }
 
   /** Returns the bodies stored by `POST path`. */
-  listRecords(path: string) {
+  listRecords(path: string): ApiRequest['body'][] {
     return this.uploads.filter(upload => upload.path === path).map(upload => upload.body);
   }
 
-  listPoints() {
+  listPoints(): LocationPointCreate[] {
     return this.listRecords('/location-points').flatMap(batch => batch.points);
   }
 

@@ -4,14 +4,17 @@ import { addHours } from 'date-fns';
 import type { ApiRequest } from './FakeApi';
 import { ROUTE, SITE } from './records';
 
-function applyAttendance(snapshot: Snapshot, { id, type, at }: ApiRequest['body']) {
+function applyAttendance(snapshot: Snapshot, { id, type, at }: ApiRequest['body']): void {
   const autoEndAt = addHours(at, snapshot.settings.maxShiftHours).toISOString();
   snapshot.openShift =
     type === 'in' ? { id, siteId: SITE.id, siteName: SITE.name, checkInAt: at, autoEndAt } : null;
   snapshot.activePatrol = null;
 }
 
-function applyPatrolStart(snapshot: Snapshot, { id, assignmentId, startedAt }: ApiRequest['body']) {
+function applyPatrolStart(
+  snapshot: Snapshot,
+  { id, assignmentId, startedAt }: ApiRequest['body'],
+): void {
   const route = assignmentId ? ROUTE : null;
   snapshot.activePatrol = {
     id,
@@ -30,7 +33,7 @@ function applyPatrolStart(snapshot: Snapshot, { id, assignmentId, startedAt }: A
 }
 
 /** Updates `snapshot` as the server does for an accepted capture. Treats every visit as valid. */
-export function applyCapture(snapshot: Snapshot, { path, body }: ApiRequest) {
+export function applyCapture(snapshot: Snapshot, { path, body }: ApiRequest): void {
   if (path === '/attendance') {
     applyAttendance(snapshot, body);
   } else if (path === '/patrols') {

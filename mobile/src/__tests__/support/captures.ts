@@ -3,6 +3,7 @@ import assert from 'node:assert';
 import { v4 as createUuid } from 'uuid';
 
 import { recordCheckIn, recordCheckOut } from '../../services/captures/attendance';
+import type { SelfieEvidence } from '../../services/captures/evidence';
 import { recordPatrolEnd, recordPatrolStart } from '../../services/captures/patrols';
 import { recordVisit } from '../../services/captures/visits';
 import { listRouteCheckpoints } from '../../services/duty/patrolCheckpoints';
@@ -17,7 +18,10 @@ import {
 import { advanceTime, runAction, type TestPhone } from './TestPhone';
 
 /** First advances the clock by a second, so that no two captures have the same time. */
-async function collectEvidence({ session }: TestPhone, { lat, lng } = SITE_CENTER) {
+async function collectEvidence(
+  { session }: TestPhone,
+  { lat, lng } = SITE_CENTER,
+): Promise<SelfieEvidence> {
   await advanceTime(SECOND_MS);
   const snapshot = session.snapshot.current;
   assert(snapshot);
@@ -26,12 +30,12 @@ async function collectEvidence({ session }: TestPhone, { lat, lng } = SITE_CENTE
   return { snapshot, fix, selfie: { photo, at: new Date().toISOString() } };
 }
 
-export async function checkIn(phone: TestPhone) {
+export async function checkIn(phone: TestPhone): Promise<void> {
   const evidence = await collectEvidence(phone);
   await runAction(() => recordCheckIn(phone.session, SITE, evidence));
 }
 
-export async function checkOut(phone: TestPhone) {
+export async function checkOut(phone: TestPhone): Promise<void> {
   const { shift } = phone.session.duty.state;
   assert(shift);
   const evidence = await collectEvidence(phone);
@@ -39,20 +43,23 @@ export async function checkOut(phone: TestPhone) {
 }
 
 /** Starts the first assignment. */
-export async function startPatrol(phone: TestPhone) {
+export async function startPatrol(phone: TestPhone): Promise<void> {
   const [assignment] = phone.session.duty.state.assignments;
   const evidence = await collectEvidence(phone);
   await runAction(() => recordPatrolStart(phone.session, assignment, evidence));
 }
 
-export async function endPatrol(phone: TestPhone) {
+export async function endPatrol(phone: TestPhone): Promise<void> {
   const { patrol } = phone.session.duty.state;
   assert(patrol);
   const evidence = await collectEvidence(phone);
   await runAction(() => recordPatrolEnd(phone.session, { patrol, reason: null }, evidence));
 }
 
-export async function visitCheckpoint(phone: TestPhone, { id } = DEFAULT_CHECKPOINT) {
+export async function visitCheckpoint(
+  phone: TestPhone,
+  { id } = DEFAULT_CHECKPOINT,
+): Promise<void> {
   const { patrol } = phone.session.duty.state;
   assert(patrol);
   const checkpoint = listRouteCheckpoints(patrol, CHECKPOINTS).find(other => other.id === id);
@@ -71,7 +78,7 @@ export async function visitCheckpoint(phone: TestPhone, { id } = DEFAULT_CHECKPO
 }
 
 /** Queues one incident without photos for each of `titles`. */
-export function enqueueIncidents({ session }: TestPhone, titles: string[]) {
+export function enqueueIncidents({ session }: TestPhone, titles: string[]): Promise<void> {
   return runAction(async () => {
     for (const title of titles) {
       await session.outbox.enqueueCapture({
@@ -90,7 +97,7 @@ export function enqueueIncidents({ session }: TestPhone, titles: string[]) {
   });
 }
 
-export function enqueuePoints({ session }: TestPhone, pointCount: number) {
+export function enqueuePoints({ session }: TestPhone, pointCount: number): Promise<void> {
   const idPrefix = createUuid();
   const point = { at: new Date().toISOString(), accuracyM: 8, ...SITE_CENTER };
   const dependencyIds = session.duty.getDependencyIds();
@@ -100,10 +107,10 @@ export function enqueuePoints({ session }: TestPhone, pointCount: number) {
   );
 }
 
-export function listIncidentTitles({ api }: TestPhone) {
+export function listIncidentTitles({ api }: TestPhone): string[] {
   return api.listRecords('/incidents').map(incident => incident.title);
 }
 
-export function listItemStatuses({ session }: TestPhone) {
+export function listItemStatuses({ session }: TestPhone): string[] {
   return session.outbox.items.map(item => item.status);
 }

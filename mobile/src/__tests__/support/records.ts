@@ -1,4 +1,5 @@
 import type {
+  Position,
   Snapshot,
   SnapshotAssignment,
   SnapshotCheckpoint,
@@ -19,11 +20,11 @@ export const START_TIME_MS = new Date(2027, 0, 12, 19).getTime();
 export const SITE_CENTER = { lat: 48.1, lng: 11.5 };
 export const PASSWORD = 'correct-password';
 
-export function formatInstant(offsetFromStartMs: number) {
+export function formatInstant(offsetFromStartMs: number): string {
   return new Date(START_TIME_MS + offsetFromStartMs).toISOString();
 }
 
-export function offsetNorth(distanceM: number) {
+export function offsetNorth(distanceM: number): Position {
   return { lat: SITE_CENTER.lat + distanceM / METRES_PER_DEGREE, lng: SITE_CENTER.lng };
 }
 
@@ -61,7 +62,7 @@ export const SITE: ZoneResponse = {
   archivedAt: null,
 };
 
-export function getQrToken({ id }: { id: string }) {
+export function getQrToken({ id }: { id: string }): string {
   return `token-of-${id}`;
 }
 
