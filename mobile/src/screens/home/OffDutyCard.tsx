@@ -17,7 +17,7 @@ export function OffDutyCard(): ReactElement {
       }
     >
       <Badge icon="bedtime" label="Off duty" />
-      <AppText variant="title">Ready for your shift?</AppText>
+      <AppText variant="title">You're not on shift</AppText>
       <AppText variant="caption" color="muted">
         Tracking starts only when you check in.
       </AppText>

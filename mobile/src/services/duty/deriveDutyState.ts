@@ -4,6 +4,9 @@ import { isAfter, isBefore } from 'date-fns';
 import type { ActivePatrol, Assignment, DutyState } from '../../stores/dutyStore';
 import type { OutboxItem } from '../outbox/items';
 
+/** The server holds another shift or patrol for that time, which replaces the rejected one. */
+const CONFLICT_CODES = ['already_checked_in', 'patrol_active'];
+
 export function isShiftExpired(shift: ShiftSummary | null, nowMs: number): boolean {
   return shift !== null && nowMs >= Date.parse(shift.autoEndAt);
 }
@@ -68,6 +71,9 @@ function applyVisit(
  * it is discarded, so that work continues and a successful retry loses nothing.
  */
 function applyItem(state: DutyState, item: OutboxItem): DutyState {
+  if (item.rejectionCode !== null && CONFLICT_CODES.includes(item.rejectionCode)) {
+    return state;
+  }
   const isRejected = item.status === 'rejected';
   switch (item.kind) {
     case 'checkIn':

@@ -62,7 +62,9 @@ export class UserSession {
 
   /** Restores the cache and starts the services. Does not wait for the network. */
   async start(): Promise<void> {
-    await Promise.all([this.snapshot.loadSnapshot(), this.trail.loadFixes(), this.sos.start()]);
+    // An unreadable cache must not stop the app, because its outbox may hold captures.
+    await Promise.all([this.snapshot.loadSnapshot(), this.trail.loadFixes()].map(ignoreFailure));
+    await this.sos.start();
     this.subscriptions.push(await persistQueryCache(this.queryClient, this.cache));
     await ignoreFailure(this.images.evictImages(this.listSitePlanUrls()));
 

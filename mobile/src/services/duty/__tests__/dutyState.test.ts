@@ -124,7 +124,7 @@ test('a rejected visit does not count', async () => {
   expect(summarizeDuty(phone).visitCount).toBe(0);
 });
 
-test("the server's open shift outranks a rejected check-in", async () => {
+async function createPhoneWithConflictingCheckIn() {
   const phone = await createOfflinePhone();
   await checkIn(phone);
   phone.api.onRequest = ({ path }) =>
@@ -136,10 +136,24 @@ test("the server's open shift outranks a rejected check-in", async () => {
     checkInAt: formatInstant(-HOUR_MS),
     autoEndAt: formatInstant(HOUR_MS),
   };
-
   await phone.setOnline(true);
+  return phone;
+}
+
+test("the server's open shift outranks a rejected check-in", async () => {
+  const phone = await createPhoneWithConflictingCheckIn();
 
   expect(phone.session.duty.getDependencyIds()).toEqual(['shift-from-other-phone']);
+});
+
+test('a conflicting check-in does not resume the shift after the check-out', async () => {
+  const phone = await createPhoneWithConflictingCheckIn();
+  phone.api.onRequest = () => undefined;
+
+  await checkOut(phone);
+
+  expect(listItemStatuses(phone)).toEqual(['rejected']);
+  expect(summarizeDuty(phone).isOnDuty).toBe(false);
 });
 
 test('an offline patrol end and check-out complete the assignment and the shift', async () => {

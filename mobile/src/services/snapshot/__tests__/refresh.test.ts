@@ -17,6 +17,19 @@ test('the snapshot is available after an offline restart', async () => {
   expect(phone.session.snapshot.current?.zones).toEqual([SITE]);
 });
 
+test('an unreadable stored snapshot is downloaded again', async () => {
+  const phone = await createSignedInPhone();
+  await phone.adapters.keyValueStorage.setItem(
+    `users/${phone.session.user.id}/cache/snapshot`,
+    '{',
+  );
+
+  await phone.restart();
+
+  expect(phone.session.snapshot.current?.zones).toEqual([SITE]);
+  expect(phone.api.listRequests('/sync/snapshot')[1].headers['If-None-Match']).toBeUndefined();
+});
+
 test('an unchanged snapshot takes the new snapshotAt without being stored again', async () => {
   const phone = await createSignedInPhone();
   const setItem = jest.spyOn(phone.adapters.keyValueStorage, 'setItem');
