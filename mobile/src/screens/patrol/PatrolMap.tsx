@@ -23,19 +23,20 @@ export function PatrolMap({ patrolId }: { patrolId: string }): ReactElement {
   const hasRoute = checkpoints.length > 0;
   const [isFollowing, setIsFollowing] = useState(!hasRoute);
 
+  const [startFix] = trail;
   const followedPosition = isFollowing ? position : null;
   const viewport = useMemo(
     () =>
       followedPosition
         ? computeViewport([followedPosition], FOLLOW_MARGIN_M)
-        : computeViewport(checkpoints, ROUTE_MARGIN_M),
-    [followedPosition, checkpoints],
+        : computeViewport(startFix ? [startFix, ...checkpoints] : checkpoints, ROUTE_MARGIN_M),
+    [followedPosition, startFix, checkpoints],
   );
   const padding = useMemo(
     () => ({
       top: insets.top + sizes.touchTarget + spacing.xl,
       right: spacing.lg,
-      bottom: radii.sheet + spacing.sm,
+      bottom: radii.sheet + sizes.touchTarget + spacing.sm,
       left: spacing.lg,
     }),
     [insets.top],
@@ -75,6 +76,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     right: spacing.lg,
-    bottom: radii.sheet + spacing.md,
+    bottom: radii.sheet + spacing.sm,
   },
 });
