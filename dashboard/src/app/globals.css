@@ -93,7 +93,7 @@
 
 /* The panel and rows of menus, selects and popovers. */
 @utility floating-panel {
-  @apply z-50 rounded-card border bg-surface shadow-floating outline-none;
+  @apply z-50 rounded-card border bg-surface shadow-floating outline-none dark:border-border-strong/60 dark:shadow-black/50;
 }
 
 @utility menu-item {

@@ -76,7 +76,7 @@ export function StaffCard({
     `±${Math.round(member.accuracyM)} m`,
   ];
   if (member.battery !== null) {
-    details.push(`battery ${Math.round(member.battery)}%`);
+    details.push(`battery\u00a0${Math.round(member.battery)}%`);
   }
   if (member.status === 'noSignal') {
     details.unshift(`No signal for ${formatAge(nowMs - Date.parse(member.at))}`);

@@ -49,6 +49,6 @@
 
 @media (prefers-color-scheme: dark) {
   .base-map .map-imagery {
-    filter: invert(0.93) hue-rotate(180deg);
+    filter: invert(0.97) hue-rotate(180deg) brightness(1.7);
   }
 }

@@ -49,7 +49,7 @@ function TimelineRow({
           {entry.detail && ` · ${entry.detail}`}
           {entry.syncedAt &&
             isDelayedUpload(entry.at, entry.syncedAt) &&
-            ` · received ${formatShortDateTime(entry.syncedAt, timeZone, entry.at)}`}
+            ` · received\u00a0${formatShortDateTime(entry.syncedAt, timeZone, entry.at)}`}
         </p>
         <FlagBadges flags={entry.flags ?? []} />
       </div>
