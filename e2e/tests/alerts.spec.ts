@@ -1,11 +1,16 @@
-import { addMinutesToNow, createAttendance, createZone, expect, test } from '../support';
 import {
-  getRegion,
+  addMinutesToNow,
+  createAttendance,
+  createZone,
+  expect,
+  getAlertRows,
+  getConnectionStatus,
   leaveSite,
-  recordAnnouncements,
+  recordBrowserNotifications,
+  recordPlayedNotes,
   sendSos,
-  waitForLiveSocket,
-} from '../support/dashboard';
+  test,
+} from '../support';
 
 test.beforeEach(async ({ company }) => {
   await createZone(company.admin);
@@ -17,46 +22,50 @@ test('an alert raised while the socket is down is announced once', async ({
   company,
 }) => {
   const title = `${company.staff.name} left Northgate Terminal`;
-  const announcements = await recordAnnouncements(adminPage);
+  const notificationTitles = await recordBrowserNotifications(adminPage);
+  const notes = await recordPlayedNotes(adminPage);
   let isSocketDown = true;
   await adminPage.routeWebSocket('/live', socket =>
     isSocketDown ? socket.close({ code: 1013 }) : socket.connectToServer(),
   );
   await adminPage.goto('/admin/');
-  await expect(adminPage.getByText('Reconnecting')).toBeVisible();
+  await expect(getConnectionStatus(adminPage, 'Reconnecting')).toBeVisible();
   await expect(adminPage.getByText('No open alerts')).toBeVisible();
 
   await leaveSite(company.staff);
-  await expect(getRegion(adminPage, 'Alerts')).toContainText(title);
+  await expect(getAlertRows(adminPage)).toContainText(title);
   isSocketDown = false;
-  await waitForLiveSocket(adminPage);
+  await expect(getConnectionStatus(adminPage, 'Live')).toBeVisible();
 
-  await expect(getRegion(adminPage, 'Alerts').getByRole('listitem')).toHaveCount(1);
-  expect(announcements).toEqual({ notificationTitles: [title], noteCount: 2 });
+  await expect(getAlertRows(adminPage)).toHaveCount(1);
+  expect(notificationTitles).toEqual([title]);
+  expect(notes).toHaveLength(2);
 });
 
 test('sound and notifications stay switched off after a reload', async ({ adminPage, company }) => {
-  const announcements = await recordAnnouncements(adminPage);
+  const notificationTitles = await recordBrowserNotifications(adminPage);
+  const notes = await recordPlayedNotes(adminPage);
   await adminPage.goto('/admin/');
   await adminPage.getByRole('button', { name: 'Alerts, 0 open' }).click();
   await adminPage.getByRole('switch', { name: 'Sound' }).uncheck();
   await adminPage.getByRole('switch', { name: 'Browser notifications' }).uncheck();
   await adminPage.reload();
-  await waitForLiveSocket(adminPage);
+  await expect(getConnectionStatus(adminPage, 'Live')).toBeVisible();
 
   await leaveSite(company.staff);
 
   await expect(adminPage.getByRole('button', { name: 'Alerts, 1 open' })).toBeVisible();
-  expect(announcements).toEqual({ notificationTitles: [], noteCount: 0 });
+  expect(notificationTitles).toEqual([]);
+  expect(notes).toHaveLength(0);
 });
 
 test('an alert acknowledged in the feed names the admin', async ({ adminPage, company }) => {
   await leaveSite(company.staff);
   await adminPage.goto('/admin/');
 
-  await getRegion(adminPage, 'Alerts').getByRole('button', { name: 'Acknowledge' }).click();
+  await getAlertRows(adminPage).getByRole('button', { name: 'Acknowledge' }).click();
 
-  await expect(getRegion(adminPage, 'Alerts')).toContainText(`seen by ${company.admin.name}`);
+  await expect(getAlertRows(adminPage)).toContainText(`seen by ${company.admin.name}`);
   await expect(adminPage.getByRole('button', { name: 'Alerts, 0 open' })).toBeVisible();
 });
 
@@ -64,7 +73,7 @@ test('an SOS sounds and can be acknowledged while a dialog is open', async ({
   adminPage,
   company,
 }) => {
-  const announcements = await recordAnnouncements(adminPage);
+  const notes = await recordPlayedNotes(adminPage);
   const banner = adminPage.getByRole('alert', { name: 'SOS' });
   await adminPage.goto('/admin/attendance/');
   await adminPage.getByRole('button', { name: /^Open the shift/ }).click();
@@ -72,7 +81,7 @@ test('an SOS sounds and can be acknowledged while a dialog is open', async ({
 
   await sendSos(company.staff);
   await expect(banner).toContainText(`SOS from ${company.staff.name}`);
-  await expect.poll(() => announcements.noteCount).toBeGreaterThan(0);
+  await expect.poll(() => notes.length).toBeGreaterThan(0);
   await banner.getByRole('button', { name: 'Acknowledge' }).click();
 
   await expect(banner).toBeHidden();

@@ -3,10 +3,12 @@ import {
   createAttendance,
   expect,
   findAccessibilityViolations,
+  leaveSite,
+  sendSos,
   startPatrol,
   test,
+  waitForPageContent,
 } from '../support';
-import { leaveSite, sendSos, waitForPageContent } from '../support/dashboard';
 
 const PAGE_TIMEOUT_MS = 15_000;
 

@@ -1,7 +1,6 @@
 import { resetPassword } from '@beatline/api-client';
 
-import { expect, test } from '../support';
-import { waitForLiveSocket } from '../support/dashboard';
+import { expect, openLiveMap, test } from '../support';
 
 async function submitSignIn(page, { companyCode, employeeId, password }) {
   await page.getByLabel('Company code').fill(companyCode);
@@ -52,8 +51,7 @@ test('an open dashboard returns to sign-in when its session is revoked', async (
   adminPage,
   company,
 }) => {
-  await adminPage.goto('/admin/');
-  await waitForLiveSocket(adminPage);
+  await openLiveMap(adminPage);
 
   await resetOwnPassword(company.admin);
 

@@ -5,12 +5,12 @@ import {
   endPatrol,
   expect,
   formatLocalTime,
+  getRegion,
   POSITIONS,
   startPatrol,
   test,
   visitCheckpoint,
 } from '../support';
-import { getRegion } from '../support/dashboard';
 
 test.describe('a completed patrol', () => {
   const visitAt = addMinutesToNow(-4);

@@ -2,18 +2,19 @@ import {
   addMinutesToNow,
   createAttendance,
   expect,
+  getConnectionStatus,
+  getOnDutyList,
   sendLocationPoints,
   startPatrol,
   test,
   visitCheckpoint,
 } from '../support';
-import { getRegion, waitForLiveSocket } from '../support/dashboard';
 
 test('a new fix ends "No signal" without a reload', async ({ adminPage, company, site }) => {
   await createAttendance(company.staff, 'in', { at: addMinutesToNow(-20) });
   await adminPage.goto(`/admin/?siteId=${site.zone.id}`);
-  await waitForLiveSocket(adminPage);
-  const row = getRegion(adminPage, 'On duty').getByRole('button');
+  await expect(getConnectionStatus(adminPage, 'Live')).toBeVisible();
+  const row = getOnDutyList(adminPage).getByRole('button');
   await expect(row).toContainText('No signal');
 
   await sendLocationPoints(company.staff, [{}]);
@@ -27,7 +28,7 @@ test("the age of a fix ignores the browser's clock", async ({ adminPage, company
 
   await adminPage.goto(`/admin/?siteId=${site.zone.id}`);
 
-  await expect(getRegion(adminPage, 'On duty').getByRole('button')).toContainText(/On duty\d+ s/);
+  await expect(getOnDutyList(adminPage).getByRole('button')).toContainText(/On duty\d+ s/);
 });
 
 test("a visit is ticked on the selected guard's route, on a phone's screen", async ({
@@ -40,10 +41,10 @@ test("a visit is ticked on the selected guard's route, on a phone's screen", asy
   const patrol = await startPatrol(company.staff, assignment.id, { at: addMinutesToNow(-3) });
   await adminPage.setViewportSize({ width: 390, height: 844 });
   await adminPage.goto('/admin/');
-  await getRegion(adminPage, 'On duty').getByRole('button').click();
+  await getOnDutyList(adminPage).getByRole('button').click();
 
   await visitCheckpoint(company.staff, patrol.id, site.checkpoints[0]);
 
   await expect(adminPage.getByRole('img', { name: '1. Warehouse A (visited)' })).toBeInViewport();
-  await expect(getRegion(adminPage, 'On duty')).toContainText('Yard and quay · 1 of 4');
+  await expect(getOnDutyList(adminPage)).toContainText('Yard and quay · 1 of 4');
 });

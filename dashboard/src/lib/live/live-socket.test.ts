@@ -19,7 +19,9 @@ function connectFakeSocket() {
     sockets.push({ close: vi.fn() });
     return sockets.at(-1);
   }
-  return { sockets, ...callbacks, disconnect: connectLiveSocket({ createSocket, ...callbacks }) };
+  const disconnect = connectLiveSocket({ createSocket, ...callbacks });
+  vi.advanceTimersToNextTimer();
+  return { sockets, ...callbacks, disconnect };
 }
 
 test('a connection is reported once, on its first message', () => {

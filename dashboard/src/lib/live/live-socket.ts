@@ -17,7 +17,7 @@ export interface LiveSocketOptions {
 
 /** Keep a socket connected until the returned function is called. */
 export function connectLiveSocket(options: LiveSocketOptions): () => void {
-  let socket: ReturnType<LiveSocketOptions['createSocket']>;
+  let socket: ReturnType<LiveSocketOptions['createSocket']> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
@@ -28,9 +28,11 @@ export function connectLiveSocket(options: LiveSocketOptions): () => void {
 
   function closeSocket(): void {
     clearTimeout(timer);
-    socket.onmessage = null;
-    socket.onclose = null;
-    socket.close();
+    if (socket) {
+      socket.onmessage = null;
+      socket.onclose = null;
+      socket.close();
+    }
   }
 
   function handleFailure(): void {
@@ -57,6 +59,7 @@ export function connectLiveSocket(options: LiveSocketOptions): () => void {
     };
   }
 
-  openSocket();
+  // Deferred, so that an effect that React cleans up at once opens no socket.
+  restartTimer(openSocket, 0);
   return closeSocket;
 }
