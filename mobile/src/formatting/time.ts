@@ -1,4 +1,4 @@
-import { format, isToday, isTomorrow, isYesterday } from 'date-fns';
+import { format, isThisYear, isToday, isTomorrow, isYesterday } from 'date-fns';
 
 /** An ISO 8601 string, or milliseconds since the Unix epoch. Shown in the device's time zone. */
 type Instant = string | number;
@@ -11,12 +11,16 @@ export function formatTime(instant: Instant): string {
   return format(instant, 'HH:mm');
 }
 
+export function formatTimeWithSeconds(instant: Instant): string {
+  return format(instant, 'HH:mm:ss');
+}
+
 export function formatTimeRange(start: Instant, end: Instant): string {
   return `${formatTime(start)}–${formatTime(end)}`;
 }
 
 export function formatDate(instant: Instant): string {
-  return format(instant, 'EEEE d MMMM');
+  return format(instant, isThisYear(instant) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
 }
 
 export function formatRelativeDate(instant: Instant): string {
@@ -29,10 +33,14 @@ export function formatRelativeDate(instant: Instant): string {
   return isTomorrow(instant) ? 'Tomorrow' : formatDate(instant);
 }
 
+/** Returns "Today, 09:41". */
+export function formatFullDateTime(instant: Instant): string {
+  return `${formatRelativeDate(instant)}, ${formatTime(instant)}`;
+}
+
 /** Returns "09:41" for today, and otherwise "Yesterday, 09:41". */
 export function formatDateTime(instant: Instant): string {
-  const time = formatTime(instant);
-  return isToday(instant) ? time : `${formatRelativeDate(instant)}, ${time}`;
+  return isToday(instant) ? formatTime(instant) : formatFullDateTime(instant);
 }
 
 /** Returns "43 min" or "3 h 05 min". */

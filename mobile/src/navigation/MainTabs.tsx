@@ -5,8 +5,12 @@ import {
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRecordPrefetch } from '../api/records';
 import { Icon, type IconName } from '../components/common';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { IssuesScreen } from '../screens/issues/IssuesScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { useTheme } from '../theme';
 import type { MainTabParams } from './routes';
 
@@ -25,6 +29,7 @@ function buildTabOptions(title: string, icon: IconName): BottomTabNavigationOpti
 export function MainTabs(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useRecordPrefetch();
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -37,6 +42,21 @@ export function MainTabs(): ReactElement {
       }}
     >
       <Tabs.Screen name="Home" component={HomeScreen} options={buildTabOptions('Home', 'home')} />
+      <Tabs.Screen
+        name="Issues"
+        component={IssuesScreen}
+        options={buildTabOptions('Issues', 'assignment')}
+      />
+      <Tabs.Screen
+        name="History"
+        component={HistoryScreen}
+        options={buildTabOptions('History', 'history')}
+      />
+      <Tabs.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={buildTabOptions('Profile', 'person')}
+      />
     </Tabs.Navigator>
   );
 }

@@ -4,6 +4,14 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { Position } from '../device/location';
+
+export interface LabelledPhoto {
+  /** A media path, `/media/{id}`. */
+  url: string;
+  label: string;
+}
+
 export type AuthStackParams = {
   SignIn: undefined;
   ForcedPasswordChange: undefined;
@@ -12,6 +20,9 @@ export type AuthStackParams = {
 
 export type MainTabParams = {
   Home: undefined;
+  Issues: { scope: 'assigned' | 'reported' } | undefined;
+  History: undefined;
+  Profile: undefined;
 };
 
 export type RootStackParams = {
@@ -25,6 +36,16 @@ export type RootStackParams = {
   CheckpointCheckIn: { checkpointId?: string };
   EndPatrol: undefined;
   EndPatrolSelfie: { reason: string | null };
+  ReportIncident: undefined;
+  IncidentPhoto: undefined;
+  IncidentLocation: undefined;
+  IssueDetail: { issueId: string };
+  AttendanceDetail: { attendanceId: string };
+  PatrolDetail: { patrolId: string };
+  PhotoViewer: { photos: LabelledPhoto[]; initialIndex: number };
+  PositionViewer: { position: Position; subject: 'incident' | 'user' };
+  CollectedData: undefined;
+  AccountRequest: undefined;
   SyncQueue: undefined;
   Sos: undefined;
   ChangePassword: undefined;

@@ -35,6 +35,7 @@ STAFF_ROUTES = {
     "GET /issues/{id}",
     "GET /location-points",
     "GET /me",
+    "GET /me/week-summary",
     "GET /media/{id}",
     "GET /patrols",
     "GET /patrols/{id}",

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,7 +29,7 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
   );
 }
 
-export function ScreenScrollView(props: ScrollViewProps): ReactElement {
+export function ScreenScrollView(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

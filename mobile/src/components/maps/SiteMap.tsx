@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { useSitePlanOverlays } from '../../api/media';
 import type { Position } from '../../device/location';
-import type { MapMarker, MapViewProps } from '../../device/map';
+import type { MapMarker, MapShape, MapViewProps } from '../../device/map';
 import { useServices } from '../../hooks/useServices';
 import { useSnapshot } from '../../hooks/useStores';
 import { useTheme } from '../../theme';
@@ -14,6 +14,7 @@ interface SiteMapProps extends Pick<MapViewProps, 'viewport' | 'padding' | 'onPr
   label: string;
   checkpoints?: MapCheckpoint[];
   trail?: Position[];
+  extraShapes?: MapShape[];
   userPosition?: Position | null;
   incidentPosition?: Position | null;
   isInteractive?: boolean;
@@ -24,6 +25,7 @@ export function SiteMap({
   label,
   checkpoints,
   trail,
+  extraShapes,
   userPosition,
   incidentPosition,
   isInteractive = true,
@@ -34,13 +36,15 @@ export function SiteMap({
   const zones = useSnapshot()?.zones;
   const imageOverlays = useSitePlanOverlays();
 
+  const zoneShapes = useMemo(() => (zones ?? []).map(buildZoneShape), [zones]);
   const shapes = useMemo(
     () => [
-      ...(zones ?? []).map(buildZoneShape),
+      ...zoneShapes,
       ...buildRouteShapes(checkpoints ?? []),
+      ...(extraShapes ?? []),
       ...buildTrailShapes(trail ?? []),
     ],
-    [zones, checkpoints, trail],
+    [zoneShapes, checkpoints, extraShapes, trail],
   );
 
   const markers = (checkpoints ?? []).map(({ id, lat, lng, number, state }): MapMarker => ({

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ButtonRow, Card } from '../../components/common';
+import { ReportIncidentButton } from '../../components/records/ReportIncidentButton';
 import { spacing } from '../../theme';
 
 interface DutyCardProps {
@@ -14,7 +15,10 @@ export function DutyCard({ action, children }: DutyCardProps): ReactElement {
   return (
     <Card isRaised>
       <View style={styles.summary}>{children}</View>
-      <ButtonRow>{action}</ButtonRow>
+      <ButtonRow>
+        {action}
+        <ReportIncidentButton />
+      </ButtonRow>
     </Card>
   );
 }

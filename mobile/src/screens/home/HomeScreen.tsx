@@ -9,7 +9,9 @@ import { TrackingBanners } from '../../components/status/TrackingBanners';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useDuty, useSnapshot } from '../../hooks/useStores';
 import { createStyleHook, spacing } from '../../theme';
+import { DraftBanner } from './DraftBanner';
 import { HomeHeader } from './HomeHeader';
+import { IssuesSection } from './IssuesSection';
 import { OffDutyCard } from './OffDutyCard';
 import { PatrolCard } from './PatrolCard';
 import { RoutesSection } from './RoutesSection';
@@ -37,8 +39,10 @@ export function HomeScreen(): ReactElement {
         <TrackingBanners />
         <ClockBanner />
         <SyncBanners />
+        {isLoaded && <DraftBanner />}
         {shift && patrol && <ShiftRow shift={shift} />}
         {isLoaded && <RoutesSection />}
+        {isLoaded && <IssuesSection />}
       </ScrollView>
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button, ButtonRow } from '../../components/common';
 import { useOpenEndPatrol } from '../../components/patrol/useOpenEndPatrol';
+import { ReportIncidentButton } from '../../components/records/ReportIncidentButton';
 import { useRootNavigation } from '../../navigation/routes';
 
 export function PatrolActions({
@@ -21,6 +22,7 @@ export function PatrolActions({
         />
       )}
       <ButtonRow>
+        <ReportIncidentButton />
         <Button
           variant={hasCheckpointsLeft ? 'secondary' : 'primary'}
           icon="outlined-flag"

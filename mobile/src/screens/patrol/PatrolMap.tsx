@@ -7,10 +7,10 @@ import { IconButton } from '../../components/common';
 import { SiteMap } from '../../components/maps/SiteMap';
 import { computeViewport } from '../../components/maps/viewport';
 import { SyncPill } from '../../components/status/SyncPill';
+import { usePatrolTrail } from '../../hooks/usePatrolTrail';
 import { useRouteCheckpoints } from '../../hooks/useRouteCheckpoints';
 import { useServices } from '../../hooks/useServices';
 import { radii, sizes, spacing } from '../../theme';
-import { usePatrolTrail } from './usePatrolTrail';
 
 const ROUTE_MARGIN_M = 30;
 const FOLLOW_MARGIN_M = 120;

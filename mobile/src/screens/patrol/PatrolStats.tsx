@@ -3,9 +3,9 @@ import { useMemo, type ReactElement } from 'react';
 import { StatRow } from '../../components/common';
 import { usePatrolTimer } from '../../components/patrol/usePatrolTimer';
 import { formatDistance } from '../../formatting/quantities';
+import { usePatrolTrail } from '../../hooks/usePatrolTrail';
 import { computePathDistanceM } from '../../services/rules/pathDistance';
 import type { ActivePatrol } from '../../stores/dutyStore';
-import { usePatrolTrail } from './usePatrolTrail';
 
 export function PatrolStats({ patrol }: { patrol: ActivePatrol }): ReactElement {
   const timer = usePatrolTimer(patrol);

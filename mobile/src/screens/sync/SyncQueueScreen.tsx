@@ -3,13 +3,13 @@ import { SectionList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button, EmptyState, Screen, ScreenHeader, SectionHeader } from '../../components/common';
+import { ConnectionBanner } from '../../components/status/ConnectionBanner';
 import { formatCount } from '../../formatting/quantities';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSession } from '../../hooks/useServices';
 import { useOutboxItems } from '../../hooks/useStores';
 import { collectRejectedIds, filterByStatus, isHeld } from '../../services/outbox/items';
 import { spacing } from '../../theme';
-import { ConnectionBanner } from './ConnectionBanner';
 import { LocationPointRows } from './LocationPointRows';
 import { QueueItemRow } from './QueueItemRow';
 
@@ -40,7 +40,7 @@ export function SyncQueueScreen(): ReactElement {
       }
     >
       <ScreenHeader title="Sync" />
-      <ConnectionBanner />
+      <ConnectionBanner consequence="Your work is saved and will send by itself." />
       <SectionList
         sections={sections}
         stickySectionHeadersEnabled={false}

@@ -46,7 +46,12 @@ export class Outbox {
     const items = (await this.itemStorage.readAllValues<OutboxItem>()).sort(compareBySequence);
     this.lastSequence = Math.max(items.at(-1)?.sequence ?? 0, await this.points.loadEntries());
     this.store.setState({ items });
-    await ignoreFailure(this.photos.deleteOrphanedSelfies(items.flatMap(item => item.photos)));
+    await ignoreFailure(
+      this.photos.deleteOrphanedPhotos(
+        'selfie',
+        items.flatMap(item => item.photos),
+      ),
+    );
   }
 
   /** Resolves once the capture is durable. Rejects with `StorageWriteError` otherwise. */

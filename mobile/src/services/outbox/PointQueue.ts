@@ -44,6 +44,10 @@ export class PointQueue {
     this.publishCounts();
   }
 
+  listPoints(): LocationPointCreate[] {
+    return Array.from(this.entries.values(), entry => entry.point);
+  }
+
   /** Returns the oldest points before `endSequence` that are neither rejected nor held. */
   selectBatch(endSequence: number, rejectedItemIds: Set<string>): LocationPointCreate[] {
     const points: LocationPointCreate[] = [];

@@ -40,12 +40,15 @@ export class PhotoFiles {
     );
   }
 
-  /** Deletes the selfies of captures that were interrupted before they reached the outbox. */
-  async deleteOrphanedSelfies(referencedPhotos: StoredPhoto[]): Promise<void> {
+  /** Deletes the photos of captures that were interrupted before anything referred to them. */
+  async deleteOrphanedPhotos(
+    kind: StoredPhoto['kind'],
+    referencedPhotos: StoredPhoto[],
+  ): Promise<void> {
     const referencedFileNames = new Set(referencedPhotos.map(photo => photo.fileName));
     const orphanedFileNames = (await this.imageFiles.listFileNames()).filter(
       fileName =>
-        fileName.startsWith(this.getFilePrefix('selfie')) && !referencedFileNames.has(fileName),
+        fileName.startsWith(this.getFilePrefix(kind)) && !referencedFileNames.has(fileName),
     );
     await this.deletePhotos(orphanedFileNames.map(fileName => ({ fileName })));
   }

@@ -4,6 +4,7 @@ import type { Client } from '@beatline/api-client/client';
 import type { Unsubscribe } from '../../device/system';
 import { createQueryClient, persistQueryCache } from '../api/queryCache';
 import { DutyService } from '../duty/DutyService';
+import { IncidentDraftService } from '../incidents/IncidentDraftService';
 import { startNotifications } from '../notifications/startNotifications';
 import type { Outbox } from '../outbox/Outbox';
 import { ImageCache } from '../photos/ImageCache';
@@ -27,6 +28,7 @@ export class UserSession {
   readonly sync: SyncService;
   /** Unsubmitted input. Like the outbox, it survives sign-out. */
   readonly drafts: JsonStorage;
+  readonly incidentDraft: IncidentDraftService;
   readonly queryClient = createQueryClient();
   readonly snapshot: SnapshotService;
   readonly duty: DutyService;
@@ -50,6 +52,7 @@ export class UserSession {
     this.photos = account.photos;
     this.sync = account.sync;
     this.drafts = account.storage.createNamespace('drafts');
+    this.incidentDraft = new IncidentDraftService(this.drafts, this.photos, this.outbox);
     this.cache = account.storage.createNamespace('cache');
     this.snapshot = new SnapshotService(this.client, this.cache);
     this.duty = new DutyService(this.snapshot, this.outbox);
@@ -64,6 +67,7 @@ export class UserSession {
   async start(): Promise<void> {
     // An unreadable cache must not stop the app, because its outbox may hold captures.
     await Promise.all([this.snapshot.loadSnapshot(), this.trail.loadFixes()].map(ignoreFailure));
+    await ignoreFailure(this.incidentDraft.loadDraft());
     await this.sos.start();
     this.subscriptions.push(await persistQueryCache(this.queryClient, this.cache));
     await ignoreFailure(this.images.evictImages(this.listSitePlanUrls()));

@@ -25,6 +25,7 @@ from beatline.privacy.request_router import router as account_request_router
 from beatline.reports.corrections.router import router as correction_router
 from beatline.reports.router import incident_router as incident_pdf_router
 from beatline.reports.router import router as report_router
+from beatline.reports.week_summary.router import router as week_summary_router
 from beatline.routes.router import router as route_router
 from beatline.schedules.configuration_router import router as configuration_router
 from beatline.schedules.router import router as schedule_router
@@ -62,5 +63,6 @@ ROUTERS: list[APIRouter] = [
     tracking_router,
     user_import_router,
     user_router,
+    week_summary_router,
     zone_router,
 ]

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { Circle, Polygon, Polyline } from 'react-native-maps';
 
@@ -14,7 +14,7 @@ interface ShapeOverlayProps {
   zIndex: number;
 }
 
-export function ShapeOverlay({ shape, zIndex }: ShapeOverlayProps): ReactElement {
+function ShapeOverlayView({ shape, zIndex }: ShapeOverlayProps): ReactElement {
   const { strokeColor, strokeWidth, fillColor = 'transparent', isDashed } = shape.style;
   const lineDashPattern = isDashed ? DASH_PATTERN : undefined;
   const commonProps = { strokeColor, strokeWidth, lineDashPattern, zIndex };
@@ -32,3 +32,6 @@ export function ShapeOverlay({ shape, zIndex }: ShapeOverlayProps): ReactElement
   const lineCap = isDashed ? 'butt' : 'round';
   return <Polyline {...commonProps} coordinates={coordinates} lineCap={lineCap} />;
 }
+
+/** Memoised, so that a replay's frame converts only the shapes that changed. */
+export const ShapeOverlay = memo(ShapeOverlayView);

@@ -108,7 +108,7 @@ test("only the user's unreferenced selfies count as orphaned", async () => {
   );
   await photos.saveSelfie(SOURCE_URI, TAKEN_AT, POSITION);
 
-  await photos.deleteOrphanedSelfies([referencedSelfie]);
+  await photos.deleteOrphanedPhotos('selfie', [referencedSelfie]);
 
   expect([...imageFiles.files.keys()]).toEqual(
     [referencedSelfie, draftPhoto, otherUserSelfie].map(photo => photo.fileName),

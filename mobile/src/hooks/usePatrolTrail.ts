@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { useSession } from '../../hooks/useServices';
-import type { TimedFix } from '../../services/rules/fixes';
+import type { TimedFix } from '../services/rules/fixes';
+import { useSession } from './useServices';
 
 const EMPTY_TRAIL: TimedFix[] = [];
 

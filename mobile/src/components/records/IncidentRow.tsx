@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import {
+  CATEGORY_APPEARANCES,
+  SEVERITY_APPEARANCES,
+  STATUS_APPEARANCES,
+} from '../../formatting/incidents';
+import { formatCount } from '../../formatting/quantities';
+import { formatTime } from '../../formatting/time';
+import { useRootNavigation } from '../../navigation/routes';
+import type { IncidentRecord } from '../../services/records/incidents';
+import { Badge, ListRow, type RowPosition } from '../common';
+import { DeliveryBadge } from './DeliveryBadge';
+
+/** One of the user's own reports, in a list that is grouped by day. */
+export function IncidentRow({
+  record,
+  ...position
+}: RowPosition & { record: IncidentRecord }): ReactElement {
+  const navigation = useRootNavigation();
+  const severity = SEVERITY_APPEARANCES[record.severity];
+  const details = [formatTime(record.at), severity.label];
+  if (record.photoUrls.length > 0) {
+    details.push(formatCount(record.photoUrls.length, 'photo'));
+  }
+  return (
+    <ListRow
+      {...position}
+      icon={record.isSos ? 'crisis-alert' : CATEGORY_APPEARANCES[record.category].icon}
+      tone={severity.tone}
+      title={record.title}
+      subtitle={details.join(' · ')}
+      trailing={
+        record.deliveryStatus === 'acknowledged' ? (
+          <Badge {...STATUS_APPEARANCES[record.status]} />
+        ) : (
+          <DeliveryBadge status={record.deliveryStatus} />
+        )
+      }
+      onPress={() => navigation.navigate('IssueDetail', { issueId: record.id })}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import type { IncidentCategory } from '@beatline/api-client';
+import { object, string, type ObjectSchema } from 'yup';
+
+import { SEVERITIES } from '../../services/records/issues';
+import type { IncidentFields } from '../../stores/incidentDraftStore';
+
+export const CATEGORIES: IncidentCategory[] = [
+  'security',
+  'safety',
+  'equipment',
+  'environment',
+  'other',
+];
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_DESCRIPTION_LENGTH = 5000;
+
+export const incidentSchema: ObjectSchema<IncidentFields> = object({
+  category: string().oneOf(CATEGORIES).required('Choose a category'),
+  severity: string().oneOf(SEVERITIES).required(),
+  title: string().trim().required('Enter a short title'),
+  description: string().trim().defined(),
+});

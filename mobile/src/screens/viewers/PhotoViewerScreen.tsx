@@ -1,0 +1,81 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CameraLayout } from '../../components/capture/CameraLayout';
+import { AppText, IconButton, ProtectedImage } from '../../components/common';
+import type { LabelledPhoto, RootScreenProps } from '../../navigation/routes';
+import { cameraColors, spacing } from '../../theme';
+
+export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): ReactElement {
+  const { photos, initialIndex } = route.params;
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const listRef = useRef<FlatList<LabelledPhoto>>(null);
+  const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [height, setHeight] = useState(0);
+
+  function showAdjacentPhoto(offset: 1 | -1): void {
+    const index = (currentIndex + offset + photos.length) % photos.length;
+    listRef.current?.scrollToIndex({ index, animated: false });
+    setCurrentIndex(index);
+  }
+
+  return (
+    <CameraLayout
+      title={photos[currentIndex]?.label ?? ''}
+      preview={
+        <FlatList
+          ref={listRef}
+          data={photos}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          initialScrollIndex={initialIndex}
+          getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
+          onLayout={event => setHeight(event.nativeEvent.layout.height)}
+          onScroll={event => setCurrentIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
+          renderItem={({ item }) => (
+            <ProtectedImage
+              {...item}
+              resizeMode="contain"
+              style={[styles.photo, { width, height }]}
+            />
+          )}
+        />
+      }
+    >
+      {photos.length > 1 && (
+        <View style={[styles.controls, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+          <IconButton
+            icon="chevron-left"
+            label="Previous photo"
+            color="onFill"
+            onPress={() => showAdjacentPhoto(-1)}
+          />
+          <AppText
+            variant="bodyStrong"
+            color="onFill"
+            aria-live="polite"
+          >{`${currentIndex + 1} of ${photos.length}`}</AppText>
+          <IconButton
+            icon="chevron-right"
+            label="Next photo"
+            color="onFill"
+            onPress={() => showAdjacentPhoto(1)}
+          />
+        </View>
+      )}
+    </CameraLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { borderRadius: 0, backgroundColor: cameraColors.background },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    paddingTop: spacing.sm,
+  },
+});
