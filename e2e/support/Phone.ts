@@ -11,6 +11,15 @@ interface PreviewConnection {
   adminToken: string;
 }
 
+interface IncidentInput {
+  title: string;
+  description?: string;
+  category?: 'Security' | 'Safety' | 'Equipment' | 'Environment' | 'Other';
+  severity?: 'Low' | 'Medium' | 'High' | 'Critical';
+  /** Taken with the camera. */
+  photoCount?: number;
+}
+
 /** The phone app, running in the preview. */
 export class Phone {
   readonly page: Page;
@@ -118,5 +127,40 @@ export class Phone {
     }
     await this.getButton('Take selfie').click();
     await expect(this.getButton('Start patrol')).toBeVisible();
+  }
+
+  async openTab(name: 'Home' | 'Issues' | 'History' | 'Profile'): Promise<void> {
+    await this.screen.getByRole('tab', { name }).click();
+  }
+
+  /** Starts and ends on Home or on Active patrol. */
+  async reportIncident({
+    title,
+    description = '',
+    category = 'Security',
+    severity = 'High',
+    photoCount = 0,
+  }: IncidentInput): Promise<void> {
+    await this.getButton('Report incident').click();
+    await this.screen.getByRole('radio', { name: category }).click();
+    await this.screen.getByRole('radio', { name: severity }).click();
+    await this.screen.getByLabel('Title', { exact: true }).fill(title);
+    await this.screen.getByLabel('Description', { exact: true }).fill(description);
+    for (let photoNumber = 1; photoNumber <= photoCount; photoNumber += 1) {
+      await this.getButton('Camera').click();
+      await this.getButton('Take photo').click();
+      await expect(this.getButton(`Remove Photo ${photoNumber}`)).toBeVisible();
+    }
+    await expect(this.getButton('Adjust on map')).toBeVisible();
+    await this.getButton('Submit report').click();
+    await expect(this.getButton('Report incident')).toBeVisible();
+  }
+
+  /** Starts on any tab and ends on Sign in. */
+  async signOut(): Promise<void> {
+    await this.openTab('Profile');
+    await this.getButton('Sign out').click();
+    await this.getButton('Sign out now').click();
+    await expect(this.getButton('Sign in')).toBeVisible();
   }
 }
