@@ -42,6 +42,6 @@ LOGGING_CONFIG = {
     "disable_existing_loggers": False,
     "formatters": {"redacting": {"class": f"{__name__}.RedactingFormatter", "format": LOG_FORMAT}},
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
-    "loggers": {"celery": {"level": "WARNING"}},
+    "loggers": {"celery": {"level": "WARNING"}, "kombu": {"level": "WARNING"}},
     "root": {"handlers": ["stderr"], "level": "INFO"},
 }
