@@ -94,7 +94,7 @@ test('a new company is set up in the dashboard and replays its first patrol', as
   await phone.endPatrol();
 
   await page.getByRole('link', { name: 'Patrols' }).click();
-  await page.getByRole('row', { name: /Erin Walsh.*On time/ }).click();
+  await page.getByRole('row', { name: /Erin Walsh.*1 of 1.*Completed/ }).click();
   await page.getByRole('slider', { name: 'Replay time' }).fill('0');
   await page.getByRole('button', { name: 'Play' }).click();
   await expect(page.getByRole('region', { name: 'Replay' })).toContainText(/Fix (\d+) of \1/);
