@@ -56,7 +56,10 @@ test('an approved deactivation request signs the guard out', async ({
   phone,
 }) => {
   await phone.signIn(company.staff);
-  await createRequest(company.staff, 'deactivate');
+  await phone.openTab('Profile');
+  await phone.getButton(/Request deactivation\/data deletion/).click();
+  await phone.getButton('Request deactivation').click();
+  await phone.getButton('Send request').click();
   await adminPage.goto('/admin/employees/?tab=requests');
   await adminPage.getByRole('button', { name: 'Approve' }).click();
   await confirmDialog(adminPage, 'Deactivate');
