@@ -15,7 +15,7 @@ import { waitForUrl } from '@beatline/dev/waitForUrl';
 import getPort from 'get-port';
 import { preview as startPreviewServer } from 'vite';
 
-type Teardown = () => Promise<void> | void;
+export type Teardown = () => Promise<void> | void;
 
 const RESULTS_DIRECTORY = path.join(ROOT_DIRECTORY, 'e2e/test-results');
 const BUILD_ARGUMENTS = {
@@ -40,13 +40,13 @@ function buildApps(): void {
   }
 }
 
-function createStorage(): Teardown {
+function createStorage(pythonArguments: string[]): Teardown {
   const databaseUrl = new URL(getSetting('DATABASE_URL'));
   databaseUrl.pathname += `_e2e_${process.pid}`;
   process.env.DATABASE_URL = databaseUrl.href;
-  runCommand(PYTHON_PATH, ['-m', 'beatline_dev.e2e', 'create-test-database']);
   const mediaDirectory = mkdtempSync(path.join(tmpdir(), 'beatline-e2e-'));
   process.env.MEDIA_DIRECTORY = mediaDirectory;
+  runCommand(PYTHON_PATH, pythonArguments);
   return () => {
     rmSync(mediaDirectory, { recursive: true });
     runCommand(PYTHON_PATH, ['-m', 'beatline_dev.e2e', 'drop-test-database']);
@@ -77,8 +77,11 @@ async function startPreview(): Promise<Teardown> {
   return () => server.close();
 }
 
-/** Starts the servers that all tests share. Workers inherit the environment that it sets. */
-export default async function startServers(): Promise<Teardown> {
+/**
+ * Starts the servers that all tests share. Workers inherit the environment that it sets.
+ * `pythonArguments` name the command that creates the database.
+ */
+export async function startServers(pythonArguments: string[]): Promise<Teardown> {
   if (!existsSync(PYTHON_PATH)) {
     throw new Error("The server's packages are missing. Run: poetry -C server install");
   }
@@ -92,7 +95,7 @@ export default async function startServers(): Promise<Teardown> {
   }
 
   try {
-    teardowns.push(createStorage());
+    teardowns.push(createStorage(pythonArguments));
     buildApps();
     teardowns.push(await startApi());
     teardowns.push(await startPreview());
@@ -102,4 +105,8 @@ export default async function startServers(): Promise<Teardown> {
     throw error;
   }
   return stopServers;
+}
+
+export default function startTestServers(): Promise<Teardown> {
+  return startServers(['-m', 'beatline_dev.e2e', 'create-test-database']);
 }

@@ -1,0 +1,79 @@
+import {
+  createAttendance,
+  createZone,
+  getOnDutyList,
+  leaveSite,
+  selectOption,
+  sendSos,
+} from '../../support';
+import { captureLoaded, clickButton, test, VIEWPORTS_WITH_PHONE } from './support';
+
+test('live-map-selection', async ({ demoPage: page }) => {
+  await page.goto('/admin/');
+  await getOnDutyList(page).getByRole('button').first().click();
+  await page.locator('.map-trail[d*="L"]').waitFor({ state: 'attached' });
+  await captureLoaded(page, 'live-map-selection', VIEWPORTS_WITH_PHONE);
+});
+
+test('alerts-controls', async ({ adminPage: page, company }) => {
+  await createZone(company.admin);
+  for (const staff of [company.staff, company.secondStaff]) {
+    await createAttendance(staff, 'in');
+    await leaveSite(staff);
+  }
+  await sendSos(company.staff);
+  await page.goto('/admin/');
+  await page.getByRole('alert', { name: 'SOS' }).waitFor();
+  await captureLoaded(page, 'live-map-sos', VIEWPORTS_WITH_PHONE);
+  await clickButton(page, /^Alerts, /);
+  await captureLoaded(page, 'alerts-menu', VIEWPORTS_WITH_PHONE);
+  await page.getByRole('dialog').getByRole('link', { name: 'See all' }).click();
+  await clickButton(page, 'Acknowledge 2 alerts');
+  await captureLoaded(page, 'alerts-acknowledge');
+});
+
+test('attendance-dialogs', async ({ demoPage: page }) => {
+  await page.goto('/admin/attendance/?status=closed');
+  await clickButton(page, /^Dates: /);
+  await captureLoaded(page, 'filter-dates');
+  await page.getByRole('combobox', { name: 'Employee' }).click();
+  await captureLoaded(page, 'filter-employee');
+  await page.keyboard.press('Escape');
+  await clickButton(page, /^Open the shift/);
+  await captureLoaded(page, 'attendance-shift');
+  await clickButton(page, /^Check-in selfie/);
+  await captureLoaded(page, 'attendance-selfie');
+});
+
+test('issues-dialogs', async ({ demoPage: page }) => {
+  await page.goto('/admin/issues/');
+  await clickButton(page, 'Raise issue');
+  await captureLoaded(page, 'issues-raise');
+  await selectOption(page, 'Category', 'Equipment');
+  await clickButton(page, 'Raise issue');
+  await captureLoaded(page, 'issues-raise-invalid');
+});
+
+test('reports-dialogs', async ({ demoPage: page }) => {
+  await page.goto('/admin/reports/?tab=incidents');
+  await page.getByRole('row').nth(3).scrollIntoViewIfNeeded();
+  await captureLoaded(page, 'reports-incidents-table');
+  await clickButton(page, 'Site activity');
+  await captureLoaded(page, 'reports-site-activity');
+});
+
+test('timesheets-dialogs', async ({ demoPage: page }) => {
+  await page.goto('/admin/reports/?tab=timesheets&view=employees');
+  await page.getByRole('table').waitFor();
+  await captureLoaded(page, 'timesheets-by-employee');
+  await clickButton(page, 'Add shift');
+  await captureLoaded(page, 'timesheets-add');
+  await clickButton(page, 'Cancel');
+  await page.getByRole('tab', { name: 'Need attention' }).click();
+  await page.locator('[aria-busy=false]').getByRole('table', { name: 'Shifts' }).waitFor();
+  await captureLoaded(page, 'timesheets-attention');
+  await clickButton(page, /^Correct the shift/);
+  await captureLoaded(page, 'timesheets-correct');
+  await clickButton(page, 'Exclude shift');
+  await captureLoaded(page, 'timesheets-exclude');
+});

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+
+import { listIssues, listPatrols } from '@beatline/api-client';
+
+import { expect, type TestUser, waitForPageContent } from '../../support';
+import {
+  failDataRequests,
+  lengthenResponseTexts,
+  prepareDisconnection,
+  suspendDataRequests,
+} from './networkStates';
+import { captureDashboard, captureLoaded, test, VIEWPORTS_WITH_PHONE } from './support';
+
+async function findPatrolId({ client }: TestUser): Promise<string | undefined> {
+  const { data } = await listPatrols({ client, query: { status: 'completed' } });
+  return data.items.find(patrol => patrol.visitedCount < patrol.checkpointCount)?.id;
+}
+
+async function findIssueId({ client }: TestUser): Promise<string | undefined> {
+  const { data } = await listIssues({ client });
+  return data.items.find(issue => issue.photoUrls.length > 0 && issue.assigneeId)?.id;
+}
+
+const PAGES = [
+  { name: 'live-map', path: '/admin/', viewports: VIEWPORTS_WITH_PHONE },
+  { name: 'alerts', path: '/admin/alerts/' },
+  { name: 'patrols', path: '/admin/patrols/' },
+  { name: 'patrol', path: '/admin/patrols/detail/', findId: findPatrolId },
+  { name: 'attendance', path: '/admin/attendance/' },
+  { name: 'issues', path: '/admin/issues/' },
+  { name: 'issue', path: '/admin/issues/detail/', findId: findIssueId },
+  { name: 'reports-efficiency', path: '/admin/reports/' },
+  { name: 'reports-incidents', path: '/admin/reports/?tab=incidents' },
+  { name: 'reports-timesheets', path: '/admin/reports/?tab=timesheets' },
+  { name: 'zones', path: '/admin/zones/' },
+  { name: 'checkpoints', path: '/admin/zones/?tab=checkpoints' },
+  { name: 'site-plans', path: '/admin/zones/?tab=plans' },
+  { name: 'routes', path: '/admin/routes/' },
+  { name: 'schedule-week', path: '/admin/schedule/' },
+  { name: 'schedule-recurring', path: '/admin/schedule/?tab=recurring' },
+  { name: 'employees', path: '/admin/employees/' },
+  { name: 'requests', path: '/admin/employees/?tab=requests' },
+  { name: 'settings', path: '/admin/settings/' },
+  { name: 'audit-log', path: '/admin/settings/?tab=audit' },
+];
+
+for (const { name, path, viewports, findId } of PAGES) {
+  const getDemoUrl = async (admin: TestUser): Promise<string> =>
+    findId ? `${path}?id=${await findId(admin)}` : path;
+
+  test(`${name}-full`, async ({ demoPage: page, demoAdmin }) => {
+    await page.goto(await getDemoUrl(demoAdmin));
+    await waitForPageContent(page);
+    await captureLoaded(page, `${name}-full`, viewports);
+  });
+
+  test(`${name}-long-text`, async ({ demoPage: page, demoAdmin }) => {
+    await lengthenResponseTexts(page);
+    await page.goto(await getDemoUrl(demoAdmin));
+    await waitForPageContent(page);
+    await captureLoaded(page, `${name}-long-text`, viewports);
+  });
+
+  test(`${name}-empty`, async ({ adminPage: page }) => {
+    await page.goto(findId ? `${path}?id=${randomUUID()}` : path);
+    await waitForPageContent(page);
+    await captureLoaded(page, `${name}-empty`, viewports);
+  });
+
+  test(`${name}-loading`, async ({ demoPage: page, demoAdmin }) => {
+    await suspendDataRequests(page);
+    await page.goto(await getDemoUrl(demoAdmin));
+    await expect(page.getByRole('navigation')).toBeVisible();
+    await captureDashboard(page, `${name}-loading`, viewports);
+  });
+
+  test(`${name}-error`, async ({ demoPage: page, demoAdmin }) => {
+    await failDataRequests(page);
+    await page.goto(await getDemoUrl(demoAdmin));
+    await waitForPageContent(page);
+    await captureLoaded(page, `${name}-error`, viewports);
+  });
+
+  test(`${name}-offline`, async ({ demoPage: page, demoAdmin }) => {
+    const disconnect = await prepareDisconnection(page);
+    await page.goto(await getDemoUrl(demoAdmin));
+    await waitForPageContent(page);
+    await disconnect();
+    await page.getByRole('status').filter({ hasText: 'Offline' }).waitFor();
+    await captureDashboard(page, `${name}-offline`, viewports);
+  });
+}

@@ -1,0 +1,79 @@
+import { demo } from '@beatline/dev/demo';
+import type { Cookie, Page } from '@playwright/test';
+
+import { expect, signInToApi, test as baseTest, type TestUser } from '../../support';
+import { captureScreenshots } from '../captureScreenshots';
+
+export const VIEWPORTS = [
+  { width: 1440, height: 900 },
+  { width: 768, height: 900 },
+];
+/** For sign-in and the live map, which also work on a phone. */
+export const VIEWPORTS_WITH_PHONE = [...VIEWPORTS, { width: 390, height: 844 }];
+
+const DEMO_CREDENTIALS = {
+  companyCode: demo.company.code,
+  employeeId: demo.company.admin.employeeId,
+  password: demo.password,
+};
+
+interface WorkerFixtures {
+  demoAdmin: TestUser;
+  demoCookies: Cookie[];
+}
+
+/** `demoPage` is signed in to the seeded company, which scenarios share and must not change. */
+export const test = baseTest.extend<{ demoPage: Page }, WorkerFixtures>({
+  demoAdmin: [async ({}, use) => use(await signInToApi(DEMO_CREDENTIALS)), { scope: 'worker' }],
+
+  demoCookies: [
+    async ({ playwright, apiUrl }, use) => {
+      const request = await playwright.request.newContext({ failOnStatusCode: true });
+      await request.post(`${apiUrl}/auth/dashboard-login`, {
+        data: DEMO_CREDENTIALS,
+        headers: { Origin: apiUrl },
+      });
+      await use((await request.storageState()).cookies);
+      await request.dispose();
+    },
+    { scope: 'worker' },
+  ],
+
+  demoPage: async ({ page, demoCookies }, use) => {
+    await page.context().addCookies(demoCookies);
+    await use(page);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+});
+
+/** A map keeps its zoom when resized, whereas a page loaded at that size fits it. */
+async function fitMaps(page: Page): Promise<void> {
+  for (const button of await page.getByLabel('Fit to view').all()) {
+    await button.dispatchEvent('click');
+  }
+}
+
+export async function captureDashboard(
+  page: Page,
+  name: string,
+  viewports = VIEWPORTS,
+): Promise<void> {
+  await captureScreenshots(page, `dashboard/${name}`, { viewports, onResize: () => fitMaps(page) });
+}
+
+/** Captures `page` once its data and images have loaded. */
+export async function captureLoaded(
+  page: Page,
+  name: string,
+  viewports = VIEWPORTS,
+): Promise<void> {
+  await expect(page.locator('[data-skeleton]')).toHaveCount(0);
+  await page.waitForFunction(() =>
+    Array.from(document.images).every(image => image.complete || image.loading === 'lazy'),
+  );
+  await captureDashboard(page, name, viewports);
+}
+
+export async function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).first().click();
+}

@@ -1,0 +1,10 @@
+import { defineConfig } from '@playwright/test';
+
+import testConfig from '../playwright.config';
+
+export default defineConfig({
+  ...testConfig,
+  testDir: '.',
+  globalSetup: './globalSetup.ts',
+  timeout: 180_000,
+});
