@@ -28,6 +28,23 @@ def test_points_are_listed_oldest_first(staff_client, check_in_at):
     assert list_point_times(staff_client)[1:] == [point["at"] for point in points]
 
 
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"lat": 48.10012345678901, "lng": -1.2345678901234567e-05, "accuracyM": 3.9000000953674316},
+        {"speed": 1.25, "battery": 82, "mocked": True},
+        {"speed": None, "battery": None, "mocked": False},
+    ],
+)
+def test_point_is_stored_exactly(staff_client, fields):
+    point = build_point(get_past_time(minutes=1), **fields)
+
+    post_points(staff_client, [point])
+
+    stored_point = staff_client.list_items("/location-points")[-1]
+    assert point.items() <= (stored_point | {"at": parse_time(stored_point["at"])}).items()
+
+
 def test_replayed_batch_counts_as_duplicates(staff_client, check_in_at):
     points = build_path(check_in_at, [10, 20])
     post_points(staff_client, points)

@@ -1,5 +1,6 @@
 """Builds the ASGI application that uvicorn runs."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, closing
 
@@ -8,6 +9,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from beatline.app.api import create_api
+from beatline.app.batch_limit import BatchLimitMiddleware
 from beatline.app.body_limit import BodyLimitMiddleware
 from beatline.app.dashboard import mount_dashboard
 from beatline.app.security_headers import SecurityHeadersMiddleware
@@ -30,6 +32,7 @@ async def open_resources(settings: Settings) -> AsyncIterator[dict[str, object]]
 def create_app(settings: Settings) -> FastAPI:
     app = create_api(lifespan=lambda _: open_resources(settings))
     app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(BatchLimitMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(SecurityHeadersMiddleware)
     mount_dashboard(app, settings)
@@ -37,4 +40,7 @@ def create_app(settings: Settings) -> FastAPI:
 
 
 def create_app_from_environment() -> FastAPI:
-    return create_app(Settings())
+    app = create_app(Settings())
+    # Keeps full garbage collections, which pause every request, off the objects loaded so far.
+    gc.freeze()
+    return app

@@ -4,7 +4,8 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from pydantic_core import to_json
+from sqlalchemy import delete, select, text
 
 from beatline.accounts.capture_context import CaptureContext
 from beatline.core.database import CompanySession
@@ -12,35 +13,49 @@ from beatline.geo.positions import Fix
 from beatline.tracking.models import LocationPoint
 from beatline.tracking.schemas import LocationPointCreate
 
-INSERT_POINTS_SQL = (
-    "INSERT INTO location_points"
-    " (company_id, user_id, at, id, lat, lng, accuracy_m, speed, battery, mocked, synced_at)"
-    " VALUES (%s, %s, %s, %s, %s, %s, %s, %s, %s, %s, %s)"
-)
+# One JSON parameter costs a fraction of PyMySQL's escaping of every value. Coordinates are strings
+# because MySQL's JSON parser rounds the last digit of a number.
+INSERT_POINTS = text("""
+    INSERT INTO location_points
+        (company_id, user_id, synced_at, at, id, lat, lng, accuracy_m, speed, battery, mocked)
+    SELECT :company_id, :user_id, :synced_at, TRIM(TRAILING 'Z' FROM at), UNHEX(id),
+        lat, lng, accuracy_m, speed, battery, mocked
+    FROM JSON_TABLE(:rows, '$[*]' COLUMNS (
+        at VARCHAR(32) PATH '$[0]',
+        id VARCHAR(32) PATH '$[1]',
+        lat DOUBLE PATH '$[2]',
+        lng DOUBLE PATH '$[3]',
+        accuracy_m DOUBLE PATH '$[4]',
+        speed DOUBLE PATH '$[5]',
+        battery DOUBLE PATH '$[6]',
+        mocked TINYINT PATH '$[7]'
+    )) AS points
+""")
 
 
 def insert_points(context: CaptureContext, points: Sequence[LocationPointCreate]) -> None:
-    """Insert through the driver, which skips SQLAlchemy's conversion of every value."""
     if not points:
         return
-    company_id, user_id = context.session.company_id.bytes, context.user_id.bytes
     rows = [
         (
-            company_id,
-            user_id,
             point.at,
-            point.id.bytes,
-            point.lat,
-            point.lng,
-            point.accuracy_m,
+            point.id.hex,
+            str(point.lat),
+            str(point.lng),
+            str(point.accuracy_m),
             point.speed,
             point.battery,
-            bool(point.mocked),
-            context.received_at,
+            1 if point.mocked else 0,
         )
         for point in points
     ]
-    context.session.connection().exec_driver_sql(INSERT_POINTS_SQL, rows)
+    parameters = {
+        "company_id": context.session.company_id.bytes,
+        "user_id": context.user_id.bytes,
+        "synced_at": context.received_at,
+        "rows": to_json(rows).decode(),
+    }
+    context.session.connection().execute(INSERT_POINTS, parameters)
 
 
 def find_stored_instants(context: CaptureContext, instants: Sequence[datetime]) -> set[datetime]:
