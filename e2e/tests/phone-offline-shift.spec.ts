@@ -17,6 +17,7 @@ async function workShift(phone: Phone, { route, checkpoints }: TestSite): Promis
   await phone.checkIn();
   await phone.startPatrol(route.name);
   await phone.scanCheckpoint(checkpoints[0]);
+  await phone.reportIncident({ title: 'Cut in the fence', photoCount: 2 });
   await phone.restartApp();
   await phone.getButton('Open patrol').click();
   await phone.scanCheckpoint(checkpoints[3]);
@@ -32,7 +33,17 @@ async function loadLatestShift({ client }: TestUser) {
     client,
     path: { id: patrol.assignmentId },
   });
-  return { attendance: attendance.items, patrol, assignmentStatus: assignment.status };
+  const { data: incidents } = await api.listIncidents({ client, query: { patrolId: patrol.id } });
+  return {
+    attendance: attendance.items,
+    patrol,
+    incidents: incidents.items.map(({ photoUrls, ...incident }) => ({
+      ...incident,
+      at: incident.createdAt,
+      photoCount: photoUrls.length,
+    })),
+    assignmentStatus: assignment.status,
+  };
 }
 
 async function waitForAttendanceCount({ client }: TestUser, expectedCount: number): Promise<void> {
@@ -69,15 +80,19 @@ test('a shift worked offline from a cold start gives the same records as online,
 
   await phone.panel.setAirplaneMode(true);
   await workShift(phone, site);
-  await expect(phone.getText('6 items waiting to sync')).toBeVisible();
+  await expect(phone.getText('7 items waiting to sync')).toBeVisible();
   const reconnectedAtMs = Date.now();
   await phone.panel.setAirplaneMode(false);
 
   await waitForAttendanceCount(company.staff, 4);
   const offlineShift = await loadLatestShift(company.staff);
-  expect(offlineShift.patrol).toMatchObject({ status: 'completed', visitedCount: 2 });
+  expect(offlineShift).toMatchObject({
+    patrol: { status: 'completed', visitedCount: 2 },
+    incidents: [{ photoCount: 2 }],
+  });
   expect(maskRunSpecificValues(offlineShift)).toEqual(maskRunSpecificValues(onlineShift));
-  for (const { at, syncedAt } of [...offlineShift.attendance, ...offlineShift.patrol.visits]) {
+  const { attendance, patrol, incidents } = offlineShift;
+  for (const { at, syncedAt } of [...attendance, ...patrol.visits, ...incidents]) {
     expect(Date.parse(at)).toBeLessThan(reconnectedAtMs);
     expect(Date.parse(syncedAt)).toBeGreaterThan(reconnectedAtMs);
   }
