@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Sequence
+from threading import Lock
 from typing import NamedTuple
 
 import shapely
@@ -75,6 +76,9 @@ class Polygon:
         self._ring = polygon.exterior
         self._padded_polygon = polygon.buffer(BOUNDARY_TOLERANCE_M, quad_segs=1)
         shapely.prepare(self._padded_polygon)
+        # GEOS builds the index of a prepared geometry on first use, without the GIL or a lock of
+        # its own. Two threads that do so at once corrupt the heap.
+        self._padded_polygon_lock = Lock()
 
         lng_offsets = [normalize_longitude(vertex.lng - self._origin_lng) for vertex in vertices]
         self.bounds = build_padded_bounds(
@@ -86,7 +90,9 @@ class Polygon:
         return not self._ring.is_simple
 
     def contains_position(self, position: Coordinates) -> bool:
-        return bool(shapely.intersects_xy(self._padded_polygon, *self._project_position(position)))
+        x, y = self._project_position(position)
+        with self._padded_polygon_lock:
+            return bool(shapely.intersects_xy(self._padded_polygon, x, y))
 
     def compute_boundary_distance_m(self, position: Coordinates) -> float:
         return float(self._ring.distance(shapely.Point(self._project_position(position))))
