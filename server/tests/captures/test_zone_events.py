@@ -124,3 +124,14 @@ def test_archived_zone_gives_no_events(admin_client, staff_client, site, shift):
     post_points(staff_client, build_path(datetime.now(UTC), [0, 150, 160]))
 
     assert list_events(admin_client) == []
+
+
+def test_check_in_at_the_instant_of_a_check_out_sets_the_state(staff_client, shift, check_in_at):
+    handover_at = offset_time(check_in_at, minutes=10)
+    post_check_out(staff_client, handover_at)
+    post_check_in(staff_client, handover_at)
+    points = build_path(handover_at, [150, 160])
+
+    post_points(staff_client, points)
+
+    assert list_events(staff_client) == [("exit", points[0]["at"])]

@@ -1,8 +1,8 @@
 import pytest
 from websockets.exceptions import ConnectionClosed, InvalidStatus
 
-from tests.support.builders import build_path, build_zone
-from tests.support.captures import post_points
+from tests.support.builders import build_path, build_zone, offset_time
+from tests.support.captures import post_check_in, post_points
 from tests.support.clients import receive_message
 
 
@@ -46,3 +46,16 @@ def test_logout_closes_the_socket(admin_client):
 
         with pytest.raises(ConnectionClosed, match="1008"):
             receive_message(websocket, "change")
+
+
+def test_points_of_an_ended_shift_send_no_position(admin_client, staff_client, shift, check_in_at):
+    earlier_check_in_at = offset_time(check_in_at, hours=-20)
+    post_check_in(staff_client, earlier_check_in_at)
+    [current_point] = build_path(check_in_at, [20])
+
+    with admin_client.connect_live_socket() as websocket:
+        post_points(staff_client, build_path(earlier_check_in_at, [10]))
+        post_points(staff_client, [current_point])
+        position = receive_message(websocket, "position")["position"]
+
+    assert position["lat"] == current_point["lat"]

@@ -1,15 +1,19 @@
 """Check-in and check-out. Each is judged at its device time, not its receive time."""
 
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import func, select
 
 from beatline.accounts.capture_context import CaptureContext
 from beatline.attendance.models import Attendance, Shift
 from beatline.attendance.schemas import AttendanceCreate
+from beatline.core.clock import MAX_INSTANT
+from beatline.core.database import CompanySession
 from beatline.core.errors import ApiError
 from beatline.core.flags import EvidenceFlag
 from beatline.core.revisions import get_configuration_time, get_revision_at
+from beatline.core.schemas import FixFields
 from beatline.geo.positions import MAX_ACCURACY_M
 from beatline.geo.shapes import is_borderline
 from beatline.media.service import resolve_selfie_url
@@ -42,43 +46,52 @@ def validate_accuracy(accuracy_m: float) -> None:
         raise ApiError(422, "poor_accuracy", message)
 
 
-def compute_auto_end(context: CaptureContext, check_in_at: datetime) -> datetime:
-    next_check_in_at = context.session.scalar(
-        select(func.min(Shift.check_in_at)).where(
-            Shift.user_id == context.user_id, Shift.check_in_at > check_in_at
-        )
+def find_next_check_in_time(session: CompanySession, user_id: UUID, at: datetime) -> datetime:
+    """Return the time of the user's first check-in after `at`, or `MAX_INSTANT` without one."""
+    statement = select(func.min(Shift.check_in_at)).where(
+        Shift.user_id == user_id, Shift.check_in_at > at
     )
-    max_length_end_at = check_in_at + timedelta(hours=context.company.max_shift_hours)
-    deadlines = (max_length_end_at, next_check_in_at, context.deactivated_at)
-    return min(deadline for deadline in deadlines if deadline is not None)
+    return session.scalar(statement) or MAX_INSTANT
+
+
+def compute_auto_end(context: CaptureContext, check_in_at: datetime) -> datetime:
+    return min(
+        check_in_at + timedelta(hours=context.company.max_shift_hours),
+        find_next_check_in_time(context.session, context.user_id, check_in_at),
+        context.deactivated_at or MAX_INSTANT,
+    )
+
+
+def assign_shift(attendance: Attendance, shift: Shift, configuration_at: datetime) -> None:
+    """Set the fields that depend on the shift's site as it was at `configuration_at`."""
+    site_revision = get_revision_at(shift.site.revisions, configuration_at)
+    site_shape = site_revision.build_shape()
+    fix = FixFields.model_validate(attendance)
+    flags = attendance.flags - {EvidenceFlag.BORDERLINE, EvidenceFlag.STALE_CONFIGURATION}
+    if is_borderline(site_shape, fix, fix.accuracy_m):
+        flags.add(EvidenceFlag.BORDERLINE)
+    if site_revision.valid_until <= attendance.at:
+        flags.add(EvidenceFlag.STALE_CONFIGURATION)
+    attendance.shift_id = shift.id
+    attendance.zone_id = shift.site_id
+    attendance.inside_zone = site_shape.contains_position(fix)
+    attendance.flags = flags
 
 
 def add_attendance(context: CaptureContext, body: AttendanceCreate, shift: Shift) -> Attendance:
-    configuration_at = get_configuration_time(body.at, body.snapshot_at)
-    site_revision = get_revision_at(shift.site.revisions, configuration_at)
-    site_shape = site_revision.build_shape()
-
-    flags = context.build_flags(body.mocked)
-    if is_borderline(site_shape, body, body.accuracy_m):
-        flags.add(EvidenceFlag.BORDERLINE)
-    if site_revision.valid_until <= body.at:
-        flags.add(EvidenceFlag.STALE_CONFIGURATION)
-
     attendance = Attendance(
         id=body.id,
         user_id=context.user_id,
-        shift_id=shift.id,
-        zone_id=shift.site_id,
         type=body.type,
         at=body.at,
         lat=body.lat,
         lng=body.lng,
         accuracy_m=body.accuracy_m,
         selfie_id=resolve_selfie_url(context, body.selfie_url),
-        inside_zone=site_shape.contains_position(body),
-        flags=flags,
+        flags=context.build_flags(body.mocked),
         synced_at=context.received_at,
     )
+    assign_shift(attendance, shift, get_configuration_time(body.at, body.snapshot_at))
     context.session.add(attendance)
     context.session.flush()
     context.session.queue_change("attendance", "live")

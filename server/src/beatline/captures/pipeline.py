@@ -5,20 +5,20 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated, Generic
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from fastapi import Depends, Header, Response
+from sqlalchemy.exc import IntegrityError
 
 from beatline.accounts.caller import AccountInactiveError, Caller
 from beatline.accounts.capture_context import CaptureContext, lock_uploader
 from beatline.accounts.dependencies import UploadCaller
 from beatline.accounts.ownership import UserRecordT, find_replayed_user_record
-from beatline.captures.timeline import ingest_points
+from beatline.captures.timeline import ingest_capture_fix
 from beatline.core.clock import get_current_time
 from beatline.core.errors import ApiError
 from beatline.core.schemas import FixFields, Instant
 from beatline.core.validation import SchemaT
-from beatline.tracking.schemas import LocationPointCreate
 
 
 @dataclass(frozen=True)
@@ -89,13 +89,7 @@ def validate_capture_time(context: CaptureContext, capture: Capture[UserRecordT]
         raise ApiError(422, "future_capture", message)
 
 
-def build_capture_point(at: datetime, fix: FixFields) -> LocationPointCreate:
-    return LocationPointCreate(
-        id=uuid4(), at=at, lat=fix.lat, lng=fix.lng, accuracy_m=fix.accuracy_m, mocked=fix.mocked
-    )
-
-
-def process_capture(
+def store_capture(
     upload: Upload, capture: Capture[UserRecordT], response_type: type[SchemaT]
 ) -> SchemaT:
     with begin_capture(upload) as context:
@@ -106,10 +100,20 @@ def process_capture(
         validate_capture_time(context, capture)
         record = capture.apply_rule(context)
         if capture.fix:
-            ingest_points(context, [build_capture_point(capture.at, capture.fix)])
+            ingest_capture_fix(context, capture.at, capture.fix)
         context.session.flush()
 
         if record.id != capture.id:
             # The rule kept an earlier record instead of creating one.
             upload.response.status_code = 200
         return response_type.model_validate(record)
+
+
+def process_capture(
+    upload: Upload, capture: Capture[UserRecordT], response_type: type[SchemaT]
+) -> SchemaT:
+    try:
+        return store_capture(upload, capture, response_type)
+    except IntegrityError:
+        # Another user's request committed the same id first. The replay check now finds it.
+        return store_capture(upload, capture, response_type)

@@ -1,10 +1,13 @@
 """Stores a user's fixes and updates everything that is derived from them."""
 
 from collections.abc import Sequence
+from datetime import datetime
+from uuid import uuid4
 
 from beatline.accounts.capture_context import CaptureContext
 from beatline.attendance.models import Shift
 from beatline.core.database import CompanySession
+from beatline.core.schemas import FixFields
 from beatline.geo.positions import Fix
 from beatline.patrols.timeline import update_patrols, update_timeline_ends
 from beatline.tracking.models import ShiftTrack
@@ -81,6 +84,13 @@ def ingest_points(
         duplicate_count=len(accepted_points) - len(new_points),
         discarded_count=len(points) - len(accepted_points),
     )
+
+
+def ingest_capture_fix(context: CaptureContext, at: datetime, fix: FixFields) -> None:
+    point = LocationPointCreate(
+        id=uuid4(), at=at, lat=fix.lat, lng=fix.lng, accuracy_m=fix.accuracy_m, mocked=fix.mocked
+    )
+    ingest_points(context, [point])
 
 
 def apply_shift_end(session: CompanySession, shift: Shift) -> None:

@@ -77,12 +77,12 @@ def load_fixes(
 
 
 def delete_points(
-    session: CompanySession, user_id: UUID, after_at: datetime, last_at: datetime
+    session: CompanySession, user_id: UUID, after_at: datetime, before_at: datetime
 ) -> None:
     session.execute(
         delete(LocationPoint).where(
             LocationPoint.user_id == user_id,
             LocationPoint.at > after_at,
-            LocationPoint.at <= last_at,
+            LocationPoint.at < before_at,
         )
     )

@@ -9,6 +9,7 @@ from sqlalchemy.orm import aliased, contains_eager
 
 from beatline.accounts.capture_context import CaptureContext
 from beatline.attendance.models import Shift
+from beatline.attendance.service import find_next_check_in_time
 from beatline.core.clock import MIN_INSTANT
 from beatline.core.column_types import BinaryUuid, UtcDateTime
 from beatline.core.database import CompanySession
@@ -49,17 +50,19 @@ TRACKS_QUERY = build_tracks_query()
 
 
 def create_track(session: CompanySession, shift: Shift, check_in_fix: FixFields) -> None:
-    session.add(
-        ShiftTrack(
-            shift_id=shift.id,
-            last_point_at=MIN_INSTANT,
-            zone_state=ZoneState(),
-            position_at=min(shift.check_in_at, shift.synced_at),
-            lat=check_in_fix.lat,
-            lng=check_in_fix.lng,
-            accuracy_m=check_in_fix.accuracy_m,
-        )
+    track = ShiftTrack(
+        shift=shift,
+        last_point_at=MIN_INSTANT,
+        zone_state=ZoneState(),
+        position_at=min(shift.check_in_at, shift.synced_at),
+        lat=check_in_fix.lat,
+        lng=check_in_fix.lng,
+        accuracy_m=check_in_fix.accuracy_m,
     )
+    session.add(track)
+    # Adjacent shifts share the point at the instant where one ends and the next starts.
+    if load_fixes(session, shift.user_id, shift.check_in_at, shift.ends_at):
+        rebuild_track(session, track)
 
 
 def find_tracks(
@@ -99,7 +102,8 @@ def truncate_track(session: CompanySession, shift: Shift) -> None:
     track = session.get_one(ShiftTrack, shift.id)
     if track.last_point_at <= shift.ends_at:
         return
-    delete_points(session, shift.user_id, shift.ends_at, track.last_point_at)
+    next_check_in_at = find_next_check_in_time(session, shift.user_id, shift.check_in_at)
+    delete_points(session, shift.user_id, shift.ends_at, next_check_in_at)
     last_fix = rebuild_track(session, track)[-1]
     set_position(track, last_fix, min(last_fix.at, track.position_at))
 
@@ -132,4 +136,5 @@ def update_live_position(
     set_position(track, point, position_at)
     if point.battery is not None:
         track.battery = point.battery
-    context.session.queue_message(PositionMessage(position=build_live_position(track)))
+    if track.shift.ends_at > context.received_at:
+        context.session.queue_message(PositionMessage(position=build_live_position(track)))
