@@ -3,9 +3,10 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from beatline.patrols.alerts import raise_missed_patrol_alerts
-from tests.support.builders import build_assignment, get_past_time
+from tests.support.builders import get_past_time
 from tests.support.captures import post_patrol_start
 from tests.support.privacy import delete_user
+from tests.support.reports import assign_route
 
 
 @pytest.fixture
@@ -36,15 +37,13 @@ def test_concurrent_scans_raise_one_alert(database, admin_client, assignment):
     assert [len(alerts) for alerts in results] == [1, 1, 1, 1]
 
 
-@pytest.mark.parametrize("end_age_minutes", [-1, 61])
-def test_window_that_did_not_end_in_the_last_hour_raises_no_alert(
-    database, admin_client, staff_client, route, end_age_minutes
+@pytest.mark.parametrize(("end_age_hours", "expected_count"), [(-0.1, 0), (47, 1), (49, 0)])
+def test_only_a_window_that_ended_in_the_last_48_hours_raises_an_alert(
+    database, admin_client, staff_client, route, end_age_hours, expected_count
 ):
-    starts_at = get_past_time(minutes=60 + end_age_minutes)
-    body = build_assignment(route, staff_client.user_id, starts_at)
-    admin_client.create_record("/assignments", body)
+    assign_route(admin_client, staff_client, route, get_past_time(hours=1 + end_age_hours))
 
-    assert scan_for_alerts(database, admin_client) == []
+    assert len(scan_for_alerts(database, admin_client)) == expected_count
 
 
 def test_started_assignment_raises_no_alert(database, admin_client, patrol):

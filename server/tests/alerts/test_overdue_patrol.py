@@ -53,10 +53,14 @@ def test_patrol_that_ended_on_time_raises_no_alert(
     assert scan_for_alerts(database, admin_client) == []
 
 
-def test_patrol_abandoned_over_an_hour_ago_raises_no_alert(database, admin_client, patrol, clock):
-    clock.shift(timedelta(hours=3))
+@pytest.mark.parametrize(("upload_delay_hours", "expected_count"), [(12, 1), (49, 0)])
+def test_overdue_patrol_raises_an_alert_if_uploaded_within_48_hours(
+    database, admin_client, staff_client, patrol, due_at, clock, upload_delay_hours, expected_count
+):
+    clock.shift(timedelta(hours=upload_delay_hours))
+    post_patrol_end(staff_client, patrol, offset_time(due_at, minutes=5))
 
-    assert scan_for_alerts(database, admin_client) == []
+    assert len(scan_for_alerts(database, admin_client)) == expected_count
 
 
 def test_patrol_that_is_still_uploading_raises_no_alert(

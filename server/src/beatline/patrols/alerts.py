@@ -19,8 +19,9 @@ from beatline.patrols.assignment_status import ASSIGNMENT_STATUS
 from beatline.patrols.models import Patrol
 from beatline.schedules.models import Assignment, AssignmentStatus
 
-# A window or patrol that ended longer ago raises no alert. Reports still count it.
-LOOKBACK_PERIOD = timedelta(hours=1)
+# Covers a shift that is uploaded a day late, and an outage of the worker. A window or patrol that
+# ended longer ago raises no alert. Reports still count it.
+LOOKBACK_PERIOD = timedelta(hours=48)
 
 
 def build_alert_exists(alert_type: AlertType, link: ColumnElement[bool]) -> ColumnElement[bool]:
@@ -33,6 +34,7 @@ def select_unalerted_missed_assignments() -> Select[Assignment]:
         select(Assignment)
         .outerjoin(Patrol, Patrol.assignment_id == Assignment.id)
         .where(Assignment.ends_at.between(now - LOOKBACK_PERIOD, now))
+        .where(~Assignment.is_started_in_time)
         .where(ASSIGNMENT_STATUS == AssignmentStatus.MISSED)
         .where(~build_alert_exists(AlertType.MISSED_PATROL, Alert.assignment_id == Assignment.id))
     )

@@ -56,7 +56,7 @@ class Patrol(UserRecord):
     __tablename__ = "patrols"
     __table_args__ = (
         Index(None, "company_id", "started_at"),
-        Index(None, "company_id", "abandon_at"),
+        Index(None, "company_id", "abandon_at", "due_at"),
         Index(None, "user_id", "started_at"),
         # Covers the efficiency report, which then reads no table rows for its sums.
         Index(

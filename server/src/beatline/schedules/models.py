@@ -70,7 +70,7 @@ class Assignment(UserRecord):
     __tablename__ = "assignments"
     __table_args__ = (
         Index(None, "company_id", "starts_at"),
-        Index(None, "company_id", "ends_at"),
+        Index(None, "company_id", "ends_at", "is_started_in_time"),
         Index(None, "company_id", "is_started_in_time", "starts_at"),
         Index(None, "user_id", "starts_at"),
         Index(None, "schedule_id", "ends_at"),

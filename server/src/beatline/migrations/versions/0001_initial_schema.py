@@ -919,9 +919,9 @@ def upgrade() -> None:
         mysql_engine="InnoDB",
     )
     op.create_index(
-        op.f("ix_assignments_company_id_ends_at"),
+        op.f("ix_assignments_company_id_ends_at_is_started_in_time"),
         "assignments",
-        ["company_id", "ends_at"],
+        ["company_id", "ends_at", "is_started_in_time"],
         unique=False,
     )
     op.create_index(
@@ -1012,9 +1012,9 @@ def upgrade() -> None:
         mysql_engine="InnoDB",
     )
     op.create_index(
-        op.f("ix_patrols_company_id_abandon_at"),
+        op.f("ix_patrols_company_id_abandon_at_due_at"),
         "patrols",
-        ["company_id", "abandon_at"],
+        ["company_id", "abandon_at", "due_at"],
         unique=False,
     )
     op.create_index(
