@@ -61,7 +61,7 @@ def test_role_defaults_to_staff(admin_client):
         ("1.23E+11,Ines Vale,Officer,Gate", "shortened the Employee ID"),
         ("007,#N/A,Officer,Gate", "Name shows the formula error #N/A."),
         (f"{VALID_LINE},Chief", "Role “Chief” is unknown."),
-        (f"{VALID_LINE},,ask reception", "Work phone “ask reception” is not a phone number."),
+        (f"{VALID_LINE},,{'5' * 41}", "Work phone is longer than 40 characters."),
         ("007,Vale, Ines,Officer,Gate,Staff,112", "more values than the header"),
     ],
 )

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.builders import build_user
 from tests.support.clients import read_error, read_json
 
@@ -55,3 +57,17 @@ def test_search_treats_wildcards_as_text(admin_client):
     users = admin_client.list_items("/users", search="%")
 
     assert [user["name"] for user in users] == ["Cover 100%"]
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("phoneWork", "020 7946 0123 ext. 204"),
+        ("email", "control@plant.local"),
+        ("email", "control@staging.test"),
+    ],
+)
+def test_internal_contact_details_are_stored(admin_client, field, value):
+    user = admin_client.create_record("/users", build_user(**{field: value}))
+
+    assert user[field] == value

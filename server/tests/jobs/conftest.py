@@ -14,6 +14,6 @@ def smtp_server():
 @pytest.fixture
 def admin_address(admin_client):
     """Gives the user of `admin_client` an email address."""
-    address = f"{uuid4().hex}@example.com"
+    address = f"{uuid4().hex}@control.test"
     read_json(admin_client.patch(f"/users/{admin_client.user_id}", json={"email": address}))
     return address

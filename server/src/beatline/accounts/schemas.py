@@ -1,17 +1,19 @@
 import re
 from datetime import datetime
+from functools import cache
 from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, EmailStr, Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from beatline.accounts.models import Role, UserStatus
 from beatline.accounts.tile_urls import validate_tile_url
+from beatline.core.email_addresses import EmailAddress
 from beatline.core.pagination import PageQuery
 from beatline.core.schemas import Name, Schema, ShortText
 
-# A number becomes a tel: link, so it admits no letters and no dialling commands such as * or #.
+# The phone app dials this number, so it admits no letters and no commands such as * or #.
 PHONE_NUMBER_PATTERN = re.compile(r"\(?\+?[ (]*([0-9][ ()./-]*){2,}")
 
 
@@ -24,18 +26,20 @@ def validate_phone_number(phone_number: str) -> str:
     return phone_number
 
 
+@cache
+def load_timezone_names() -> set[str]:
+    return available_timezones() - {"Factory", "localtime"}
+
+
 def validate_timezone(timezone: str) -> str:
-    if timezone not in available_timezones() - {"Factory", "localtime"}:
+    if timezone not in load_timezone_names():
         raise ValueError(f"must be an IANA time zone such as Europe/London, got {timezone!r}")
     return timezone
 
 
 Identifier = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=64)]
-PhoneNumber = Annotated[
-    str,
-    StringConstraints(strip_whitespace=True, max_length=40),
-    AfterValidator(validate_phone_number),
-]
+PhoneText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=40)]
+PhoneNumber = Annotated[PhoneText, AfterValidator(validate_phone_number)]
 Timezone = Annotated[Identifier, AfterValidator(validate_timezone)]
 TileUrl = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=500), AfterValidator(validate_tile_url)
@@ -49,8 +53,8 @@ class UserFields(Schema):
     role: Role
     job_title: ShortText
     department: ShortText
-    phone_work: PhoneNumber | None = None
-    email: EmailStr | None = None
+    phone_work: PhoneText | None = None
+    email: EmailAddress | None = None
 
 
 class UserCreate(UserFields):
@@ -63,8 +67,8 @@ class UserUpdate(Schema):
     role: Role | None = None
     job_title: ShortText | None = None
     department: ShortText | None = None
-    phone_work: PhoneNumber | None = None
-    email: EmailStr | None = None
+    phone_work: PhoneText | None = None
+    email: EmailAddress | None = None
 
 
 class UserQuery(PageQuery):

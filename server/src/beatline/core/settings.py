@@ -3,10 +3,12 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import EmailStr, Field, HttpUrl, RedisDsn, SecretStr, ValidationInfo, field_validator
+from pydantic import Field, HttpUrl, RedisDsn, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
+
+from beatline.core.email_addresses import EmailAddress
 
 PACKAGED_DASHBOARD_DIRECTORY = Path(__file__).parent.parent / "dashboard"
 
@@ -44,7 +46,7 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str = ""
     smtp_password: SecretStr = SecretStr("")
-    smtp_from: EmailStr | None = None
+    smtp_from: EmailAddress | None = None
 
     @field_validator("smtp_from")
     @classmethod

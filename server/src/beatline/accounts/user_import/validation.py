@@ -73,8 +73,6 @@ def describe_field_error(error: ErrorDetails, values: dict[Column, str]) -> str:
         return f"{column} is longer than {error['ctx']['max_length']} characters."
     if column is Column.ROLE:
         return f"Role “{value}” is unknown. Use Staff or Admin, or leave it empty."
-    if column is Column.WORK_PHONE:
-        return f"Work phone “{value}” is not a phone number. Use digits, as in +44 20 7946 0123."
     return f"{column} “{value}” is not valid."
 
 
