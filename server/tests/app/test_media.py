@@ -1,3 +1,6 @@
+from uuid import UUID
+
+from beatline.media.storage import get_media_path
 from tests.support.builders import build_jpeg, generate_id
 from tests.support.clients import read_error, read_json
 
@@ -44,3 +47,10 @@ def test_truncated_jpeg_is_rejected(staff_client):
     response = staff_client.upload_media("selfie", build_jpeg(640, 480)[:-500])
 
     assert read_error(response) == (422, "validation_error")
+
+
+def test_media_whose_file_is_missing_is_not_found(settings, staff_client):
+    media = read_json(staff_client.upload_media("selfie", build_jpeg()), 201)
+    get_media_path(settings, staff_client.company.id, UUID(media["id"])).unlink()
+
+    assert read_error(staff_client.get(media["url"])) == (404, "not_found")

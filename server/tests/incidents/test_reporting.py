@@ -1,5 +1,9 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
+
 import pytest
 
+from beatline.incidents import service
 from tests.support.builders import get_past_time, parse_time
 from tests.support.clients import read_error, read_json
 from tests.support.incidents import build_incident, upload_photo
@@ -106,3 +110,30 @@ def test_user_filter_selects_the_reporter(admin_client, staff_client, other_staf
     other_staff_client.create_record("/incidents", build_incident())
 
     assert admin_client.list_items("/incidents", userId=staff_client.user_id) == [incident]
+
+
+def test_incident_takes_the_company_of_the_session(staff_client, other_admin_client):
+    body = build_incident(companyId=other_admin_client.company.id)
+
+    incident = staff_client.create_record("/incidents", body)
+
+    assert incident["companyId"] == str(staff_client.company.id)
+
+
+def test_concurrent_use_of_one_id_by_two_users_conflicts(
+    staff_client, other_staff_client, monkeypatch
+):
+    barrier = Barrier(2, timeout=30)
+
+    def wait_for_both_replay_checks(*_):
+        barrier.wait()
+        return []
+
+    monkeypatch.setattr(service, "resolve_photo_urls", wait_for_both_replay_checks)
+    body = build_incident()
+    clients = [staff_client, other_staff_client]
+
+    with ThreadPoolExecutor() as executor:
+        responses = executor.map(lambda client: client.post("/incidents", json=body), clients)
+
+    assert sorted(response.status_code for response in responses) == [201, 409]

@@ -108,3 +108,11 @@ def test_counts_cover_only_the_callers_company(admin_client, other_admin_client,
     counts = admin_client.get_json("/issues/counts")
 
     assert counts == {"open": 0, "assigned": 1, "resolved": 0, "closed": 0}
+
+
+def test_id_of_another_users_incident_conflicts(admin_client, staff_client):
+    incident = staff_client.create_record("/incidents", build_incident())
+
+    response = admin_client.post("/issues", json=build_issue(id=incident["id"]))
+
+    assert read_error(response) == (409, "id_conflict")

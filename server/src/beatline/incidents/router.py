@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Response
 
 from beatline.accounts.dependencies import ActiveCaller, AdminCaller
 from beatline.core.pagination import Page
-from beatline.core.records import create_record_once
+from beatline.core.records import IdConflictError, create_record_once
 from beatline.incidents import queries, triage
 from beatline.incidents.access import get_readable_comment, get_readable_incident
 from beatline.incidents.models import Incident
@@ -48,6 +48,8 @@ def create_issue(body: IssueCreate, caller: AdminCaller, response: Response) -> 
             response,
             lambda: triage.create_issue(session, caller.user.id, body),
         )
+        if incident.reporter_id != caller.user.id:
+            raise IdConflictError(body.id)
         return IncidentResponse.model_validate(incident)
 
 

@@ -86,6 +86,7 @@ class IncidentQuery(SiteRecordQuery):
 
 class IncidentResponse(Schema):
     id: UUID
+    company_id: UUID
     category: IncidentCategory
     severity: IncidentSeverity
     title: str

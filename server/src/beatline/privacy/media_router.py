@@ -5,6 +5,7 @@ from fastapi.responses import FileResponse
 
 from beatline.accounts.dependencies import ActiveCaller
 from beatline.core.dependencies import AppSettings
+from beatline.core.errors import NotFoundError
 from beatline.media.storage import get_media_path
 from beatline.privacy.media_access import get_readable_media
 
@@ -19,8 +20,11 @@ router = APIRouter(prefix="/media", tags=["media"])
 def download_media(id: UUID, caller: ActiveCaller, settings: AppSettings) -> FileResponse:
     with caller.begin_transaction() as session:
         media = get_readable_media(session, caller, id)
+    media_path = get_media_path(settings, media.company_id, media.id)
+    if not media_path.is_file():
+        raise NotFoundError("The file of Media", media.id)
     return FileResponse(
-        get_media_path(settings, media.company_id, media.id),
+        media_path,
         media_type=media.content_type,
         headers={"Cache-Control": "private, no-store"},
     )
