@@ -1,4 +1,5 @@
 export * from './captures';
 export * from './FakeApi';
+export * from './history';
 export * from './records';
 export * from './TestPhone';

@@ -23,6 +23,10 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return runAction(() => void fireEvent.press(getButton(name)));
 }
 
+export function selectRadio(name: string) {
+  return runAction(() => fireEvent.press(screen.getByRole('radio', { name })));
+}
+
 export function fillField(label: string, text: string): Promise<void> {
   return runAction(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
