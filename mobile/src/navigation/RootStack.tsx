@@ -10,6 +10,7 @@ import { AttendanceDetailScreen } from '../screens/history/AttendanceDetailScree
 import { IncidentLocationScreen } from '../screens/incidents/IncidentLocationScreen';
 import { IncidentPhotoScreen } from '../screens/incidents/IncidentPhotoScreen';
 import { ReportIncidentScreen } from '../screens/incidents/ReportIncidentScreen';
+import { IssueCommentScreen } from '../screens/issues/IssueCommentScreen';
 import { IssueDetailScreen } from '../screens/issues/IssueDetailScreen';
 import { ActivePatrolScreen } from '../screens/patrol/ActivePatrolScreen';
 import { EndPatrolScreen } from '../screens/patrol/EndPatrolScreen';
@@ -51,6 +52,7 @@ export function RootStack(): ReactElement {
         options={EDGE_SWIPE_OPTIONS}
       />
       <Stack.Screen name="IssueDetail" component={IssueDetailScreen} />
+      <Stack.Screen name="IssueComment" component={IssueCommentScreen} />
       <Stack.Screen name="AttendanceDetail" component={AttendanceDetailScreen} />
       <Stack.Screen
         name="PatrolDetail"

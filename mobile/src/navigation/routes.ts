@@ -40,6 +40,7 @@ export type RootStackParams = {
   IncidentPhoto: undefined;
   IncidentLocation: undefined;
   IssueDetail: { issueId: string };
+  IssueComment: { issue: { id: string; title: string }; isResolution: boolean };
   AttendanceDetail: { attendanceId: string };
   PatrolDetail: { patrolId: string };
   PhotoViewer: { photos: LabelledPhoto[]; initialIndex: number };

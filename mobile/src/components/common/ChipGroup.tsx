@@ -42,7 +42,7 @@ export function ChipGroup<Value extends string>({
             style={styles.touchTarget}
           >
             <View style={[styles.chip, isSelected && styles.selected]}>
-              {option.icon && <Icon name={option.icon} size={18} color={color} />}
+              {option.icon && <Icon name={option.icon} size={16} color={color} />}
               <AppText color={color} style={styles.label}>
                 {option.label}
               </AppText>
@@ -55,19 +55,21 @@ export function ChipGroup<Value extends string>({
 }
 
 const useStyles = createStyleHook(colors => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   touchTarget: { minHeight: sizes.touchTarget, maxWidth: '100%', paddingVertical: spacing.xs },
   chip: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 14,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: 11,
     borderWidth: 1,
     borderColor: colors.controlBorder,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  label: { flexShrink: 1, fontWeight: '500' },
+  label: { flexShrink: 1, fontSize: 14, fontWeight: '500' },
 }));

@@ -8,7 +8,7 @@ const NOTICES = {
   pending: {
     tone: 'warning',
     icon: 'cloud-upload',
-    message: 'Saved on this phone. It will send by itself.',
+    message: 'Saved. It will send by itself.',
   },
   rejected: {
     tone: 'danger',

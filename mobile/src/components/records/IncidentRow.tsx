@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
 
-import {
-  CATEGORY_APPEARANCES,
-  SEVERITY_APPEARANCES,
-  STATUS_APPEARANCES,
-} from '../../formatting/incidents';
+import { CATEGORY_APPEARANCES, SEVERITY_APPEARANCES } from '../../formatting/incidents';
 import { formatCount } from '../../formatting/quantities';
 import { formatTime } from '../../formatting/time';
 import { useRootNavigation } from '../../navigation/routes';
 import type { IncidentRecord } from '../../services/records/incidents';
-import { Badge, ListRow, type RowPosition } from '../common';
-import { DeliveryBadge } from './DeliveryBadge';
+import { ListRow, type RowPosition } from '../common';
+import { IncidentStatusBadge } from './IncidentStatusBadge';
 
 /** One of the user's own reports, in a list that is grouped by day. */
 export function IncidentRow({
@@ -30,13 +26,7 @@ export function IncidentRow({
       tone={severity.tone}
       title={record.title}
       subtitle={details.join(' · ')}
-      trailing={
-        record.deliveryStatus === 'acknowledged' ? (
-          <Badge {...STATUS_APPEARANCES[record.status]} />
-        ) : (
-          <DeliveryBadge status={record.deliveryStatus} />
-        )
-      }
+      trailing={<IncidentStatusBadge incident={record} />}
       onPress={() => navigation.navigate('IssueDetail', { issueId: record.id })}
     />
   );

@@ -1,56 +1,81 @@
-import { useRef, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 
 import { useIssueDetail } from '../../api/issues';
 import {
-  Badge,
+  Button,
+  ButtonRow,
   Screen,
   ScreenHeader,
   ScreenScrollView,
   SectionHeader,
 } from '../../components/common';
-import { DeliveryBadge } from '../../components/records/DeliveryBadge';
 import { DeliveryBanner } from '../../components/records/DeliveryBanner';
+import { IncidentStatusBadge } from '../../components/records/IncidentStatusBadge';
 import { RecordPlaceholderScreen } from '../../components/records/RecordPlaceholderScreen';
-import { STATUS_APPEARANCES } from '../../formatting/incidents';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useUser } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../navigation/routes';
+import { isUnresolved } from '../../services/records/incidents';
 import { ActivityList } from './ActivityList';
-import { IssueActions } from './IssueActions';
 import { IssueSummary } from './IssueSummary';
 
-export function IssueDetailScreen({ route }: RootScreenProps<'IssueDetail'>): ReactElement {
+export function IssueDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'IssueDetail'>): ReactElement {
   const { issue, ...request } = useIssueDetail(route.params.issueId);
   const user = useUser();
   const refreshControl = useRefreshControl();
   const scrollViewRef = useRef<ScrollView>(null);
+  const isCommentingRef = useRef(false);
 
-  function scrollToLatestActivity(): void {
-    requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
-  }
+  useFocusEffect(
+    useCallback(() => {
+      if (isCommentingRef.current) {
+        isCommentingRef.current = false;
+        requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+      }
+    }, []),
+  );
 
   if (issue === null) {
     return <RecordPlaceholderScreen title="Issue" request={request} />;
   }
-  const { deliveryStatus } = issue;
+  const { id, title, deliveryStatus } = issue;
+  const isAssignee = issue.assigneeId === user.id;
+
+  function openCommentScreen(isResolution: boolean): void {
+    isCommentingRef.current = true;
+    navigation.navigate('IssueComment', { issue: { id, title }, isResolution });
+  }
+
   return (
     <Screen
       footer={
         deliveryStatus !== 'rejected' && (
-          <IssueActions issue={issue} onRecorded={scrollToLatestActivity} />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon="chat-bubble-outline"
+              label="Add comment"
+              onPress={() => openCommentScreen(false)}
+            />
+            {isAssignee && isUnresolved(issue) && (
+              <Button
+                icon="task-alt"
+                label="Mark resolved"
+                onPress={() => openCommentScreen(true)}
+              />
+            )}
+          </ButtonRow>
         )
       }
     >
       <ScreenHeader
-        title={issue.assigneeId === user.id ? 'Issue' : 'Your report'}
-        trailing={
-          deliveryStatus === 'acknowledged' ? (
-            <Badge {...STATUS_APPEARANCES[issue.status]} />
-          ) : (
-            <DeliveryBadge status={deliveryStatus} />
-          )
-        }
+        title={isAssignee ? 'Issue' : 'Your report'}
+        trailing={<IncidentStatusBadge incident={issue} />}
       />
       <ScreenScrollView ref={scrollViewRef} refreshControl={refreshControl}>
         <DeliveryBanner status={deliveryStatus} />

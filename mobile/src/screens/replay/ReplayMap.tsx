@@ -13,7 +13,7 @@ import { spacing } from '../../theme';
 /** The path is drawn in segments of this many steps, so that a frame redraws only the last one. */
 const SEGMENT_STEP_COUNT = 100;
 const MARGIN_M = 30;
-const PADDING = { top: spacing.md, right: spacing.md, bottom: spacing.md, left: spacing.md };
+const PADDING = { top: spacing.md, right: spacing.lg, bottom: spacing.md, left: spacing.lg };
 
 interface ReplayMapProps {
   path: TimedFix[];

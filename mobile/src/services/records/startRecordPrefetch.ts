@@ -1,6 +1,8 @@
 import type { Unsubscribe } from '../../device/system';
 import { filterByStatus, type OutboxItem } from '../outbox/items';
+import { ignoreFailure } from '../scheduling/ignoreFailure';
 import type { UserSession } from '../session/UserSession';
+import { isUnresolved } from './incidents';
 import {
   buildAccountRequestsQuery,
   buildIncidentsQuery,
@@ -9,6 +11,9 @@ import {
   buildWeekSummaryQuery,
   type ListQuery,
 } from './queries';
+
+/** Bounds the use of mobile data, since a photo can take 2 MB. */
+const MAX_PREFETCHED_PHOTO_COUNT = 3;
 
 interface PrefetchTarget {
   /** The captures that change the query's result. */
@@ -45,6 +50,14 @@ function listTargets(session: UserSession): PrefetchTarget[] {
   ];
 }
 
+function prefetchIssuePhotos({ snapshot, images }: UserSession): void {
+  (snapshot.current?.assignedIssues ?? [])
+    .filter(isUnresolved)
+    .flatMap(issue => issue.photoUrls.slice(0, 1))
+    .slice(0, MAX_PREFETCHED_PHOTO_COUNT)
+    .forEach(url => ignoreFailure(images.getImageUri(url)));
+}
+
 /**
  * Downloads the user's latest records before a screen asks for them. Otherwise a capture that has
  * left the outbox would be missing from a history that is first opened offline.
@@ -71,9 +84,11 @@ export function startRecordPrefetch(session: UserSession): Unsubscribe {
     session.snapshot.store.subscribe(({ error }) => {
       if (error === null) {
         [...failedTargets].forEach(prefetchTarget);
+        prefetchIssuePhotos(session);
       }
     }),
   ];
   targets.forEach(prefetchTarget);
+  prefetchIssuePhotos(session);
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

@@ -61,6 +61,17 @@ test('Home lists the unresolved issues, most severe first', async () => {
   expect(titles).toEqual(['Fault C', 'Fault A']);
 });
 
+test("an open issue's first photo is downloaded before the issue is opened", async () => {
+  const phone = new TestPhone();
+  const downloadFile = jest.spyOn(phone.adapters.imageFiles, 'downloadFile').mockResolvedValue();
+  phone.api.snapshot.assignedIssues = [buildIssue({ photoUrls: ['/media/1', '/media/2'] })];
+  await phone.signIn();
+
+  await renderApp(phone);
+
+  expect(downloadFile.mock.calls.map(([url]) => new URL(url).pathname)).toEqual(['/media/1']);
+});
+
 test('a comment made offline is shown at once as waiting', async () => {
   await openIssueOffline();
 
@@ -98,7 +109,7 @@ test('an unsent comment survives leaving the issue', async () => {
   await openIssueOffline();
   await pressButton('Add comment');
   await fillField('Comment', 'Lamp');
-  await pressButton('Cancel');
+  await pressButton('Close');
   await pressButton('Back');
 
   await pressButton(/Floodlight out/);
