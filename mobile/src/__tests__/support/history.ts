@@ -91,6 +91,7 @@ export function buildIssue(fields: Partial<IncidentDetailResponse> = {}): Incide
     ...SITE_FIELDS,
     ...SITE_CENTER,
     id: 'issue-1',
+    companyId: FIRST_USER.companyId,
     category: 'equipment',
     severity: 'medium',
     title: 'Floodlight out',
@@ -115,7 +116,7 @@ export function buildIssue(fields: Partial<IncidentDetailResponse> = {}): Incide
   };
 }
 
-function buildPage(items: unknown[], query: URLSearchParams) {
+function buildPage(items: unknown[], query: URLSearchParams): object {
   const startIndex = Number(query.get('cursor'));
   const endIndex = startIndex + Number(query.get('limit'));
   return {
@@ -125,7 +126,9 @@ function buildPage(items: unknown[], query: URLSearchParams) {
 }
 
 /** Signs in to an API that answers `GET path` with `bodiesByPath[path]`. An array is paged. */
-export async function createPhoneWithRecords(bodiesByPath: Record<string, object>) {
+export async function createPhoneWithRecords(
+  bodiesByPath: Record<string, object>,
+): Promise<TestPhone> {
   const phone = new TestPhone();
   phone.api.onRequest = ({ method, path, query }) => {
     const body = method === 'GET' ? bodiesByPath[path] : undefined;

@@ -23,7 +23,7 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return runAction(() => void fireEvent.press(getButton(name)));
 }
 
-export function selectRadio(name: string) {
+export function selectRadio(name: string): Promise<void> {
   return runAction(() => fireEvent.press(screen.getByRole('radio', { name })));
 }
 

@@ -48,6 +48,7 @@ export function ReplayMap({
   const position = interpolatePosition(path, timeMs);
   const completedSegmentCount = Math.floor(Math.max(fixIndex, 0) / SEGMENT_STEP_COUNT);
   const latestFixes = path.slice(completedSegmentCount * SEGMENT_STEP_COUNT, fixIndex + 1);
+  const isBetweenFixes = position !== null && path[fixIndex]?.timestampMs !== timeMs;
 
   function getCheckpointState({ visit }: CheckpointResult): CheckpointState {
     if (visit === null) {
@@ -66,7 +67,7 @@ export function ReplayMap({
         state: getCheckpointState(checkpoint),
       }))}
       extraShapes={segments.slice(0, completedSegmentCount)}
-      trail={position ? [...latestFixes, position] : []}
+      trail={isBetweenFixes ? [...latestFixes, position] : latestFixes}
       userPosition={position}
     />
   );
