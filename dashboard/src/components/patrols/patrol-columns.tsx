@@ -1,4 +1,4 @@
-import type { PatrolListItem } from '@beatline/api-client';
+import type { PatrolResponse } from '@beatline/api-client';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 
@@ -12,7 +12,7 @@ import { getPatrolPath } from '@/lib/paths';
 
 import { PatrolStatusBadge } from './patrol-status-badge';
 
-function CheckpointProgress({ patrol }: { patrol: PatrolListItem }): ReactNode {
+function CheckpointProgress({ patrol }: { patrol: PatrolResponse }): ReactNode {
   const { visitedCount, checkpointCount, status } = patrol;
   if (checkpointCount === 0) {
     return <span className="text-muted">–</span>;
@@ -31,7 +31,7 @@ function CheckpointProgress({ patrol }: { patrol: PatrolListItem }): ReactNode {
   );
 }
 
-export function buildPatrolColumns(timeZone: string): Column<PatrolListItem>[] {
+export function buildPatrolColumns(timeZone: string): Column<PatrolResponse>[] {
   return [
     {
       header: 'Employee',

@@ -6,7 +6,7 @@ import {
   listShifts,
   type AccountRequestResponse,
   type IncidentResponse,
-  type PatrolListItem,
+  type PatrolResponse,
   type ShiftResponse,
   type WeekSummary,
 } from '@beatline/api-client';
@@ -54,7 +54,7 @@ export function buildShiftsQuery(session: UserSession): ListQuery<ShiftResponse>
   return buildListQuery(session, 'shifts', options => listShifts(options));
 }
 
-export function buildPatrolsQuery(session: UserSession): ListQuery<PatrolListItem> {
+export function buildPatrolsQuery(session: UserSession): ListQuery<PatrolResponse> {
   return buildListQuery(session, 'patrols', options => listPatrols(options));
 }
 

@@ -25,6 +25,7 @@ class Alert(UserRecord):
     __tablename__ = "alerts"
     __table_args__ = (
         Index(None, "company_id", "raised_at"),
+        Index(None, "company_id", "at"),
         Index("ix_alerts_open", "company_id", "acknowledged_at", "withdrawn_at", "raised_at"),
         Index(None, "user_id", "raised_at"),
     )

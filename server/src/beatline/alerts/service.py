@@ -77,11 +77,12 @@ def list_alerts(session: CompanySession, caller: Caller, query: AlertQuery) -> P
     if query.is_acknowledged is not None:
         is_open = Alert.acknowledged_at.is_(None)
         statement = statement.where(~is_open if query.is_acknowledged else is_open)
+    sort_column = Alert.at if query.from_date or query.to_date else Alert.raised_at
     return fetch_page(
         session,
         statement,
         query,
-        sort_columns=(Alert.raised_at, Alert.id),
+        sort_columns=(sort_column, Alert.id),
         is_descending=True,
         build_item=AlertResponse.model_validate,
     )

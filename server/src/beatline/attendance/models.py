@@ -27,7 +27,11 @@ class Attendance(UserRecord):
     """A check-in or check-out. The position and selfie are null once the user is deleted."""
 
     __tablename__ = "attendance"
-    __table_args__ = (Index(None, "company_id", "at"), Index(None, "user_id", "at"))
+    __table_args__ = (
+        Index(None, "company_id", "at"),
+        Index(None, "company_id", "flags"),
+        Index(None, "user_id", "at"),
+    )
 
     shift_id: Mapped[UUID] = mapped_column(ForeignKey("shifts.id"))
     zone_id: Mapped[UUID] = mapped_column(ForeignKey("zones.id"))

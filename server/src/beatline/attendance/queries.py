@@ -1,3 +1,4 @@
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import selectinload
 
 from beatline.accounts.caller import Caller
@@ -30,6 +31,13 @@ def list_attendance(
     )
 
 
+def build_status_condition(status: ShiftStatus) -> ColumnElement[bool]:
+    if status is ShiftStatus.CLOSED:
+        return Shift.status == status
+    # The first condition lets the query use an index.
+    return Shift.check_out_at.is_(None) & (Shift.status == status)
+
+
 def list_shifts(session: CompanySession, caller: Caller, query: ShiftQuery) -> Page[ShiftResponse]:
     statement = (
         select_readable_records(session, caller, Shift, query.user_id)
@@ -38,12 +46,12 @@ def list_shifts(session: CompanySession, caller: Caller, query: ShiftQuery) -> P
         .options(selectinload(Shift.site), selectinload(Shift.attendance_records))
     )
     if query.status:
-        statement = statement.where(Shift.status == query.status)
+        statement = statement.where(build_status_condition(query.status))
     if query.flag is EvidenceFlag.MISSING_CHECK_OUT:
-        statement = statement.where(Shift.status == ShiftStatus.MISSING_CHECK_OUT)
+        statement = statement.where(build_status_condition(ShiftStatus.MISSING_CHECK_OUT))
     elif query.flag:
         has_flag = build_flag_condition(Attendance.flags, query.flag)
-        statement = statement.where(Shift.attendance_records.any(has_flag))
+        statement = statement.where(Shift.id.in_(select(Attendance.shift_id).where(has_flag)))
     return fetch_page(
         session,
         statement,

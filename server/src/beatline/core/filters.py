@@ -1,11 +1,12 @@
 """Query parameters that the lists of field records share."""
 
 from datetime import datetime
+from itertools import combinations
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import InstrumentedAttribute
 
 from beatline.core.clock import get_day_end, get_day_start
@@ -40,4 +41,11 @@ def build_date_conditions(
 def build_flag_condition(
     column: InstrumentedAttribute[set[EvidenceFlag]], flag: EvidenceFlag
 ) -> ColumnElement[bool]:
-    return func.find_in_set(flag.value, column) > 0
+    """Match every set that contains `flag`. Unlike FIND_IN_SET, this can use an index."""
+    flag_sets = [
+        ",".join(flags)
+        for flag_count in range(1, len(EvidenceFlag) + 1)
+        for flags in combinations(EvidenceFlag, flag_count)
+        if flag in flags
+    ]
+    return column.in_(flag_sets)

@@ -15,7 +15,7 @@ router = APIRouter(prefix="/alerts", tags=["alerts"])
 
 @router.get("")
 def list_alerts(query: Annotated[AlertQuery, Query()], caller: AdminCaller) -> Page[AlertResponse]:
-    """List alerts, most recently raised first. Withdrawn alerts are left out."""
+    """List alerts, newest first: by `at` within dates, else by `raisedAt`. Omit withdrawn ones."""
     with caller.begin_transaction() as session:
         if query.site_id:
             get_record(session, Zone, query.site_id)

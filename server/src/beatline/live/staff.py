@@ -1,57 +1,82 @@
-"""Everyone who is on duty, with their last position."""
+"""Everyone who is on duty, with their last position.
+
+The list has no pages, so it reads plain columns, which cost a fraction of ORM objects.
+"""
 
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import contains_eager, joinedload, selectinload
 
+from beatline.accounts.models import User
 from beatline.attendance.models import IS_SHIFT_OPEN, Shift
 from beatline.attendance.schemas import ShiftSummary
 from beatline.core.database import CompanySession
 from beatline.live.schemas import LiveStaffResponse
 from beatline.patrols.models import IS_PATROL_ACTIVE, Patrol
 from beatline.patrols.schemas import PatrolSummary
+from beatline.routes.models import Route
 from beatline.tracking.models import ShiftTrack
-from beatline.tracking.tracks import build_live_position
+from beatline.zones.models import Zone
 from beatline.zones.service import build_zone_conditions
 
-
-def build_staff_response(track: ShiftTrack, patrol: Patrol | None) -> LiveStaffResponse:
-    user = track.shift.user
-    return LiveStaffResponse(
-        **build_live_position(track).model_dump(),
-        name=user.name,
-        employee_id=user.employee_id,
-        phone_work=user.phone_work,
-        shift=ShiftSummary.model_validate(track.shift),
-        patrol_id=patrol.id if patrol else None,
-        patrol=PatrolSummary.model_validate(patrol) if patrol else None,
+STAFF_QUERY = (
+    select(
+        Shift.user_id,
+        User.name,
+        User.employee_id,
+        User.phone_work,
+        ShiftTrack.position_at.label("at"),
+        ShiftTrack.lat,
+        ShiftTrack.lng,
+        ShiftTrack.accuracy_m,
+        ShiftTrack.battery,
+        Shift.id,
+        Shift.site_id,
+        Zone.name.label("site_name"),
+        Shift.check_in_at,
+        Shift.auto_end_at,
     )
+    .select_from(Shift)
+    .join(ShiftTrack)
+    .join(Shift.user)
+    .join(Shift.site)
+    .where(IS_SHIFT_OPEN)
+    .order_by(Shift.auto_end_at)
+)
+
+ACTIVE_PATROLS_QUERY = (
+    select(
+        Patrol.shift_id,
+        Patrol.id,
+        Patrol.assignment_id,
+        Patrol.route_id,
+        Route.name.label("route_name"),
+        Patrol.site_id,
+        Patrol.status,
+        Patrol.started_at,
+        Patrol.expected_minutes,
+        Patrol.checkpoint_count,
+        Patrol.visited_count,
+    )
+    .outerjoin(Patrol.route)
+    .where(IS_PATROL_ACTIVE)
+    .order_by(Patrol.abandon_at)
+)
 
 
 def list_staff_on_duty(session: CompanySession, site_id: UUID | None) -> list[LiveStaffResponse]:
-    tracks = session.scalars(
-        select(ShiftTrack)
-        .join(ShiftTrack.shift)
-        .where(IS_SHIFT_OPEN, *build_zone_conditions(session, Shift.site_id, site_id))
-        .order_by(Shift.check_in_at)
-        .options(
-            contains_eager(ShiftTrack.shift).options(
-                joinedload(Shift.user, innerjoin=True), selectinload(Shift.site)
-            )
-        )
-    )
+    statement = STAFF_QUERY.where(*build_zone_conditions(session, Shift.site_id, site_id))
     # A check-in dated in the future leaves the previous shift open until then. The later one wins.
-    tracks_by_user_id = {track.shift.user_id: track for track in tracks}
+    rows_by_user_id = {row.user_id: row._asdict() for row in session.execute(statement)}
+    patrols_by_shift_id = {
+        row.shift_id: PatrolSummary(**row._asdict())
+        for row in session.execute(ACTIVE_PATROLS_QUERY)
+    }
 
-    patrols = session.scalars(
-        select(Patrol)
-        .where(IS_PATROL_ACTIVE)
-        .order_by(Patrol.abandon_at)
-        .options(selectinload(Patrol.route))
-    )
-    patrols_by_shift_id = {patrol.shift_id: patrol for patrol in patrols}
-    return [
-        build_staff_response(track, patrols_by_shift_id.get(track.shift_id))
-        for track in tracks_by_user_id.values()
-    ]
+    staff = []
+    for row in rows_by_user_id.values():
+        shift = ShiftSummary(**row)
+        patrol = patrols_by_shift_id.get(shift.id)
+        patrol_id = patrol.id if patrol else None
+        staff.append(LiveStaffResponse(**row, shift=shift, patrol=patrol, patrol_id=patrol_id))
+    return staff

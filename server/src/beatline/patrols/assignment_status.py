@@ -64,7 +64,9 @@ def list_assignments(
     )
     if query.site_id:
         site_conditions = build_zone_conditions(session, Route.site_id, query.site_id)
-        statement = statement.where(Assignment.route.has(*site_conditions))
+        # With a subquery, the database would sort all of the site's assignments for each page.
+        route_ids = session.scalars(select(Route.id).where(*site_conditions)).all()
+        statement = statement.where(Assignment.route_id.in_(route_ids))
     if query.route_id:
         statement = statement.where(Assignment.route == get_record(session, Route, query.route_id))
     if query.status:

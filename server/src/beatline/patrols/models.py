@@ -58,6 +58,8 @@ class Patrol(UserRecord):
         Index(None, "company_id", "started_at"),
         Index(None, "company_id", "abandon_at", "due_at"),
         Index(None, "user_id", "started_at"),
+        Index(None, "company_id", "flags"),
+        Index(None, "company_id", "visit_flags"),
         # Covers the efficiency report, which then reads no table rows for its sums.
         Index(
             "ix_patrols_efficiency",
@@ -104,6 +106,7 @@ class Patrol(UserRecord):
     )
     distance_m: Mapped[float] = mapped_column(default=0)
     visited_count: Mapped[int] = mapped_column(default=0)
+    visit_flags: Mapped[set[EvidenceFlag]] = mapped_column(default=set)
     unvisited_checkpoint_ids: Mapped[list[UUID]] = mapped_column(
         TypedJson(TypeAdapter(list[UUID])), default=list, deferred=True
     )

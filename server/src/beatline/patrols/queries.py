@@ -1,4 +1,4 @@
-from sqlalchemy import or_, select
+from sqlalchemy import or_
 from sqlalchemy.orm import selectinload
 
 from beatline.accounts.caller import Caller
@@ -10,11 +10,10 @@ from beatline.core.filters import build_date_conditions, build_flag_condition
 from beatline.core.pagination import Page, fetch_page
 from beatline.core.records import get_record
 from beatline.core.revisions import get_revision_at
-from beatline.patrols.models import CheckpointVisit, Patrol
+from beatline.patrols.models import IS_PATROL_ACTIVE, CheckpointVisit, Patrol, PatrolStatus
 from beatline.patrols.schemas import (
     PatrolCheckpoint,
     PatrolDetailResponse,
-    PatrolListItem,
     PatrolQuery,
     PatrolResponse,
     VisitQuery,
@@ -24,21 +23,9 @@ from beatline.routes.models import Route
 from beatline.zones.service import build_zone_conditions
 
 
-def add_visit_flags(session: CompanySession, patrols: list[PatrolListItem]) -> None:
-    patrols_by_id = {patrol.id: patrol for patrol in patrols}
-    rows = session.execute(
-        select(CheckpointVisit.patrol_id, CheckpointVisit.flags)
-        .where(CheckpointVisit.patrol_id.in_(patrols_by_id))
-        .distinct()
-    )
-    for patrol_id, flags in rows:
-        patrol = patrols_by_id[patrol_id]
-        patrol.visit_flags = sorted({*patrol.visit_flags, *flags})
-
-
 def list_patrols(
     session: CompanySession, caller: Caller, query: PatrolQuery
-) -> Page[PatrolListItem]:
+) -> Page[PatrolResponse]:
     statement = (
         select_readable_records(session, caller, Patrol, query.user_id)
         .where(*build_date_conditions(Patrol.started_at, query, caller.company.zone_info))
@@ -47,25 +34,25 @@ def list_patrols(
     )
     if query.route_id:
         statement = statement.where(Patrol.route == get_record(session, Route, query.route_id))
-    if query.status:
+    if query.status is PatrolStatus.ACTIVE:
+        statement = statement.where(IS_PATROL_ACTIVE)
+    elif query.status:
         statement = statement.where(Patrol.status == query.status)
     if query.flag:
         statement = statement.where(
             or_(
                 build_flag_condition(Patrol.flags, query.flag),
-                Patrol.visits.any(build_flag_condition(CheckpointVisit.flags, query.flag)),
+                build_flag_condition(Patrol.visit_flags, query.flag),
             )
         )
-    page = fetch_page(
+    return fetch_page(
         session,
         statement,
         query,
         sort_columns=(Patrol.started_at, Patrol.id),
         is_descending=True,
-        build_item=PatrolListItem.model_validate,
+        build_item=PatrolResponse.model_validate,
     )
-    add_visit_flags(session, page.items)
-    return page
 
 
 def build_patrol_checkpoint(patrol: Patrol, checkpoint: Checkpoint) -> PatrolCheckpoint:

@@ -10,8 +10,8 @@ from beatline.patrols import paths, queries
 from beatline.patrols.models import CheckpointVisit, Patrol
 from beatline.patrols.schemas import (
     PatrolDetailResponse,
-    PatrolListItem,
     PatrolQuery,
+    PatrolResponse,
     VisitQuery,
     VisitResponse,
 )
@@ -23,7 +23,7 @@ router = APIRouter(tags=["patrols"])
 @router.get("/patrols")
 def list_patrols(
     query: Annotated[PatrolQuery, Query()], caller: ActiveCaller
-) -> Page[PatrolListItem]:
+) -> Page[PatrolResponse]:
     with caller.begin_transaction() as session:
         return queries.list_patrols(session, caller, query)
 

@@ -76,13 +76,10 @@ class PatrolResponse(PatrolSummary):
     """Null while the patrol is active, and for a patrol without a route."""
     distance_m: float
     flags: EvidenceFlags
+    visit_flags: EvidenceFlags
+    """The flags of all the patrol's visits and invalid attempts."""
     synced_at: datetime
     end_synced_at: datetime | None
-
-
-class PatrolListItem(PatrolResponse):
-    visit_flags: EvidenceFlags = Field(default_factory=list)
-    """The flags of all the patrol's visits and invalid attempts."""
 
 
 class VisitCreate(Schema):

@@ -53,6 +53,10 @@ def revalidate_visits(patrol: Patrol) -> None:
         if visit.invalid_reason in (None, InvalidReason.OUTSIDE_PATROL):
             is_inside = patrol.contains_instant(visit.at)
             visit.invalid_reason = None if is_inside else InvalidReason.OUTSIDE_PATROL
+
+
+def summarize_visits(patrol: Patrol) -> None:
+    patrol.visit_flags = {flag for visit in patrol.visits for flag in visit.flags}
     visited_ids = {visit.checkpoint_id for visit in patrol.valid_visits}
     patrol.visited_count = len(visited_ids)
     patrol.unvisited_checkpoint_ids = sorted(set(patrol.checkpoint_ids) - visited_ids)
@@ -67,6 +71,7 @@ def rebuild_patrol(session: CompanySession, patrol: Patrol) -> None:
     )
     save_progress(patrol, progress)
     revalidate_visits(patrol)
+    summarize_visits(patrol)
     withdraw_disproved_overdue_alert(session, patrol)
     queue_patrol_change(session)
 

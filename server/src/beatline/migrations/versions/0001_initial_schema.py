@@ -271,6 +271,7 @@ def upgrade() -> None:
         mysql_engine="InnoDB",
     )
     op.create_index(op.f("ix_alerts_assignment_id"), "alerts", ["assignment_id"], unique=False)
+    op.create_index(op.f("ix_alerts_company_id_at"), "alerts", ["company_id", "at"], unique=False)
     op.create_index(
         op.f("ix_alerts_company_id_raised_at"), "alerts", ["company_id", "raised_at"], unique=False
     )
@@ -648,6 +649,9 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_attendance_company_id_at"), "attendance", ["company_id", "at"], unique=False
     )
+    op.create_index(
+        op.f("ix_attendance_company_id_flags"), "attendance", ["company_id", "flags"], unique=False
+    )
     op.create_index(op.f("ix_attendance_user_id_at"), "attendance", ["user_id", "at"], unique=False)
     op.create_table(
         "checkpoint_revisions",
@@ -991,6 +995,20 @@ def upgrade() -> None:
         sa.Column("progress", mysql.MEDIUMTEXT(), nullable=True),
         sa.Column("distance_m", sa.Double(), nullable=False),
         sa.Column("visited_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "visit_flags",
+            mysql.SET(
+                "borderline",
+                "mockLocation",
+                "clockSkew",
+                "staleConfiguration",
+                "receivedAfterDeactivation",
+                "earlyStart",
+                "noGpsCheck",
+                "missingCheckOut",
+            ),
+            nullable=False,
+        ),
         sa.Column("unvisited_checkpoint_ids", mysql.MEDIUMTEXT(), nullable=False),
         sa.ForeignKeyConstraint(
             ["assignment_id"], ["assignments.id"], name=op.f("fk_patrols_assignment_id")
@@ -1018,9 +1036,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_patrols_company_id_flags"), "patrols", ["company_id", "flags"], unique=False
+    )
+    op.create_index(
         op.f("ix_patrols_company_id_started_at"),
         "patrols",
         ["company_id", "started_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_patrols_company_id_visit_flags"),
+        "patrols",
+        ["company_id", "visit_flags"],
         unique=False,
     )
     op.create_index(
