@@ -17,7 +17,7 @@ from beatline.core.schemas import FixFields
 from beatline.geo.positions import MAX_ACCURACY_M
 from beatline.geo.shapes import is_borderline
 from beatline.media.service import resolve_selfie_url
-from beatline.zones.geofences import get_geofences
+from beatline.zones.cache import get_geofences
 
 
 class NotCheckedInError(ApiError):

@@ -30,9 +30,9 @@ from beatline.routes.models import Route
 from beatline.routes.service import ROUTES_WITH_REVISIONS
 from beatline.schedules.models import Assignment, AssignmentStatus
 from beatline.schedules.rules import ASSIGNMENT_HORIZON, MAX_WINDOW_DURATION
-from beatline.zones.models import SitePlan, Zone
+from beatline.zones.cache import get_current_zones
+from beatline.zones.models import SitePlan
 from beatline.zones.schemas import SitePlanResponse
-from beatline.zones.service import CURRENT_ZONES, build_zone_response
 
 
 def find_assignments(
@@ -107,7 +107,7 @@ def build_settings(company: Company) -> SnapshotSettings:
 
 def build_snapshot(session: CompanySession, caller: Caller) -> Snapshot:
     now = get_current_time()
-    zones = session.scalars(CURRENT_ZONES.order_by(Zone.id)).all()
+    zones = get_current_zones(session)
     site_plans = session.scalars(select(SitePlan).order_by(SitePlan.name, SitePlan.id)).all()
     shift = find_open_shift(session, caller.user.id)
     patrol = find_unended_patrol(session, shift) if shift else None
@@ -124,7 +124,7 @@ def build_snapshot(session: CompanySession, caller: Caller) -> Snapshot:
         snapshot_at=now,
         user=UserResponse.model_validate(caller.user),
         settings=build_settings(caller.company),
-        zones=[build_zone_response(zone) for zone in zones],
+        zones=zones,
         site_plans=[SitePlanResponse.model_validate(site_plan) for site_plan in site_plans],
         assignments=[SnapshotAssignment.model_validate(assignment) for assignment in assignments],
         routes=[build_route(route, checkpoint_ids) for route in routes],

@@ -57,6 +57,9 @@ class Circle:
     def contains_position(self, position: Coordinates) -> bool:
         return compute_distance_m(self.center, position) <= self.radius_m + BOUNDARY_TOLERANCE_M
 
+    def contains_positions(self, positions: Sequence[Coordinates]) -> list[bool]:
+        return [self.contains_position(position) for position in positions]
+
     def compute_boundary_distance_m(self, position: Coordinates) -> float:
         return abs(compute_distance_m(self.center, position) - self.radius_m)
 
@@ -90,9 +93,12 @@ class Polygon:
         return not self._ring.is_simple
 
     def contains_position(self, position: Coordinates) -> bool:
-        x, y = self._project_position(position)
+        return self.contains_positions([position])[0]
+
+    def contains_positions(self, positions: Sequence[Coordinates]) -> list[bool]:
+        points = [self._project_position(position) for position in positions]
         with self._padded_polygon_lock:
-            return bool(shapely.intersects_xy(self._padded_polygon, x, y))
+            return list(shapely.intersects_xy(self._padded_polygon, points).tolist())
 
     def compute_boundary_distance_m(self, position: Coordinates) -> float:
         return float(self._ring.distance(shapely.Point(self._project_position(position))))

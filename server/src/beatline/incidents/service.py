@@ -19,7 +19,7 @@ from beatline.mail.queue import queue_admin_emails
 from beatline.media.models import MediaKind
 from beatline.media.service import resolve_media_url
 from beatline.patrols.models import build_optional_position
-from beatline.zones.geofences import get_geofences
+from beatline.zones.cache import get_geofences
 
 
 def find_containing_site_id(

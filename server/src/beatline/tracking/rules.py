@@ -46,26 +46,27 @@ def get_tracking_start(geofence: Geofence, shift_synced_at: datetime) -> datetim
     return geofence.valid_from
 
 
-def get_initial_presence(geofence: Geofence, fix: Fix, is_shift_start: bool) -> Presence:
-    if not geofence.shape.contains_position(fix):
+def get_initial_presence(
+    geofence: Geofence, fix: Fix, is_contained: bool, is_shift_start: bool
+) -> Presence:
+    if not is_contained:
         return OUTSIDE
     if is_shift_start and geofence.kind is ZoneKind.RESTRICTED:
         return Presence(is_inside=False, pending_at=fix.at)
     return INSIDE
 
 
-def is_on_other_side(geofence: Geofence, fix: Fix, is_inside: bool) -> bool:
-    if geofence.shape.contains_position(fix):
-        return not is_inside
-    return is_inside and geofence.shape.compute_boundary_distance_m(fix) > fix.accuracy_m
-
-
 def advance_presence(
-    presence: Presence, geofence: Geofence, fix: Fix
+    presence: Presence, geofence: Geofence, fix: Fix, is_contained: bool
 ) -> tuple[Presence, Transition | None]:
     """A transition takes two consecutive fixes on the other side, and the time of the first."""
-    if not is_on_other_side(geofence, fix, presence.is_inside):
-        return (INSIDE if presence.is_inside else OUTSIDE), None
+    if not presence.is_inside and not is_contained:
+        return OUTSIDE, None
+    if presence.is_inside and (
+        is_contained or geofence.shape.compute_boundary_distance_m(fix) <= fix.accuracy_m
+    ):
+        return INSIDE, None
+
     if presence.pending_at is None:
         return Presence(presence.is_inside, pending_at=fix.at), None
     if presence.is_inside:
@@ -74,21 +75,27 @@ def advance_presence(
 
 
 def advance_zone_state(
-    state: ZoneState, fix: Fix, geofences: GeofenceIndex, shift_synced_at: datetime
+    state: ZoneState,
+    fix: Fix,
+    containing_ids: set[int],
+    geofences: GeofenceIndex,
+    shift_synced_at: datetime,
 ) -> tuple[ZoneState, list[Transition]]:
     presence_by_revision_id = {}
     transitions = []
-    for revision_id in geofences.find_candidate_ids(fix).union(state.presence_by_revision_id):
+    for revision_id in containing_ids.union(state.presence_by_revision_id):
         geofence = geofences.by_revision_id[revision_id]
         tracking_start = get_tracking_start(geofence, shift_synced_at)
         if not tracking_start <= fix.at < geofence.valid_until:
             continue
 
+        is_contained = revision_id in containing_ids
         if state.last_fix_at is None or state.last_fix_at < tracking_start:
-            presence = get_initial_presence(geofence, fix, is_shift_start=state.last_fix_at is None)
+            is_shift_start = state.last_fix_at is None
+            presence = get_initial_presence(geofence, fix, is_contained, is_shift_start)
         else:
             previous_presence = state.presence_by_revision_id.get(revision_id, OUTSIDE)
-            presence, transition = advance_presence(previous_presence, geofence, fix)
+            presence, transition = advance_presence(previous_presence, geofence, fix, is_contained)
             if transition:
                 transitions.append(transition)
         if presence != OUTSIDE:
@@ -100,9 +107,12 @@ def derive_zone_events(
     state: ZoneState, fixes: Iterable[Fix], geofences: GeofenceIndex, shift_synced_at: datetime
 ) -> tuple[ZoneState, list[Transition]]:
     """Apply `fixes`, which must be in time order and later than those already in `state`."""
+    accurate_fixes = [fix for fix in fixes if fix.is_accurate]
+    containing_ids_by_index = geofences.find_containing_ids(accurate_fixes)
     transitions = []
-    for fix in fixes:
-        if fix.is_accurate:
-            state, fix_transitions = advance_zone_state(state, fix, geofences, shift_synced_at)
-            transitions += fix_transitions
+    for fix, containing_ids in zip(accurate_fixes, containing_ids_by_index, strict=True):
+        state, fix_transitions = advance_zone_state(
+            state, fix, containing_ids, geofences, shift_synced_at
+        )
+        transitions += fix_transitions
     return state, sorted(transitions)

@@ -20,7 +20,7 @@ from beatline.tracking.points import delete_points, load_fixes
 from beatline.tracking.rules import ZoneState, derive_zone_events
 from beatline.tracking.schemas import LivePosition, LocationPointCreate, PositionMessage
 from beatline.tracking.zone_events import add_zone_events, replace_zone_events
-from beatline.zones.geofences import get_geofences
+from beatline.zones.cache import get_geofences
 
 
 def build_tracks_query() -> Select[ShiftTrack]:

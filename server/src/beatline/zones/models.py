@@ -45,13 +45,15 @@ class ZoneRevision(Revision):
 
 class Zone(Record):
     __tablename__ = "zones"
-    __table_args__ = (Index(None, "company_id", "name"),)
+    __table_args__ = (Index(None, "company_id", "name"), Index(None, "company_id", "version"))
 
     name: Mapped[str] = mapped_column(String(200))
     alert_on_enter: Mapped[bool]
     alert_on_exit: Mapped[bool]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     archived_at: Mapped[datetime | None]
+    # Every change must increment it, which invalidates `zones.cache`.
+    version: Mapped[int] = mapped_column(default=1)
 
     revisions: Mapped[list[ZoneRevision]] = relationship(order_by=ZoneRevision.id)
 

@@ -1,10 +1,12 @@
 """Zone revisions as plain geometry."""
 
-from collections.abc import Iterable
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from functools import lru_cache
+from itertools import compress
 from uuid import UUID
 
 from beatline.geo.positions import Coordinates
@@ -44,7 +46,33 @@ class GeofenceIndex:
         self.by_revision_id = {geofence.revision_id: geofence for geofence in geofences}
         self._find_cell_bounds = lru_cache(MAX_CACHED_CELLS)(self._scan_cell_bounds)
 
-    def find_candidate_ids(self, position: Coordinates) -> set[int]:
+    def find_containing_ids(self, positions: Sequence[Coordinates]) -> list[set[int]]:
+        """Return the ids of the revisions that contain each position, testing each shape once."""
+        indexes_by_revision_id = defaultdict(list)
+        for index, position in enumerate(positions):
+            for revision_id in self._find_candidate_ids(position):
+                indexes_by_revision_id[revision_id].append(index)
+
+        containing_ids: list[set[int]] = [set() for _ in positions]
+        for revision_id, indexes in indexes_by_revision_id.items():
+            shape = self.by_revision_id[revision_id].shape
+            results = shape.contains_positions([positions[index] for index in indexes])
+            for index in compress(indexes, results):
+                containing_ids[index].add(revision_id)
+        return containing_ids
+
+    def find_site(self, position: Coordinates, at: datetime) -> Geofence | None:
+        """Return the smallest site that contains `position` at the instant `at`."""
+        [containing_ids] = self.find_containing_ids([position])
+        geofences = (self.by_revision_id[id] for id in sorted(containing_ids))
+        sites = [
+            geofence
+            for geofence in geofences
+            if geofence.kind is ZoneKind.SITE and geofence.is_in_force(at)
+        ]
+        return min(sites, key=lambda site: site.shape.area_m2, default=None)
+
+    def _find_candidate_ids(self, position: Coordinates) -> set[int]:
         """Return the ids of the revisions whose bounding box contains `position`."""
         lat, lng = position.lat, position.lng
         cell_bounds = self._find_cell_bounds(lat // CELL_DEGREES, lng // CELL_DEGREES)
@@ -53,18 +81,6 @@ class GeofenceIndex:
             for revision_id, (south, north, west, width) in cell_bounds.items()
             if south <= lat <= north and (lng - west) % 360 <= width
         }
-
-    def find_site(self, position: Coordinates, at: datetime) -> Geofence | None:
-        """Return the smallest site that contains `position` at the instant `at`."""
-        candidates = (self.by_revision_id[id] for id in sorted(self.find_candidate_ids(position)))
-        sites = [
-            geofence
-            for geofence in candidates
-            if geofence.kind is ZoneKind.SITE
-            and geofence.is_in_force(at)
-            and geofence.shape.contains_position(position)
-        ]
-        return min(sites, key=lambda site: site.shape.area_m2, default=None)
 
     def _scan_cell_bounds(self, row: float, column: float) -> dict[int, Bounds]:
         """Return the bounding boxes that intersect one grid cell, by revision id."""

@@ -64,6 +64,7 @@ def update_zone(session: CompanySession, zone_id: UUID, update: ZoneUpdate) -> Z
     zone.name = fields.name
     zone.alert_on_enter = fields.alert_on_enter
     zone.alert_on_exit = fields.alert_on_exit
+    zone.version += 1
     log_change(session, AuditAction.UPDATED, "zones", zone.id, zone.name)
     return zone
 
@@ -72,6 +73,7 @@ def archive_zone(session: CompanySession, zone_id: UUID) -> None:
     zone = lock_record(session, Zone, zone_id)
     if zone.archived_at is None:
         zone.archived_at = end_last_revision(zone.revisions)
+        zone.version += 1
         log_change(session, AuditAction.ARCHIVED, "zones", zone.id, zone.name)
 
 

@@ -162,12 +162,16 @@ def upgrade() -> None:
         sa.Column("alert_on_exit", sa.Boolean(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("archived_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
         mysql_engine="InnoDB",
     )
     op.create_index(op.f("ix_zones_company_id_name"), "zones", ["company_id", "name"], unique=False)
+    op.create_index(
+        op.f("ix_zones_company_id_version"), "zones", ["company_id", "version"], unique=False
+    )
     op.create_table(
         "account_requests",
         sa.Column("id", sa.BINARY(length=16), nullable=False),

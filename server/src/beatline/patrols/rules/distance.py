@@ -58,10 +58,12 @@ def add_steps(path_sum: PathSum, fixes: Iterable[Fix]) -> PathSum:
             anchor_fix = previous_fix = fix
             continue
         elapsed_s = (fix.at - previous_fix.at).total_seconds()
-        if compute_distance_m(previous_fix, fix) > MAX_SPEED_M_PER_S * elapsed_s:
+        step_m = compute_distance_m(previous_fix, fix)
+        if step_m > MAX_SPEED_M_PER_S * elapsed_s:
             continue
+        if anchor_fix is not previous_fix:
+            step_m = compute_distance_m(anchor_fix, fix)
         previous_fix = fix
-        step_m = compute_distance_m(anchor_fix, fix)
         if step_m > anchor_fix.accuracy_m + fix.accuracy_m:
             distance_m += step_m
             anchor_fix = fix

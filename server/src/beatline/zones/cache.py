@@ -1,0 +1,62 @@
+"""A per-process cache of each company's zones. It sees edits made through other processes."""
+
+from collections.abc import Sequence
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import selectinload
+
+from beatline.core.database import CompanySession
+from beatline.zones.models import Zone
+from beatline.zones.rules import Geofence, GeofenceIndex
+from beatline.zones.schemas import ZoneResponse
+from beatline.zones.service import build_zone_response
+
+# Zones are never deleted, so the sum grows with every change.
+VERSION_QUERY = select(func.sum(Zone.version))
+ZONES_QUERY = select(Zone).order_by(Zone.id).options(selectinload(Zone.revisions))
+
+
+class CacheEntry(NamedTuple):
+    version: int | None
+    geofences: GeofenceIndex
+    current_zones: list[ZoneResponse]
+
+
+_cache_by_company_id: dict[UUID, CacheEntry] = {}
+
+
+def build_geofences(zones: Sequence[Zone]) -> GeofenceIndex:
+    return GeofenceIndex(
+        Geofence(
+            revision_id=revision.id,
+            zone_id=zone.id,
+            zone_created_at=zone.created_at,
+            kind=revision.kind,
+            shape=revision.build_shape(),
+            valid_from=revision.valid_from,
+            valid_until=revision.valid_until,
+        )
+        for zone in zones
+        for revision in zone.revisions
+    )
+
+
+def get_cache_entry(session: CompanySession) -> CacheEntry:
+    version = session.scalar(VERSION_QUERY)
+    entry = _cache_by_company_id.get(session.company_id)
+    if entry is None or entry.version != version:
+        zones = session.scalars(ZONES_QUERY, execution_options={"populate_existing": True}).all()
+        current_zones = [build_zone_response(zone) for zone in zones if zone.archived_at is None]
+        entry = CacheEntry(version, build_geofences(zones), current_zones)
+        _cache_by_company_id[session.company_id] = entry
+    return entry
+
+
+def get_geofences(session: CompanySession) -> GeofenceIndex:
+    return get_cache_entry(session).geofences
+
+
+def get_current_zones(session: CompanySession) -> list[ZoneResponse]:
+    return get_cache_entry(session).current_zones
