@@ -24,6 +24,10 @@ export class FakeNotificationsAdapter implements NotificationsAdapter {
     this.store.setState(({ shown }) => ({ shown: [...shown, notification] }));
   }
 
+  async dismissAllNotifications(): Promise<void> {
+    this.store.setState({ shown: [] });
+  }
+
   /** Drops the notifications whose time has passed, as the native adapter does. */
   async setScheduledNotifications(notifications: ScheduledNotification[]): Promise<void> {
     this.store.setState({ scheduled: notifications.filter(item => item.timestampMs > Date.now()) });
@@ -48,9 +52,10 @@ export class FakeNotificationsAdapter implements NotificationsAdapter {
   /** Shows the scheduled notifications whose `timestampMs` is not after `nowMs`. */
   deliverDueNotifications(nowMs: number): void {
     const { scheduled } = this.store.getState();
-    this.store.setState({ scheduled: scheduled.filter(item => item.timestampMs > nowMs) });
-    for (const notification of scheduled.filter(item => item.timestampMs <= nowMs)) {
-      void this.showNotification(notification);
+    const dueNotifications = scheduled.filter(item => item.timestampMs <= nowMs);
+    if (dueNotifications.length > 0) {
+      this.store.setState({ scheduled: scheduled.filter(item => item.timestampMs > nowMs) });
+      dueNotifications.forEach(notification => this.showNotification(notification));
     }
   }
 }

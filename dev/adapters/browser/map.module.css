@@ -26,7 +26,7 @@
   background: #212a1d;
 }
 
-.map[data-dark='true'] :is(.basePane, .imagePane) > * {
+.map[data-dark='true'] .basePane > * {
   filter: invert(0.92) hue-rotate(180deg);
 }
 

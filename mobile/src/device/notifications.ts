@@ -13,6 +13,8 @@ export interface ScheduledNotification extends LocalNotification {
 
 export interface NotificationsAdapter {
   showNotification(notification: LocalNotification): Promise<void>;
+  /** Removes the delivered notifications from the tray, except the tracking notice. */
+  dismissAllNotifications(): Promise<void>;
   /** Replaces all scheduled notifications with `notifications`. */
   setScheduledNotifications(notifications: ScheduledNotification[]): Promise<void>;
   /** Shows the persistent notice. On Android it also starts the location foreground service. */

@@ -1,3 +1,4 @@
+import type { ShiftSummary } from '@beatline/api-client';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -27,7 +28,7 @@ export type MainTabParams = {
 
 export type RootStackParams = {
   Main: NavigatorScreenParams<MainTabParams> | undefined;
-  AttendanceCapture: undefined;
+  AttendanceCapture: { expiredShift: ShiftSummary } | undefined;
   PatrolStart: undefined;
   /** A null `assignmentId` starts a patrol without a route. */
   PatrolStartSelfie: { assignmentId: string | null };

@@ -24,11 +24,18 @@ export interface Assignment extends SnapshotAssignment {
 /** The last snapshot with the outbox applied to it. */
 export interface DutyState {
   shift: ShiftSummary | null;
+  /** The latest shift, if it reached its maximum length and has no check-out. */
+  expiredShift: ShiftSummary | null;
   patrol: ActivePatrol | null;
   /** Ordered by `startsAt`. */
   assignments: Assignment[];
 }
 
 export function createDutyStore(): StoreApi<DutyState> {
-  return createStore<DutyState>(() => ({ shift: null, patrol: null, assignments: [] }));
+  return createStore<DutyState>(() => ({
+    shift: null,
+    expiredShift: null,
+    patrol: null,
+    assignments: [],
+  }));
 }

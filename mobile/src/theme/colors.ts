@@ -89,6 +89,7 @@ export const mapColors = {
   markerText: '#334155',
   site: '#2563EB',
   restricted: '#DC2626',
+  planScrim: 'rgba(11, 18, 32, 0.78)',
   restrictedFill: 'rgba(220, 38, 38, 0.08)',
   patrolArea: '#0D9488',
   transparent: 'rgba(0, 0, 0, 0)',

@@ -34,6 +34,18 @@ def test_phone_of_a_deleted_user_is_told_the_account_is_inactive(admin_client, s
     assert read_error(staff_client.get("/sync/snapshot")) == (403, "account_inactive")
 
 
+def test_phone_of_a_deleted_user_is_told_to_erase_its_data(admin_client, staff_client):
+    delete_user(admin_client, staff_client)
+
+    assert staff_client.get("/sync/snapshot").headers["X-Account-Deleted"] == "true"
+
+
+def test_phone_of_a_deactivated_user_is_not_told_to_erase_its_data(admin_client, staff_client):
+    admin_client.post(f"/users/{staff_client.user_id}/deactivate")
+
+    assert "X-Account-Deleted" not in staff_client.get("/sync/snapshot").headers
+
+
 def test_deleted_user_cannot_sign_in(admin_client, staff_client):
     delete_user(admin_client, staff_client)
 

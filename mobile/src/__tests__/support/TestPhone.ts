@@ -57,6 +57,10 @@ export class TestPhone {
     });
   }
 
+  signOut(): Promise<void> {
+    return runAction(() => this.services.auth.signOut());
+  }
+
   /** Ends the process and starts a new one on the same storage. */
   async restart(): Promise<void> {
     await runAction(() => stopServices(this.services));

@@ -8,6 +8,7 @@ function applyAttendance(snapshot: Snapshot, { id, type, at }: ApiRequest['body'
   const autoEndAt = addHours(at, snapshot.settings.maxShiftHours).toISOString();
   snapshot.openShift =
     type === 'in' ? { id, siteId: SITE.id, siteName: SITE.name, checkInAt: at, autoEndAt } : null;
+  snapshot.expiredShift = null;
   snapshot.activePatrol = null;
 }
 

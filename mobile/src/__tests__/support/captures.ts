@@ -36,7 +36,7 @@ export async function checkIn(phone: TestPhone): Promise<void> {
 }
 
 export async function checkOut(phone: TestPhone): Promise<void> {
-  const { shift } = phone.session.duty.state;
+  const shift = phone.session.duty.state.shift ?? phone.session.duty.state.expiredShift;
   assert(shift);
   const evidence = await collectEvidence(phone);
   await runAction(() => recordCheckOut(phone.session, shift, evidence));

@@ -136,6 +136,7 @@ export function buildSnapshot(fields: Partial<Snapshot> = {}): Snapshot {
     routes: [ROUTE],
     checkpoints: CHECKPOINTS,
     openShift: null,
+    expiredShift: null,
     activePatrol: null,
     assignedIssues: [],
     recentSos: [],

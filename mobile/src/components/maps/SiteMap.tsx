@@ -7,7 +7,13 @@ import { useServices } from '../../hooks/useServices';
 import { useSnapshot } from '../../hooks/useStores';
 import { useTheme } from '../../theme';
 import { CheckpointMarker, IncidentMarker, UserMarker } from './markers';
-import { buildRouteShapes, buildTrailShapes, buildZoneShape, type MapCheckpoint } from './shapes';
+import {
+  buildRouteShapes,
+  buildScrimShape,
+  buildTrailShapes,
+  buildZoneShape,
+  type MapCheckpoint,
+} from './shapes';
 
 interface SiteMapProps extends Pick<MapViewProps, 'viewport' | 'padding' | 'onPress'> {
   /** The accessible name. */
@@ -33,18 +39,24 @@ export function SiteMap({
 }: SiteMapProps): ReactElement {
   const { MapView } = useServices().adapters.map;
   const { isDark } = useTheme();
-  const zones = useSnapshot()?.zones;
+  const { zones, sitePlans } = useSnapshot() ?? {};
   const imageOverlays = useSitePlanOverlays();
 
+  // iOS stacks shapes in the order of their creation, so a scrim must not wait for its image.
+  const scrimShapes = useMemo(
+    () => (isDark && sitePlans ? sitePlans.map(buildScrimShape) : []),
+    [isDark, sitePlans],
+  );
   const zoneShapes = useMemo(() => (zones ?? []).map(buildZoneShape), [zones]);
   const shapes = useMemo(
     () => [
+      ...scrimShapes,
       ...zoneShapes,
       ...buildRouteShapes(checkpoints ?? []),
       ...(extraShapes ?? []),
       ...buildTrailShapes(trail ?? []),
     ],
-    [zoneShapes, checkpoints, extraShapes, trail],
+    [scrimShapes, zoneShapes, checkpoints, extraShapes, trail],
   );
 
   const markers = (checkpoints ?? []).map(({ id, lat, lng, number, state }): MapMarker => ({

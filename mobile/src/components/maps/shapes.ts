@@ -1,4 +1,4 @@
-import type { ZoneKind, ZoneResponse } from '@beatline/api-client';
+import type { SitePlanResponse, ZoneKind, ZoneResponse } from '@beatline/api-client';
 
 import type { Position } from '../../device/location';
 import type { MapShape, MapShapeStyle } from '../../device/map';
@@ -32,6 +32,21 @@ export function buildZoneShape({ id, kind, center, radiusM, polygon }: ZoneRespo
   return center && radiusM !== null
     ? { id, style, type: 'circle', center, radiusM }
     : { id, style, type: 'polygon', positions: polygon ?? [] };
+}
+
+/** Dims a site plan in the dark theme. The native maps can neither tint nor fade an image. */
+export function buildScrimShape({ id, north, south, east, west }: SitePlanResponse): MapShape {
+  return {
+    id: `scrim-${id}`,
+    type: 'polygon',
+    positions: [
+      { lat: north, lng: west },
+      { lat: north, lng: east },
+      { lat: south, lng: east },
+      { lat: south, lng: west },
+    ],
+    style: { strokeColor: mapColors.transparent, strokeWidth: 0, fillColor: mapColors.planScrim },
+  };
 }
 
 /** Returns the line through `checkpoints`, and the radius of the next one. */

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { FocusedStatusBar } from '../../components/common';
 import { SosBanner } from '../../components/sos/SosBanner';
 import { ClockBanner } from '../../components/status/ClockBanner';
+import { ExpiredShiftBanner } from '../../components/status/ExpiredShiftBanner';
 import { SyncBanners } from '../../components/status/SyncBanners';
 import { TrackingBanners } from '../../components/status/TrackingBanners';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -36,6 +37,7 @@ export function HomeScreen(): ReactElement {
         {shift && !patrol && <ShiftCard shift={shift} />}
         {patrol && <PatrolCard patrol={patrol} />}
         <SosBanner />
+        <ExpiredShiftBanner />
         <TrackingBanners />
         <ClockBanner />
         <SyncBanners />

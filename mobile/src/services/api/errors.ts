@@ -6,6 +6,8 @@ export interface ApiError {
   code: string;
   /** The reason for each invalid field of a `validation_error`. */
   fields: Record<string, string>;
+  /** True when the user's data was deleted, after which the server accepts nothing of theirs. */
+  isAccountDeleted: boolean;
 }
 
 /** A successful response that is not the API's, such as a captive portal's page. */
@@ -21,9 +23,10 @@ export function getApiError(error: unknown): ApiError | null {
   if (!isAxiosError<Partial<ValidationErrorResponse> | null>(error) || !error.response) {
     return null;
   }
-  const { status, data } = error.response;
+  const { status, data, headers } = error.response;
+  const isAccountDeleted = headers['x-account-deleted'] === 'true';
   return typeof data?.code === 'string'
-    ? { status, code: data.code, fields: data.fields ?? {} }
+    ? { status, code: data.code, fields: data.fields ?? {}, isAccountDeleted }
     : null;
 }
 

@@ -8,7 +8,7 @@ import { addHours } from 'date-fns';
 import { v4 as createUuid } from 'uuid';
 
 import type { UserSession } from '../session/UserSession';
-import { buildFixFields, type SelfieEvidence } from './evidence';
+import { buildFixFields, clampCaptureTime, type SelfieEvidence } from './evidence';
 
 function buildAttendance(
   type: AttendanceType,
@@ -49,8 +49,9 @@ export function recordCheckOut(
   shift: ShiftSummary,
   evidence: SelfieEvidence,
 ): Promise<void> {
+  const at = clampCaptureTime(evidence.selfie.at, [shift.checkInAt]);
   return session.outbox.enqueueCapture(
-    { kind: 'checkOut', payload: buildAttendance('out', evidence), shift },
+    { kind: 'checkOut', payload: { ...buildAttendance('out', evidence), at }, shift },
     { photos: [evidence.selfie.photo], dependencyIds: [shift.id] },
   );
 }

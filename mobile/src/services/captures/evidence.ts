@@ -1,4 +1,5 @@
 import type { FixFields, Snapshot } from '@beatline/api-client';
+import { max } from 'date-fns';
 
 import type { DeviceFix } from '../../device/location';
 import type { StoredPhoto } from '../photos/PhotoFiles';
@@ -18,4 +19,9 @@ export interface SelfieEvidence {
 
 export function buildFixFields({ lat, lng, accuracyM, mocked }: DeviceFix): FixFields {
   return { lat, lng, accuracyM, mocked };
+}
+
+/** Keeps a capture from preceding the ones that it follows, after the clock has been set back. */
+export function clampCaptureTime(at: string, precedingTimes: (string | undefined)[]): string {
+  return max([at, ...precedingTimes.filter(time => time !== undefined)]).toISOString();
 }

@@ -1,10 +1,9 @@
 import type { PatrolEnd, PatrolStart } from '@beatline/api-client';
-import { max } from 'date-fns';
 import { v4 as createUuid } from 'uuid';
 
 import type { ActivePatrol, Assignment } from '../../stores/dutyStore';
 import type { UserSession } from '../session/UserSession';
-import { buildFixFields, type SelfieEvidence } from './evidence';
+import { buildFixFields, clampCaptureTime, type SelfieEvidence } from './evidence';
 
 /** A null `assignment` starts a patrol without a route. */
 export async function recordPatrolStart(
@@ -16,7 +15,7 @@ export async function recordPatrolStart(
     id: createUuid(),
     assignmentId: assignment?.id ?? null,
     routeName: assignment?.route.name ?? null,
-    startedAt: selfie.at,
+    startedAt: clampCaptureTime(selfie.at, [session.duty.state.shift?.checkInAt]),
     expectedMinutes: assignment?.route.expectedMinutes ?? null,
     checkpointIds: assignment?.route.checkpointIds ?? [],
     validVisits: [],
@@ -41,9 +40,9 @@ export function recordPatrolEnd(
   { patrol, reason }: { patrol: ActivePatrol; reason: string | null },
   { selfie, fix }: Omit<SelfieEvidence, 'snapshot'>,
 ): Promise<void> {
+  const visitTimes = patrol.validVisits.map(visit => visit.at);
   const payload: PatrolEnd = {
-    // The clock may have been set back during the patrol.
-    endedAt: max([selfie.at, patrol.startedAt]).toISOString(),
+    endedAt: clampCaptureTime(selfie.at, [patrol.startedAt, ...visitTimes]),
     endLoc: buildFixFields(fix),
     endSelfieUrl: selfie.photo.url,
     endReason: reason,

@@ -6,7 +6,7 @@ import type { RouteCheckpoint } from '../duty/patrolCheckpoints';
 import type { StoredPhoto } from '../photos/PhotoFiles';
 import { findInvalidReason } from '../rules/visits';
 import type { UserSession } from '../session/UserSession';
-import { buildFixFields } from './evidence';
+import { buildFixFields, clampCaptureTime } from './evidence';
 
 /** The state at the moment of the scan, or of pressing Verify. */
 export interface VisitAttempt {
@@ -30,6 +30,7 @@ export async function recordVisit(
     ...fields,
     ...(fix && buildFixFields(fix)),
     id: createUuid(),
+    at: clampCaptureTime(attempt.at, [session.duty.state.patrol?.startedAt]),
     checkpointId: checkpoint.id,
     selfieUrl: selfiePhoto?.url ?? null,
   };

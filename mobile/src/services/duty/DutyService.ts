@@ -7,6 +7,8 @@ import type { SnapshotService } from '../snapshot/SnapshotService';
 import { deriveDutyState, isShiftExpired } from './deriveDutyState';
 
 export const SHIFT_END_WARNING_MS = 30 * 60_000;
+/** After this, a check-out is more likely to be a forgotten one than the end of overtime. */
+export const LATE_CHECK_OUT_WINDOW_MS = 6 * 60 * 60_000;
 
 /** Keeps the duty state current as the snapshot, the outbox and the time change. */
 export class DutyService {

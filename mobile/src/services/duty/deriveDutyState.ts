@@ -30,7 +30,8 @@ function endShift(state: DutyState): DutyState {
 
 function applyCheckIn(state: DutyState, shift: ShiftSummary, isRejected: boolean): DutyState {
   const isSuperseded =
-    state.shift && (isRejected || !isAfter(shift.checkInAt, state.shift.checkInAt));
+    state.shift &&
+    !isAfter(shift.checkInAt, isRejected ? state.shift.autoEndAt : state.shift.checkInAt);
   return isSuperseded ? state : { ...state, shift, patrol: null };
 }
 
@@ -91,10 +92,13 @@ function applyItem(state: DutyState, item: OutboxItem): DutyState {
   }
 }
 
-function readSnapshotState({ openShift, activePatrol, assignments, routes }: Snapshot): DutyState {
+function readSnapshotState(snapshot: Snapshot): DutyState {
+  const { openShift, expiredShift, activePatrol, assignments, routes } = snapshot;
   const routesById = new Map(routes.map(route => [route.id, route]));
   return {
-    shift: openShift,
+    // The device's clock decides when the shift expires, as it does offline.
+    shift: openShift ?? expiredShift,
+    expiredShift: null,
     patrol: activePatrol,
     assignments: assignments.flatMap(assignment => {
       const route = routesById.get(assignment.routeId);
@@ -106,7 +110,9 @@ function readSnapshotState({ openShift, activePatrol, assignments, routes }: Sna
 /** Returns the state that the server will hold once it has received `items`. */
 export function deriveDutyState(snapshot: Snapshot, items: OutboxItem[], nowMs: number): DutyState {
   const appliedState = items.reduce(applyItem, readSnapshotState(snapshot));
-  const state = isShiftExpired(appliedState.shift, nowMs) ? endShift(appliedState) : appliedState;
+  const state = isShiftExpired(appliedState.shift, nowMs)
+    ? { ...endShift(appliedState), expiredShift: appliedState.shift }
+    : appliedState;
   return {
     ...state,
     assignments: state.assignments.map(assignment =>

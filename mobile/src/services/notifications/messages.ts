@@ -14,7 +14,7 @@ export function buildShiftEndedNotification(shift: ShiftSummary): ScheduledNotif
   return {
     id: `shift-ended-${shift.id}`,
     title: 'Your shift ended without a check-out',
-    body: 'Location sharing has stopped. Ask your admin to correct your hours.',
+    body: 'Location sharing has stopped. If you are still working, check out when you finish.',
     timestampMs: Date.parse(shift.autoEndAt),
   };
 }

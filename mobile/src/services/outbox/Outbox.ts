@@ -42,6 +42,10 @@ export class Outbox {
     return this.store.getState().items;
   }
 
+  get isEmpty(): boolean {
+    return this.items.length === 0 && this.points.listPoints().length === 0;
+  }
+
   async loadItems(): Promise<void> {
     const items = (await this.itemStorage.readAllValues<OutboxItem>()).sort(compareBySequence);
     this.lastSequence = Math.max(items.at(-1)?.sequence ?? 0, await this.points.loadEntries());
@@ -81,8 +85,8 @@ export class Outbox {
     return this.points.addEntry({ point, dependencyIds, sequence: ++this.lastSequence });
   }
 
-  findPendingSos(): OutboxItem | null {
-    return this.items.find(item => item.kind === 'sos' && item.status === 'pending') ?? null;
+  listPendingSos(): OutboxItem[] {
+    return this.items.filter(item => item.kind === 'sos' && item.status === 'pending');
   }
 
   /** Returns the oldest capture that can be sent, or the batch of points that precedes it. */

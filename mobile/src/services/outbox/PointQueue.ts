@@ -72,6 +72,11 @@ export class PointQueue {
     this.publishCounts();
   }
 
+  removeHeldPoints(rejectedItemIds: Set<string>): Promise<void> {
+    const heldEntries = [...this.entries.values()].filter(entry => isHeld(entry, rejectedItemIds));
+    return this.removePoints(heldEntries.map(entry => entry.point.id));
+  }
+
   rejectPoints(pointIds: string[]): void {
     pointIds.forEach(pointId => this.rejectedPointIds.add(pointId));
     this.publishCounts();

@@ -41,16 +41,13 @@ export class PhotoFiles {
   }
 
   /** Deletes the photos of captures that were interrupted before anything referred to them. */
-  async deleteOrphanedPhotos(
-    kind: StoredPhoto['kind'],
-    referencedPhotos: StoredPhoto[],
-  ): Promise<void> {
-    const referencedFileNames = new Set(referencedPhotos.map(photo => photo.fileName));
-    const orphanedFileNames = (await this.imageFiles.listFileNames()).filter(
-      fileName =>
-        fileName.startsWith(this.getFilePrefix(kind)) && !referencedFileNames.has(fileName),
-    );
-    await this.deletePhotos(orphanedFileNames.map(fileName => ({ fileName })));
+  deleteOrphanedPhotos(kind: StoredPhoto['kind'], referencedPhotos: StoredPhoto[]): Promise<void> {
+    return this.deleteFiles(this.getFilePrefix(kind), referencedPhotos);
+  }
+
+  /** Also deletes the user's cached images. */
+  deleteAllFiles(retainedPhotos: StoredPhoto[] = []): Promise<void> {
+    return this.deleteFiles(`${this.userId}-`, retainedPhotos);
   }
 
   async findFileUri(photoId: string): Promise<string | null> {
@@ -91,6 +88,14 @@ export class PhotoFiles {
       throw new StorageWriteError(`file ${photo.fileName}`, error);
     }
     return photo;
+  }
+
+  private async deleteFiles(prefix: string, retainedPhotos: StoredPhoto[]): Promise<void> {
+    const retainedFileNames = new Set(retainedPhotos.map(photo => photo.fileName));
+    const fileNames = (await this.imageFiles.listFileNames()).filter(
+      fileName => fileName.startsWith(prefix) && !retainedFileNames.has(fileName),
+    );
+    await this.deletePhotos(fileNames.map(fileName => ({ fileName })));
   }
 
   private getFilePrefix(kind: StoredPhoto['kind']): string {

@@ -11,6 +11,8 @@ export interface Account extends UserData {
   sync: SyncService;
   /** When true, the token is revoked as soon as nothing is left to send. */
   isSignedOut: boolean;
+  /** When true, the user's data is erased together with the token. */
+  isDeleted: boolean;
   /** Called whenever nothing is left to send. */
-  onDrained: (() => void) | null;
+  onQueueEmpty: (() => void) | null;
 }

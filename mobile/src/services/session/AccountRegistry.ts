@@ -9,6 +9,7 @@ import type { JsonStorage } from '../storage/JsonStorage';
 import { SyncService } from '../sync/SyncService';
 import { Uploader } from '../sync/Uploader';
 import type { Account } from './Account';
+import { cancelRetentionPeriod, deleteUndeliverableData, hasRetentionEnded } from './retention';
 import { loadUserData, type UserData } from './userData';
 
 function getTokenKey(userId: string): string {
@@ -19,7 +20,7 @@ function getTokenKey(userId: string): string {
 export class AccountRegistry {
   private readonly accountsByUserId = new Map<string, Account>();
   private readonly dataByUserId = new Map<string, UserData>();
-  /** The ids of the users who may have a token, because secure storage cannot be listed. */
+  /** The ids of the users who may have data or a token, because secure storage cannot be listed. */
   private readonly index: JsonStorage;
 
   constructor(
@@ -36,11 +37,10 @@ export class AccountRegistry {
   /** Returns the account of `signedInUserId`, or null when the phone holds no token for it. */
   async restoreAccounts(signedInUserId: string | undefined): Promise<Account | null> {
     for (const userId of await this.index.readAllValues<string>()) {
-      const token = await this.context.adapters.secureStorage.getSecret(getTokenKey(userId));
-      if (token !== null) {
-        const account = await this.openAccount(userId, token);
-        account.isSignedOut = userId !== signedInUserId;
-      }
+      const isSignedOut = userId !== signedInUserId;
+      const restoration = this.restoreAccount(userId, isSignedOut);
+      // An earlier user's unreadable token must not stop the app for everyone else.
+      await (isSignedOut ? ignoreFailure(restoration) : restoration);
     }
     return this.accounts.find(account => !account.isSignedOut) ?? null;
   }
@@ -50,6 +50,7 @@ export class AccountRegistry {
     await this.index.writeValue(userId, userId);
     const previousAccount = this.accountsByUserId.get(userId);
     const account = await this.openAccount(userId, token);
+    await cancelRetentionPeriod(account);
     await this.context.adapters.secureStorage.setSecret(getTokenKey(userId), token);
     if (previousAccount) {
       void ignoreFailure(logOut({ client: previousAccount.client }));
@@ -57,16 +58,51 @@ export class AccountRegistry {
     return account;
   }
 
+  /** Bounds what the phone keeps for the users who no longer have a token on it. */
+  async deleteExpiredData(serverTimeMs: number): Promise<void> {
+    const userIds = await this.index.readAllValues<string>();
+    for (const userId of userIds.filter(id => !this.accountsByUserId.has(id))) {
+      const data = await this.getUserData(userId);
+      if (await hasRetentionEnded(data, serverTimeMs)) {
+        await deleteUndeliverableData(data);
+        if (data.outbox.isEmpty) {
+          await this.deleteUserData(data);
+        }
+      }
+    }
+  }
+
+  private async getUserData(userId: string): Promise<UserData> {
+    const data = this.dataByUserId.get(userId) ?? (await loadUserData(this.context, userId));
+    this.dataByUserId.set(userId, data);
+    return data;
+  }
+
+  private async deleteUserData({ userId, photos, storage }: UserData): Promise<void> {
+    this.dataByUserId.delete(userId);
+    await photos.deleteAllFiles();
+    await storage.removeAllValues();
+    await this.index.removeValues([userId]);
+  }
+
+  private async restoreAccount(userId: string, isSignedOut: boolean): Promise<void> {
+    const token = await this.context.adapters.secureStorage.getSecret(getTokenKey(userId));
+    if (token !== null) {
+      const account = await this.openAccount(userId, token);
+      account.isSignedOut = isSignedOut;
+    }
+  }
+
   private async openAccount(userId: string, token: string): Promise<Account> {
     const { serverUrl } = this.context;
-    const data = this.dataByUserId.get(userId) ?? (await loadUserData(this.context, userId));
+    const data = await this.getUserData(userId);
     const client = createApiClient({
       serverUrl,
       token,
       onApiError: error => this.handleApiError(account, error),
     });
     const sync = new SyncService(data.outbox, new Uploader(client, data.photos), () =>
-      this.handleDrained(account),
+      this.handleQueueEmpty(account),
     );
     const account: Account = {
       ...data,
@@ -75,24 +111,25 @@ export class AccountRegistry {
       client,
       sync,
       isSignedOut: false,
-      onDrained: null,
+      isDeleted: false,
+      onQueueEmpty: null,
     };
 
     this.accountsByUserId.get(userId)?.sync.stop();
     this.accountsByUserId.set(userId, account);
-    this.dataByUserId.set(userId, data);
     return account;
   }
 
   private handleApiError(account: Account, error: ApiError): void {
+    account.isDeleted ||= error.isAccountDeleted;
     if (error.status === 401) {
       void ignoreFailure(this.removeAccount(account));
     }
     this.onApiError(account, error);
   }
 
-  private async handleDrained(account: Account): Promise<void> {
-    account.onDrained?.();
+  private async handleQueueEmpty(account: Account): Promise<void> {
+    account.onQueueEmpty?.();
     if (account.isSignedOut) {
       await account.outbox.removeItems(filterByStatus(account.outbox.items, 'acknowledged'));
       await logOut({ client: account.client });
@@ -100,13 +137,16 @@ export class AccountRegistry {
     }
   }
 
-  /** Deletes the token. The outbox stays for the user's next sign-in. */
+  /** Deletes the token. Unless the user was deleted, the outbox stays for their next sign-in. */
   private async removeAccount(account: Account): Promise<void> {
     const { userId } = account;
     account.sync.stop();
     if (this.accountsByUserId.get(userId) === account) {
       this.accountsByUserId.delete(userId);
       await this.context.adapters.secureStorage.removeSecret(getTokenKey(userId));
+    }
+    if (account.isDeleted) {
+      await this.deleteUserData(account);
     }
   }
 }

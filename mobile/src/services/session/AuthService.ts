@@ -3,6 +3,7 @@ import {
   logIn,
   type LoginRequest,
   type PasswordChange,
+  type Snapshot,
   type UserResponse,
 } from '@beatline/api-client';
 
@@ -129,6 +130,20 @@ export class AuthService {
     const session = new UserSession(this.context, account, user);
     await session.start();
     this.store.setState({ session, onboardingStep });
+    const unsubscribe = session.snapshot.store.subscribe(({ snapshot, error }) => {
+      if (snapshot && error === null) {
+        unsubscribe();
+        this.handleFirstSnapshot(snapshot);
+      }
+    });
+  }
+
+  private handleFirstSnapshot({ user, snapshotAt }: Snapshot): void {
+    // The password was changed, but the response was lost or the process ended before it.
+    if (this.state.onboardingStep === 'changePassword' && !user.mustChangePassword) {
+      void this.setOnboardingStep('permissions');
+    }
+    void ignoreFailure(this.registry.deleteExpiredData(Date.parse(snapshotAt)));
   }
 
   private async setOnboardingStep(onboardingStep: OnboardingStep): Promise<void> {

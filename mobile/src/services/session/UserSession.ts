@@ -26,7 +26,6 @@ export class UserSession {
   readonly outbox: Outbox;
   readonly photos: PhotoFiles;
   readonly sync: SyncService;
-  /** Unsubmitted input. Like the outbox, it survives sign-out. */
   readonly drafts: JsonStorage;
   readonly incidentDraft: IncidentDraftService;
   readonly queryClient = createQueryClient();
@@ -51,9 +50,9 @@ export class UserSession {
     this.outbox = account.outbox;
     this.photos = account.photos;
     this.sync = account.sync;
-    this.drafts = account.storage.createNamespace('drafts');
+    this.drafts = account.drafts;
     this.incidentDraft = new IncidentDraftService(this.drafts, this.photos, this.outbox);
-    this.cache = account.storage.createNamespace('cache');
+    this.cache = account.cache;
     this.snapshot = new SnapshotService(this.client, this.cache);
     this.duty = new DutyService(this.snapshot, this.outbox);
     this.trail = new Trail(this.cache);
@@ -104,6 +103,7 @@ export class UserSession {
       this.cache.removeAllValues(),
       this.images.deleteImages(),
       this.context.adapters.notifications.setScheduledNotifications([]),
+      this.context.adapters.notifications.dismissAllNotifications(),
     ]);
   }
 

@@ -7,6 +7,10 @@ import type { JsonStorage } from '../storage/JsonStorage';
 export interface UserData {
   userId: string;
   storage: JsonStorage;
+  /** Unsubmitted input. */
+  drafts: JsonStorage;
+  /** Downloaded data, which sign-out removes. */
+  cache: JsonStorage;
   photos: PhotoFiles;
   outbox: Outbox;
 }
@@ -16,5 +20,7 @@ export async function loadUserData(context: ServiceContext, userId: string): Pro
   const photos = new PhotoFiles(context.adapters.imageFiles, userId);
   const outbox = new Outbox(storage, photos);
   await outbox.loadItems();
-  return { userId, storage, photos, outbox };
+  const drafts = storage.createNamespace('drafts');
+  const cache = storage.createNamespace('cache');
+  return { userId, storage, drafts, cache, photos, outbox };
 }

@@ -34,7 +34,7 @@ export class RefreshScheduler {
         void this.account.sync.syncNow();
       }
     });
-    this.account.onDrained = () => {
+    this.account.onQueueEmpty = () => {
       if (filterByStatus(this.account.outbox.items, 'acknowledged').length > 0) {
         void this.refreshNow();
       }
@@ -45,7 +45,7 @@ export class RefreshScheduler {
   stop(): void {
     clearInterval(this.refreshTimer);
     this.unsubscribe?.();
-    this.account.onDrained = null;
+    this.account.onQueueEmpty = null;
   }
 
   private async refreshSnapshot(): Promise<void> {

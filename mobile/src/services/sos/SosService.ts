@@ -10,6 +10,7 @@ import type { JsonStorage } from '../storage/JsonStorage';
 import { buildSosIncident } from './buildSosIncident';
 
 const STORAGE_KEY = 'sos';
+const REPEAT_INTERVAL_MS = 60_000;
 const FAST_POLL_DURATION_MS = 10 * 60_000;
 const FAST_POLL_INTERVAL_MS = 2000;
 const SLOW_POLL_INTERVAL_MS = 30_000;
@@ -49,10 +50,13 @@ export class SosService {
     clearTimeout(this.pollTimer);
   }
 
-  /** While an earlier SOS is still unsent, retries that one instead of creating another. */
+  /** Retries a recent unsent SOS instead of creating another. An older one has a stale position. */
   async sendSos(): Promise<void> {
     const { outbox, sync } = this.account;
-    if (outbox.findPendingSos()) {
+    const isRepeat = outbox
+      .listPendingSos()
+      .some(item => Math.abs(Date.now() - Date.parse(item.createdAt)) < REPEAT_INTERVAL_MS);
+    if (isRepeat) {
       void sync.syncNow();
       return;
     }
@@ -67,7 +71,8 @@ export class SosService {
   private applyOutboxState(): void {
     const { outbox } = this.account;
     const sos = this.current;
-    const item = outbox.findPendingSos() ?? outbox.items.find(({ id }) => id === sos?.incidentId);
+    const item =
+      outbox.listPendingSos().at(-1) ?? outbox.items.find(({ id }) => id === sos?.incidentId);
     if (item?.kind !== 'sos') {
       // An SOS that left the outbox undelivered was discarded, or was never stored.
       if (sos?.stage === 'sending' || sos?.stage === 'rejected') {

@@ -21,11 +21,11 @@ export class SyncService {
   private abortController = new AbortController();
   private isStopped = false;
 
-  /** `onDrained` runs when nothing is left to send. If it throws, it is retried like an upload. */
+  /** `onQueueEmpty` runs when nothing is left to send. If it throws, it is retried like an upload. */
   constructor(
     private readonly outbox: Outbox,
     private readonly uploader: Uploader,
-    private readonly onDrained: () => Promise<void>,
+    private readonly onQueueEmpty: () => Promise<void>,
   ) {
     this.subscriptions = [outbox.store, outbox.points.store].map(store =>
       store.subscribe(() => this.syncIfDue()),
@@ -57,7 +57,7 @@ export class SyncService {
   }
 
   private async flushSos(): Promise<void> {
-    const sos = this.outbox.findPendingSos();
+    const [sos] = this.outbox.listPendingSos();
     if (sos) {
       await this.deliverUpload(sos);
       void this.queueTask.runNow();
@@ -65,10 +65,10 @@ export class SyncService {
   }
 
   private async flushQueue(): Promise<void> {
-    while (!this.isStopped && !this.outbox.findPendingSos()) {
+    while (!this.isStopped && this.outbox.listPendingSos().length === 0) {
       const upload = this.outbox.findNextUpload();
       if (upload === null) {
-        await this.onDrained();
+        await this.onQueueEmpty();
         return;
       }
       await this.deliverUpload(upload);

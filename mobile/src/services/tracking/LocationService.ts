@@ -5,6 +5,7 @@ import { createLocationStore } from '../../stores/locationStore';
 import type { DeviceService } from '../device/DeviceService';
 import { isFresh, MAX_FIX_AGE_MS } from '../rules/fixes';
 import { ignoreFailure } from '../scheduling/ignoreFailure';
+import { computeFixTimeMs, type FixDelivery } from './fixTimes';
 
 interface WatchRequest {
   continuesInBackground: boolean;
@@ -22,6 +23,7 @@ export class LocationService {
   readonly store = createLocationStore();
   private readonly requests = new Set<WatchRequest>();
   private stopWatch: Unsubscribe | null = null;
+  private lastDelivery: FixDelivery | null = null;
   private expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -70,8 +72,9 @@ export class LocationService {
 
   private handleFix(deviceFix: DeviceFix): void {
     const nowMs = Date.now();
-    // Satellite time can be ahead of the device's clock, which dates every other capture.
-    const fix = { ...deviceFix, timestampMs: Math.min(deviceFix.timestampMs, nowMs) };
+    const delivery = { measuredAtMs: deviceFix.timestampMs, receivedAtMs: nowMs };
+    const fix = { ...deviceFix, timestampMs: computeFixTimeMs(this.lastDelivery, delivery) };
+    this.lastDelivery = delivery;
     if (!isFresh(fix, nowMs)) {
       this.store.setState(({ lastFix }) => ({ lastFix: lastFix ?? fix }));
       return;

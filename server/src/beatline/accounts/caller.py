@@ -13,6 +13,14 @@ class AccountInactiveError(ApiError):
         super().__init__(403, "account_inactive", "The account is inactive")
 
 
+class AccountDeletedError(AccountInactiveError):
+    """The header tells the phone to erase the user's outbox, which can never be accepted."""
+
+    def __init__(self) -> None:
+        super().__init__()
+        self.headers["X-Account-Deleted"] = "true"
+
+
 @dataclass(frozen=True)
 class Caller:
     """The three rows are detached copies. Load them in a transaction to change them."""
@@ -31,13 +39,14 @@ class Caller:
 
 
 def require_active_account(caller: Caller) -> None:
+    require_undeleted_account(caller.user)
     if caller.user.status is not UserStatus.ACTIVE or caller.login_session.deactivated_at:
         raise AccountInactiveError
 
 
 def require_undeleted_account(user: User) -> None:
     if user.status is UserStatus.DELETED:
-        raise AccountInactiveError
+        raise AccountDeletedError
 
 
 def require_chosen_password(user: User) -> None:

@@ -77,6 +77,8 @@ class Snapshot(Schema):
     routes: list[SnapshotRoute]
     checkpoints: list[SnapshotCheckpoint]
     open_shift: ShiftSummary | None
+    expired_shift: ShiftSummary | None
+    """The latest shift, if it ended without a check-out. It still accepts one."""
     active_patrol: SnapshotPatrol | None
     """The open shift's last patrol, unless it has ended.
 

@@ -10,7 +10,7 @@ from sqlalchemy import select
 from beatline.accounts.caller import Caller
 from beatline.accounts.models import Company
 from beatline.accounts.schemas import UserResponse
-from beatline.attendance.models import IS_SHIFT_OPEN, Shift
+from beatline.attendance.models import IS_SHIFT_OPEN, Shift, ShiftStatus
 from beatline.attendance.schemas import ShiftSummary
 from beatline.captures.schemas import (
     Snapshot,
@@ -56,6 +56,14 @@ def find_open_shift(session: CompanySession, user_id: UUID) -> Shift | None:
         .order_by(Shift.check_in_at.desc())
         .limit(1)
     )
+
+
+def find_expired_shift(session: CompanySession, user_id: UUID) -> Shift | None:
+    last_shift = session.scalar(
+        select(Shift).where(Shift.user_id == user_id).order_by(Shift.check_in_at.desc()).limit(1)
+    )
+    is_expired = last_shift and last_shift.status is ShiftStatus.MISSING_CHECK_OUT
+    return last_shift if is_expired else None
 
 
 def find_unended_patrol(session: CompanySession, shift: Shift) -> Patrol | None:
@@ -110,6 +118,7 @@ def build_snapshot(session: CompanySession, caller: Caller) -> Snapshot:
     zones = get_current_zones(session)
     site_plans = session.scalars(select(SitePlan).order_by(SitePlan.name, SitePlan.id)).all()
     shift = find_open_shift(session, caller.user.id)
+    expired_shift = None if shift else find_expired_shift(session, caller.user.id)
     patrol = find_unended_patrol(session, shift) if shift else None
 
     assignments = find_assignments(session, caller, now)
@@ -130,6 +139,7 @@ def build_snapshot(session: CompanySession, caller: Caller) -> Snapshot:
         routes=[build_route(route, checkpoint_ids) for route in routes],
         checkpoints=checkpoints,
         open_shift=ShiftSummary.model_validate(shift) if shift else None,
+        expired_shift=ShiftSummary.model_validate(expired_shift) if expired_shift else None,
         active_patrol=SnapshotPatrol.model_validate(patrol) if patrol else None,
         assigned_issues=load_assigned_issues(session, caller.user.id, now),
         recent_sos=load_recent_sos(session, caller.user.id, now),

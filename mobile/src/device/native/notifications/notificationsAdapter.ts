@@ -78,6 +78,8 @@ export const notificationsAdapter: NotificationsAdapter = {
     await notifee.displayNotification(buildAlert(notification));
   },
 
+  dismissAllNotifications: () => notifee.cancelDisplayedNotifications(),
+
   setScheduledNotifications(notifications) {
     // Updates run in sequence, so an earlier one cannot recreate what a later one cancelled.
     const runUpdate = (): Promise<void> => replaceSchedule(notifications);

@@ -167,3 +167,30 @@ test('a check-out is allowed outside the site', async () => {
   expect(screen.getByText('Off duty')).toBeVisible();
   expect(phone.api.listRecords('/attendance')).toMatchObject([{ type: 'in' }, { type: 'out' }]);
 });
+
+describe('after the automatic end of a shift', () => {
+  async function renderHomeAfterShiftEnd(elapsedMs: number) {
+    phone = await createSignedInPhone();
+    await checkIn(phone);
+    jest.setSystemTime(Date.now() + 16 * HOUR_MS + elapsedMs);
+    await phone.restart();
+    await renderApp(phone);
+  }
+
+  test('Home offers a late check-out', async () => {
+    await renderHomeAfterShiftEnd(HOUR_MS);
+    await pressButton(/ended automatically/);
+    await phone.emitFix(SITE_CENTER);
+
+    await takeSelfie();
+    await pressButton('Confirm check-out');
+
+    expect(phone.api.listRecords('/attendance')).toMatchObject([{ type: 'in' }, { type: 'out' }]);
+  });
+
+  test('the offer ends after six hours', async () => {
+    await renderHomeAfterShiftEnd(6 * HOUR_MS + MINUTE_MS);
+
+    expect(queryButton(/ended automatically/)).toBeNull();
+  });
+});

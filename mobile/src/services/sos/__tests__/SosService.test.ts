@@ -49,7 +49,7 @@ test('an unsent SOS is retried every 5 seconds', async () => {
   expect(phone.api.listRequests('/incidents')).toHaveLength(13);
 });
 
-test('sending again while an SOS is unsent creates no second one', async () => {
+test('sending again within a minute of an unsent SOS creates no second one', async () => {
   const phone = await createOfflinePhone();
   await sendSos(phone);
   await sendSos(phone);
@@ -57,6 +57,19 @@ test('sending again while an SOS is unsent creates no second one', async () => {
   await phone.setOnline(true);
 
   expect(listIncidentTitles(phone)).toEqual(['SOS']);
+});
+
+test('a later SOS keeps its own position while an earlier one is unsent', async () => {
+  const phone = await createOfflinePhone();
+  await checkIn(phone);
+  await sendSos(phone);
+  jest.setSystemTime(Date.now() + HOUR_MS);
+  await phone.emitFix(SITE_CENTER);
+  await sendSos(phone);
+
+  await phone.setOnline(true);
+
+  expect(phone.api.listRecords('/incidents')).toMatchObject([{ lat: null }, SITE_CENTER]);
 });
 
 test('an SOS is sent while storage is full', async () => {
