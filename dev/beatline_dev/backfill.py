@@ -11,7 +11,6 @@ import time_machine
 from beatline.accounts.capture_context import CaptureContext
 from beatline.accounts.models import Company
 from beatline.attendance.schemas import AttendanceCreate
-from beatline.captures.pipeline import build_capture_point
 from beatline.captures.shifts import record_attendance
 from beatline.captures.timeline import ingest_points
 from beatline.core.database import CompanySession
@@ -42,7 +41,7 @@ def store_captures(
             case ["attendance"]:
                 attendance = AttendanceCreate.model_validate(body)
                 record_attendance(context, attendance)
-                pending_points.append(build_capture_point(capture.at, attendance))
+                pending_points.append(LocationPointCreate.model_validate(attendance))
             case ["patrols"]:
                 start_patrol(context, PatrolStart.model_validate(body))
             case ["checkpoint-visits"]:
