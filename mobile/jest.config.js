@@ -11,5 +11,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   // Other files in __tests__ directories are test helpers.
   testMatch: ['**/*.test.{ts,tsx}'],
+  // React Native loads components lazily, so on a cold cache Babel compiles them inside a test.
+  testTimeout: 60_000,
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
 };

@@ -64,10 +64,11 @@ export class FakeApi {
   readonly adapter: AxiosAdapter = async config => {
     const request = this.parseRequest(config);
     this.requests.push(request);
-    const cancellation = new Promise<null>(resolve =>
-      config.signal?.addEventListener?.('abort', () => resolve(null)),
-    );
+    let handleAbort = () => {};
+    const cancellation = new Promise<null>(resolve => (handleAbort = () => resolve(null)));
+    config.signal?.addEventListener?.('abort', handleAbort);
     const result = await Promise.race([this.applyFault(request), cancellation]);
+    config.signal?.removeEventListener?.('abort', handleAbort);
     if (result === null) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }

@@ -5,6 +5,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createSnapshotStore } from '../../stores/snapshotStore';
 import { UnexpectedResponseError } from '../api/errors';
 import { computeClockSkewMs } from '../rules/clockSkew';
+import { readChunkedValue, writeChunkedValue } from '../storage/chunkedValues';
 import type { JsonStorage } from '../storage/JsonStorage';
 
 const CONTENT_KEY = 'snapshot';
@@ -38,7 +39,7 @@ export class SnapshotService {
   }
 
   async loadSnapshot(): Promise<void> {
-    const stored = await this.cache.readValue<VersionedSnapshot>(CONTENT_KEY);
+    const stored = await readChunkedValue<VersionedSnapshot>(this.cache, CONTENT_KEY);
     if (stored === null) {
       return;
     }
@@ -66,7 +67,7 @@ export class SnapshotService {
       clockSkewMs: computeClockSkewMs(Date.parse(snapshot.snapshotAt), requestedAtMs, Date.now()),
     });
     if (etag !== this.persistedEtag) {
-      await this.cache.writeValue(CONTENT_KEY, { etag, snapshot });
+      await writeChunkedValue(this.cache, CONTENT_KEY, { etag, snapshot });
       this.persistedEtag = etag;
     }
     await this.cache.writeValue(REVALIDATION_KEY, { etag, snapshotAt: snapshot.snapshotAt });

@@ -36,8 +36,9 @@ export class JsonStorage {
     return this.storage.removeMany(keys.map(key => this.prefix + key));
   }
 
-  async removeAllValues(): Promise<void> {
-    await this.storage.removeMany(await this.listPrefixedKeys());
+  async removeAllValues(retainedKeys: string[] = []): Promise<void> {
+    const keys = (await this.listPrefixedKeys()).map(key => key.slice(this.prefix.length));
+    await this.removeValues(keys.filter(key => !retainedKeys.includes(key)));
   }
 
   private async listPrefixedKeys(): Promise<string[]> {

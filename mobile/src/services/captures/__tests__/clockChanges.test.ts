@@ -22,7 +22,7 @@ function setClockBack() {
 }
 
 describe('after the clock is set back', () => {
-  test('a check-out still ends the shift', async () => {
+  test('a check-out is not dated before its check-in', async () => {
     setClockBack();
 
     await checkOut(phone);

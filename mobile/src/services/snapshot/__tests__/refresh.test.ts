@@ -1,3 +1,5 @@
+import { FakeKeyValueStorage } from '@beatline/dev/adapters';
+
 import {
   advanceTime,
   checkIn,
@@ -7,6 +9,7 @@ import {
   MINUTE_MS,
   SERVER_URL,
   SITE,
+  TestPhone,
 } from '../../../__tests__/support';
 
 test('the snapshot is available after an offline restart', async () => {
@@ -15,6 +18,19 @@ test('the snapshot is available after an offline restart', async () => {
   await phone.restart();
 
   expect(phone.session.snapshot.current?.zones).toEqual([SITE]);
+});
+
+test('a snapshot above the 2 MB limit of one value survives an offline restart', async () => {
+  const phone = new TestPhone();
+  const polygon = Array(1000).fill({ lat: 48.1234567, lng: 11.1234567 });
+  phone.adapters.keyValueStorage = new FakeKeyValueStorage({ maxValueLength: 2_000_000 });
+  phone.api.snapshot.zones = Array(60).fill({ ...SITE, polygon });
+  await phone.signIn();
+  await phone.setOnline(false);
+
+  await phone.restart();
+
+  expect(phone.session.snapshot.current?.zones).toHaveLength(60);
 });
 
 test('an unreadable stored snapshot is downloaded again', async () => {

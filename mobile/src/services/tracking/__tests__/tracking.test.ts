@@ -28,14 +28,19 @@ function getTrackingState({ adapters }: TestPhone) {
 const RUNNING = { watchCount: 1, hasNotification: true };
 const STOPPED = { watchCount: 0, hasNotification: false };
 
-test('tracking runs only between check-in and check-out', async () => {
-  const phone = await createSignedInPhone();
-  expect(getTrackingState(phone)).toEqual(STOPPED);
+test('tracking does not run before the check-in', async () => {
+  expect(getTrackingState(await createSignedInPhone())).toEqual(STOPPED);
+});
 
-  await checkIn(phone);
-  expect(getTrackingState(phone)).toEqual(RUNNING);
+test('a check-in starts tracking', async () => {
+  expect(getTrackingState(await createPhoneOnDuty())).toEqual(RUNNING);
+});
+
+test('a check-out stops tracking', async () => {
+  const phone = await createPhoneOnDuty();
 
   await checkOut(phone);
+
   expect(getTrackingState(phone)).toEqual(STOPPED);
 });
 
