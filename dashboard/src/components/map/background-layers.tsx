@@ -1,14 +1,14 @@
 import type { SitePlanResponse } from '@beatline/api-client';
 import { gridLayer, latLngBounds } from 'leaflet';
 import { memo, type ReactNode, useEffect } from 'react';
-import { ImageOverlay, Pane, TileLayer, useMap } from 'react-leaflet';
+import { ImageOverlay, Pane, useMap } from 'react-leaflet';
 
 import { getSitePlanExtent } from '@/lib/map-geometry';
 import { useCompany } from '@/lib/session';
 
+import { CompanyTileLayer } from './company-tile-layer';
 import { useToLatLng } from './projection';
 
-const MAX_TILE_ZOOM = 19;
 // Between Leaflet's tile pane (200) and its vector pane (400).
 const SITE_PLAN_PANE_STYLE = { zIndex: 300 };
 
@@ -40,15 +40,7 @@ export function BackgroundLayers({ sitePlans }: { sitePlans: SitePlanResponse[] 
 
   return (
     <>
-      {tileUrl && (
-        <TileLayer
-          url={tileUrl}
-          maxNativeZoom={MAX_TILE_ZOOM}
-          maxZoom={map.getMaxZoom()}
-          referrerPolicy="strict-origin"
-          className="map-imagery"
-        />
-      )}
+      {tileUrl && <CompanyTileLayer tileUrl={tileUrl} />}
       <Pane name="sitePlans" style={SITE_PLAN_PANE_STYLE}>
         {sitePlans.map(plan => (
           <SitePlanOverlay key={plan.id} plan={plan} />

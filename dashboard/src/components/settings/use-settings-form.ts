@@ -33,6 +33,11 @@ export function useSettingsForm(): SettingsForm {
         body: values,
         timeout: SAVE_TIMEOUT_MS,
       });
+      if (savedCompany.tileUrl && savedCompany.tileUrl !== company.tileUrl) {
+        // Only a page load adds the new host to the Content-Security-Policy.
+        window.location.reload();
+        return;
+      }
       // The time zone affects the result of every query that takes a date.
       await queryClient.invalidateQueries();
       form.reset(getSettingsValues(savedCompany), { keepDirtyValues: false });

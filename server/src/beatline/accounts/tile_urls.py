@@ -1,6 +1,7 @@
 """Map tile URL templates."""
 
 import re
+from urllib.parse import urlsplit
 
 # Admits no credentials, and only the placeholders that Leaflet fills: it throws on any other.
 TILE_URL_PATTERN = re.compile(
@@ -19,3 +20,9 @@ def validate_tile_url(tile_url: str) -> str:
             "such as https://tiles.example.com/{z}/{x}/{y}.png"
         )
     return tile_url
+
+
+def get_tile_source(tile_url: str) -> str:
+    """Return the Content-Security-Policy source that matches the hosts of a valid `tile_url`."""
+    url = urlsplit(tile_url.replace("{s}", "*"))
+    return f"{url.scheme}://{url.netloc}"

@@ -1,14 +1,17 @@
 """Serves the dashboard's static export."""
 
-import os
 from pathlib import Path
 
-from fastapi import FastAPI, Response
+import anyio
+from fastapi import FastAPI, Request, Response
 from fastapi.responses import FileResponse, RedirectResponse
 from fastapi.staticfiles import StaticFiles
+from sqlalchemy.exc import SQLAlchemyError
 from starlette.types import Scope
 
+from beatline.accounts.dependencies import authenticate_caller
 from beatline.app.content_security_policy import build_page_policy
+from beatline.core.errors import ApiError
 from beatline.core.settings import Settings
 
 DASHBOARD_PATH = "/admin"
@@ -16,6 +19,8 @@ DASHBOARD_PATH = "/admin"
 IMMUTABLE_PATH_PREFIX = f"{DASHBOARD_PATH}/_next/static/"
 
 PAGE_HEADERS = {
+    # The policy depends on the session, so a stored page could have an outdated one.
+    "Cache-Control": "no-store",
     "Cross-Origin-Opener-Policy": "same-origin",
     "Permissions-Policy": "camera=(), microphone=(), geolocation=(self)",
     # Tile servers commonly require a Referer. This sends the origin without the path.
@@ -24,34 +29,27 @@ PAGE_HEADERS = {
 }
 
 
-class DashboardFiles(StaticFiles):
-    def file_response(
-        self,
-        full_path: str | os.PathLike[str],
-        stat_result: os.stat_result,
-        scope: Scope,
-        status_code: int = 200,
-    ) -> Response:
-        response = super().file_response(full_path, stat_result, scope, status_code)
-        is_immutable = scope["path"].startswith(IMMUTABLE_PATH_PREFIX)
-        response.headers["Cache-Control"] = (
-            "max-age=31536000, immutable" if is_immutable else "no-cache"
-        )
-        add_page_headers(response, Path(full_path))
-        return response
+async def find_tile_url(request: Request) -> str | None:
+    """Return the signed-in company's tile URL. A page also loads with no session or database."""
+    try:
+        return (await authenticate_caller(request)).company.tile_url
+    except (ApiError, SQLAlchemyError):
+        return None
 
+
+class DashboardFiles(StaticFiles):
     async def get_response(self, path: str, scope: Scope) -> Response:
         response = await super().get_response(path, scope)
-        # Starlette serves 404.html without calling `file_response`.
-        if isinstance(response, FileResponse) and response.status_code == 404:
-            add_page_headers(response, Path(response.path))
+        if isinstance(response, FileResponse) and Path(response.path).suffix == ".html":
+            html = await anyio.Path(response.path).read_bytes()
+            tile_url = await find_tile_url(Request(scope))
+            response.headers.update(PAGE_HEADERS)
+            response.headers["Content-Security-Policy"] = build_page_policy(html, tile_url)
+        elif scope["path"].startswith(IMMUTABLE_PATH_PREFIX):
+            response.headers["Cache-Control"] = "max-age=31536000, immutable"
+        else:
+            response.headers["Cache-Control"] = "no-cache"
         return response
-
-
-def add_page_headers(response: Response, file_path: Path) -> None:
-    if file_path.suffix == ".html":
-        response.headers.update(PAGE_HEADERS)
-        response.headers["Content-Security-Policy"] = build_page_policy(file_path.read_bytes())
 
 
 def mount_dashboard(app: FastAPI, settings: Settings) -> None:
