@@ -96,7 +96,10 @@ class Database:
         with CompanySession(self.engine, company_id, actor_id) as session, session.begin():
             yield session
         for message in session.queued_messages:
-            self._publisher.publish_message(company_id, message)
+            self.publish_message(company_id, message)
+
+    def publish_message(self, company_id: UUID, message: Schema) -> None:
+        self._publisher.publish_message(company_id, message)
 
     @contextmanager
     def begin_unscoped_transaction(self) -> Iterator[Session]:

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, RootModel
 
+from beatline.accounts.user_import.schemas import ImportProgressMessage
 from beatline.alerts.schemas import AlertMessage
 from beatline.attendance.schemas import ShiftSummary
 from beatline.core.publishing import ChangeMessage
@@ -47,7 +48,11 @@ class HeartbeatMessage(Schema):
 class LiveMessage(
     RootModel[
         Annotated[
-            PositionMessage | AlertMessage | ChangeMessage | HeartbeatMessage,
+            PositionMessage
+            | AlertMessage
+            | ChangeMessage
+            | ImportProgressMessage
+            | HeartbeatMessage,
             Field(discriminator="type"),
         ]
     ]

@@ -1,3 +1,6 @@
+from typing import Literal
+from uuid import UUID
+
 from beatline.accounts.schemas import UserFields
 from beatline.core.schemas import Schema
 
@@ -19,3 +22,9 @@ class ImportResult(Schema):
     rows: list[ImportRow]
     """The rows that have no error."""
     errors: list[ImportRowError]
+
+
+class ImportProgressMessage(Schema):
+    type: Literal["importProgress"] = "importProgress"
+    admin_id: UUID
+    processed_row_count: int

@@ -7,7 +7,7 @@ from beatline.accounts.caller import Caller
 from beatline.accounts.passwords import generate_temporary_password
 from beatline.accounts.schemas import UserCreate
 from beatline.accounts.user_import.duplicates import reject_duplicates
-from beatline.accounts.user_import.schemas import ImportResult
+from beatline.accounts.user_import.schemas import ImportProgressMessage, ImportResult
 from beatline.accounts.user_import.tables import MAX_IMPORT_SIZE_BYTES, MAX_IMPORT_SIZE_MB, Table
 from beatline.accounts.user_import.text_reader import read_text_table
 from beatline.accounts.user_import.validation import validate_table
@@ -16,6 +16,7 @@ from beatline.accounts.users import add_user, hash_temporary_password, lock_comp
 from beatline.core.errors import ApiError
 
 HASHING_THREAD_COUNT = 4
+PROGRESS_INTERVAL_ROWS = 25
 
 
 def read_table(content: bytes) -> Table:
@@ -33,6 +34,20 @@ def preview_import(caller: Caller, content: bytes) -> ImportResult:
         return reject_duplicates(session, result)
 
 
+def hash_passwords(caller: Caller, passwords: list[str]) -> list[str]:
+    """Hash in parallel, and report the progress on the company's live sockets."""
+    password_hashes = []
+    with ThreadPoolExecutor(HASHING_THREAD_COUNT) as executor:
+        for password_hash in executor.map(hash_temporary_password, passwords):
+            password_hashes.append(password_hash)
+            if len(password_hashes) % PROGRESS_INTERVAL_ROWS == 0:
+                message = ImportProgressMessage(
+                    admin_id=caller.user.id, processed_row_count=len(password_hashes)
+                )
+                caller.database.publish_message(caller.company.id, message)
+    return password_hashes
+
+
 def import_users(caller: Caller, content: bytes) -> ImportResult:
     result = preview_import(caller, content)
     if result.errors:
@@ -40,8 +55,7 @@ def import_users(caller: Caller, content: bytes) -> ImportResult:
 
     # Hashing is the slow step, so it runs before the company is locked. bcrypt releases the GIL.
     passwords = [generate_temporary_password() for _ in result.rows]
-    with ThreadPoolExecutor(HASHING_THREAD_COUNT) as executor:
-        password_hashes = list(executor.map(hash_temporary_password, passwords))
+    password_hashes = hash_passwords(caller, passwords)
 
     with caller.begin_transaction() as session:
         lock_company(session)
