@@ -2,13 +2,13 @@
 
 import type { ReactNode } from 'react';
 
+import { CrashState } from '@/components/layout/crash-state';
 import { StandalonePage } from '@/components/layout/standalone-page';
-import { ErrorState } from '@/components/ui/error-state';
 
-export default function RootErrorPage({ error }: { error: Error }): ReactNode {
+export default function RootErrorPage(): ReactNode {
   return (
     <StandalonePage title="Something went wrong">
-      <ErrorState error={error} onRetry={() => window.location.reload()} />
+      <CrashState />
     </StandalonePage>
   );
 }

@@ -5,7 +5,7 @@ import { formatLocalDate } from './format';
 /** Inclusive YYYY-MM-DD dates in the company's time zone. */
 export type DateRange = { from: string; to: string };
 
-export const MAX_RANGE_DAYS = 366;
+const MAX_RANGE_DAYS = 366;
 
 export const DATE_PRESETS = [
   { id: 'today', label: 'Today' },
@@ -27,7 +27,7 @@ export function addLocalDays(localDate: string, dayCount: number): string {
   return format(addDays(parseISO(localDate), dayCount), 'yyyy-MM-dd');
 }
 
-export function countDays({ from, to }: DateRange): number {
+function countDays({ from, to }: DateRange): number {
   return differenceInCalendarDays(parseISO(to), parseISO(from)) + 1;
 }
 

@@ -8,6 +8,7 @@ export const CATEGORIES: IncidentCategory[] = [
   'environment',
   'other',
 ];
+export const STATUSES: IncidentStatus[] = ['open', 'assigned', 'resolved', 'closed'];
 export const UNRESOLVED_STATUSES: IncidentStatus[] = ['open', 'assigned'];
 
 export const SEVERITY_LABELS: Record<IncidentSeverity, string> = {

@@ -7,7 +7,7 @@ export interface SortOrder {
 }
 
 /** Orders "Gate 2" before "Gate 10". */
-export const compareText = new Intl.Collator('en', { numeric: true }).compare;
+const compareText = new Intl.Collator('en', { numeric: true }).compare;
 
 /** Return a sorted copy of `rows`. Null values come last in both directions. */
 export function sortRows<Row>(

@@ -34,6 +34,7 @@ export function buildAlertColumns(timeZone: string): Column<AlertResponse>[] {
     },
     {
       header: 'Seen by',
+      className: 'max-xl:max-w-44',
       renderCell: alert =>
         alert.acknowledgedAt ? (
           <TwoLineCell

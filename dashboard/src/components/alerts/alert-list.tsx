@@ -29,7 +29,7 @@ const AlertRow = memo(function AlertRow({
     <li className="flex min-h-15 items-center gap-2 px-4 py-2">
       <AlertSummary
         alert={alert}
-        note={alert.acknowledgedByName && `seen by ${alert.acknowledgedByName}`}
+        note={alert.acknowledgedByName && `Seen by ${alert.acknowledgedByName}`}
         onNavigate={onNavigate}
       />
       {!alert.acknowledgedAt && (

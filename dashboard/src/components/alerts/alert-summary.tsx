@@ -42,27 +42,29 @@ function getAlertTone({ type, isRestrictedZone, acknowledgedAt }: AlertResponse)
 
 interface AlertSummaryProps {
   alert: AlertResponse;
-  /** Appended to the second line. */
+  /** A third line. */
   note?: string | null;
   onNavigate?: () => void;
 }
 
 export function AlertSummary({ alert, note, onNavigate }: AlertSummaryProps): ReactNode {
-  const { title, detail } = getAlertText(alert, useTimeZone(), useNow());
+  const timeZone = useTimeZone();
+  const { title, detail } = getAlertText(alert, timeZone, useNow());
   return (
     <div className="flex min-w-0 flex-1 items-center gap-3">
       <IconTile icon={ALERT_ICONS[alert.type]} tone={getAlertTone(alert)} />
       <div className="min-w-0 wrap-anywhere">
         <Link
-          href={getAlertPath(alert)}
+          href={getAlertPath(alert, timeZone)}
           prefetch={false}
           title={title}
           onClick={onNavigate}
-          className="line-clamp-2 rounded font-medium hover:underline"
+          className="line-clamp-4 rounded font-medium hover:underline"
         >
           {title}
         </Link>
-        <p className="text-xs text-muted">{note ? `${detail} · ${note}` : detail}</p>
+        <p className="line-clamp-2 text-xs text-muted">{detail}</p>
+        {note && <p className="truncate text-xs text-muted">{note}</p>}
       </div>
     </div>
   );

@@ -17,7 +17,8 @@ const SOUND_INTERVAL_MS = 2500;
 const LINK_CLASSES = 'border border-white/50 outline-white hover:bg-black/15';
 
 function SosRow({ alert }: { alert: AlertResponse }): ReactNode {
-  const { title, detail } = getAlertText(alert, useTimeZone(), useNow());
+  const timeZone = useTimeZone();
+  const { title, detail } = getAlertText(alert, timeZone, useNow());
   const phoneNumber = useQuery(getUserOptions({ path: { id: alert.userId } })).data?.phoneWork;
   const { mutate, isPending } = useAcknowledgeAlerts();
   return (
@@ -37,7 +38,7 @@ function SosRow({ alert }: { alert: AlertResponse }): ReactNode {
           </Button>
         )}
         <Button asChild variant="ghost" className={LINK_CLASSES}>
-          <Link href={getAlertPath(alert)}>
+          <Link href={getAlertPath(alert, timeZone)}>
             <MapPin />
             Locate
           </Link>

@@ -4,6 +4,7 @@ import { ClearFiltersButton } from '@/components/filters/clear-filters-button';
 import { FilterBar } from '@/components/filters/filter-bar';
 import { SearchFilter } from '@/components/filters/search-filter';
 import { SelectFilter } from '@/components/filters/select-filter';
+import { StatusFilter } from '@/components/filters/status-filter';
 
 import { ROLE_OPTIONS, STATUS_OPTIONS } from './employee-options';
 
@@ -12,12 +13,7 @@ export function EmployeeFilters(): ReactNode {
     <FilterBar>
       <SearchFilter label="Search employees" />
       <SelectFilter param="role" label="Role" emptyLabel="All roles" options={ROLE_OPTIONS} />
-      <SelectFilter
-        param="status"
-        label="Status"
-        emptyLabel="All statuses"
-        options={STATUS_OPTIONS}
-      />
+      <StatusFilter options={STATUS_OPTIONS} />
       <ClearFiltersButton params={['search', 'role', 'status']} />
     </FilterBar>
   );

@@ -4,9 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as yup from 'yup';
 
-import { Button } from '@/components/ui/button';
-import { DialogFooter } from '@/components/ui/dialog';
-import { FormError } from '@/components/ui/form-field';
+import { FormFooter } from '@/components/ui/form-footer';
 import { SelectField, TextField } from '@/components/ui/form-inputs';
 import { buildTextSchema, phoneNumberSchema } from '@/lib/field-schemas';
 import { setServerErrors } from '@/lib/forms';
@@ -59,7 +57,7 @@ export function EmployeeForm({
       role: user?.role ?? 'staff',
     },
   });
-  const { control, formState } = form;
+  const { control } = form;
   const role = useWatch({ control, name: 'role' });
 
   async function submitValues(values: EmployeeValues): Promise<void> {
@@ -97,8 +95,8 @@ export function EmployeeForm({
           disabled={isCurrentUser}
           hint={isCurrentUser ? 'Another admin can change your role.' : ROLE_HINTS[role]}
         />
-        <TextField control={control} name="jobTitle" label="Job title" />
-        <TextField control={control} name="department" label="Department" />
+        <TextField control={control} name="jobTitle" label="Job title (optional)" />
+        <TextField control={control} name="department" label="Department (optional)" />
         <TextField control={control} name="phoneWork" label="Work phone (optional)" type="tel" />
         <TextField
           control={control}
@@ -108,15 +106,7 @@ export function EmployeeForm({
           hint="Only admins are sent email."
         />
       </div>
-      <FormError message={formState.errors.root?.message} />
-      <DialogFooter>
-        <Button variant="secondary" disabled={formState.isSubmitting} onClick={onCancel}>
-          Cancel
-        </Button>
-        <Button type="submit" isLoading={formState.isSubmitting}>
-          {submitLabel}
-        </Button>
-      </DialogFooter>
+      <FormFooter control={control} submitLabel={submitLabel} onCancel={onCancel} />
     </form>
   );
 }

@@ -7,6 +7,7 @@ import { Person } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { type Column, DataTable } from '@/components/ui/data-table';
 import { EmptyState } from '@/components/ui/empty-state';
+import { TwoLineCell } from '@/components/ui/two-line-cell';
 import { useUrlOption, useUrlParam } from '@/lib/hooks/use-url-params';
 import { usePagedQuery } from '@/lib/query/use-paged-query';
 
@@ -38,24 +39,17 @@ const COLUMNS: Column<UserResponse>[] = [
   },
   {
     header: 'Job',
-    renderCell: user => (
-      <>
-        <p className="truncate" title={user.jobTitle}>
-          {user.jobTitle}
-        </p>
-        <p className="truncate text-xs text-muted">{user.department}</p>
-      </>
-    ),
+    renderCell: user => <TwoLineCell text={user.jobTitle || '–'} detail={user.department} />,
     className: 'max-xl:max-w-36',
   },
   { header: 'Role', renderCell: user => ROLE_LABELS[user.role] },
   {
     header: 'Contact',
     renderCell: user => (
-      <>
-        <p className="truncate">{user.phoneWork}</p>
-        <p className="truncate text-xs text-muted">{user.email ?? (!user.phoneWork && '–')}</p>
-      </>
+      <TwoLineCell
+        text={user.phoneWork ?? user.email ?? '–'}
+        detail={user.phoneWork && user.email}
+      />
     ),
     className: 'max-w-48 max-xl:hidden',
   },

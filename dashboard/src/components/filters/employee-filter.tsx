@@ -20,6 +20,7 @@ export function EmployeeFilter({
   return (
     <EmployeePicker
       aria-label={label}
+      isModal={false}
       emptyLabel={emptyLabel}
       value={useUrlParam(param)}
       onChange={userId => setUrlParams({ [param]: userId })}

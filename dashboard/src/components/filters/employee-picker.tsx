@@ -1,11 +1,9 @@
 import type { UserResponse } from '@beatline/api-client';
 import { getUserOptions } from '@beatline/api-client/queries';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { ChevronDown } from 'lucide-react';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
-import { CONTROL_CLASSES } from '@/components/ui/input';
-import { Button } from '@/components/ui/button';
+import { ComboboxTrigger } from '@/components/ui/combobox';
 import { Popover } from '@/components/ui/popover';
 import { cn } from '@/lib/class-names';
 
@@ -18,6 +16,8 @@ interface EmployeePickerProps
   value: string | undefined;
   /** Receives the empty string for the option of `emptyLabel`. */
   onChange: (userId: string) => void;
+  /** Lets the list scroll inside a dialog, but leaves a neighbouring popover open. */
+  isModal?: boolean;
 }
 
 export function EmployeePicker({
@@ -25,6 +25,7 @@ export function EmployeePicker({
   onChange,
   emptyLabel,
   userFilter,
+  isModal = true,
   className,
   ...props
 }: EmployeePickerProps): ReactNode {
@@ -46,27 +47,13 @@ export function EmployeePicker({
   }
 
   const trigger = (
-    <Button
-      variant="secondary"
-      role="combobox"
-      className={cn(
-        CONTROL_CLASSES,
-        'font-normal hover:bg-surface',
-        !value && !emptyLabel && 'text-muted',
-        className,
-      )}
-      {...props}
-    >
-      <span className="flex-1 truncate text-left">
-        {value ? selectedName : (emptyLabel ?? 'Choose an employee')}
-      </span>
-      <ChevronDown />
-    </Button>
+    <ComboboxTrigger className={cn(!value && !emptyLabel && 'text-muted', className)} {...props}>
+      {value ? selectedName : (emptyLabel ?? 'Choose an employee')}
+    </ComboboxTrigger>
   );
   return (
-    // `modal` lets the list scroll when the picker is inside a dialog.
     <Popover
-      modal
+      modal={isModal}
       label="Choose an employee"
       trigger={trigger}
       open={isOpen}

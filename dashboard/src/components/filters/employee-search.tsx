@@ -2,10 +2,11 @@ import type { Role, UserResponse, UserStatus } from '@beatline/api-client';
 import { listUsersOptions } from '@beatline/api-client/queries';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Command } from 'cmdk';
-import { Check, Search } from 'lucide-react';
+import { Check } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 
 import { Person } from '@/components/ui/avatar';
+import { ComboboxInput } from '@/components/ui/combobox';
 import { ErrorState } from '@/components/ui/error-state';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { useDebouncedValue } from '@/lib/hooks/use-debounced-value';
@@ -52,17 +53,13 @@ export function EmployeeSearch({
       value={optionValues.find(value => value === highlightedValue) ?? optionValues.at(0) ?? ''}
       onValueChange={setHighlightedValue}
     >
-      <div className="flex items-center gap-2 border-b px-3">
-        <Search className="size-4 text-muted" />
-        <Command.Input
-          value={text}
-          onValueChange={setText}
-          onKeyDown={event => event.key === 'Enter' && areResultsStale && event.preventDefault()}
-          maxLength={100}
-          placeholder="Name or employee ID"
-          className="h-10 flex-1 outline-none placeholder:text-muted"
-        />
-      </div>
+      <ComboboxInput
+        value={text}
+        onValueChange={setText}
+        onKeyDown={event => event.key === 'Enter' && areResultsStale && event.preventDefault()}
+        maxLength={100}
+        placeholder="Name or employee ID"
+      />
       <Command.List label="Employees" className="max-h-72 overflow-y-auto p-1">
         {hasEmptyOption && (
           <Command.Item

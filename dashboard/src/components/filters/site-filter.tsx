@@ -2,12 +2,13 @@ import { MapPin } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { useSites } from '@/lib/query/configuration';
+import { buildRecordOptions } from '@/lib/record-options';
 
 import { SelectFilter } from './select-filter';
 
 /** Sets the URL parameter `siteId`. */
 export function SiteFilter({ className }: { className?: string }): ReactNode {
-  const options = useSites().map(site => ({ value: site.id, label: site.name }));
+  const options = buildRecordOptions(useSites());
   return (
     <SelectFilter
       param="siteId"

@@ -10,6 +10,15 @@ export function buildFlagOptions(flags: EvidenceFlag[]): SelectOption<EvidenceFl
   return flags.map(flag => ({ value: flag, label: FLAG_TEXTS[flag].label }));
 }
 
+export const SHIFT_FLAG_OPTIONS = buildFlagOptions([
+  'missingCheckOut',
+  'mockLocation',
+  'clockSkew',
+  'borderline',
+  'staleConfiguration',
+  'receivedAfterDeactivation',
+]);
+
 /** Sets the URL parameter `flag`. */
 export function FlagFilter({ options }: { options: SelectOption<EvidenceFlag>[] }): ReactNode {
   return (

@@ -72,7 +72,7 @@ export function ActivityCard({ issue }: { issue: IncidentDetailResponse }): Reac
     compareAsc(left.at, right.at),
   );
   return (
-    <Card>
+    <Card className="max-lg:order-last">
       <CardHeader title="Activity" />
       {entries.length > 0 ? (
         <ol aria-label="Activity" className="space-y-3">

@@ -15,8 +15,6 @@ import { LazyIssueMap } from './lazy-issue-map';
 import { PropertiesCard } from './properties-card';
 import { ReportCard } from './report-card';
 
-export const DETAIL_GRID_CLASSES = 'grid items-start gap-4 lg:grid-cols-[3fr_2fr]';
-
 function LocationCard({ issue }: { issue: IncidentResponse }): ReactNode {
   const position = getPosition(issue);
   return (
@@ -46,8 +44,8 @@ function LocationCard({ issue }: { issue: IncidentResponse }): ReactNode {
 
 export function IssueDetail({ issue }: { issue: IncidentDetailResponse }): ReactNode {
   return (
-    <div className={DETAIL_GRID_CLASSES}>
-      <div className="grid min-w-0 gap-4">
+    <div className="grid items-start gap-4 lg:grid-cols-[3fr_2fr]">
+      <div className="grid min-w-0 gap-4 max-lg:contents">
         <ReportCard issue={issue} />
         <ActivityCard issue={issue} />
       </div>

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Tabs, TabsContent, TabsList, TabsTrigger } from '@/components/ui/tabs';
 import { formatNumber } from '@/lib/format';
 import { setUrlParams, useUrlParam } from '@/lib/hooks/use-url-params';
-import { UNRESOLVED_STATUSES } from '@/lib/incidents';
+import { STATUSES, UNRESOLVED_STATUSES } from '@/lib/incidents';
 import { usePagedQuery } from '@/lib/query/use-paged-query';
 
 import { IssueFilters, useIssueFilters } from './issue-filters';
@@ -50,7 +50,7 @@ const STATUS_TABS: StatusTab[] = [
   {
     value: 'all',
     label: 'All',
-    statuses: ['open', 'assigned', 'resolved', 'closed'],
+    statuses: STATUSES,
     emptyTitle: 'No issues yet',
   },
 ];
@@ -60,7 +60,7 @@ function StatusTabList({ showsCounts }: { showsCounts: boolean }): ReactNode {
   return (
     <TabsList aria-label="Status" className="max-w-full overflow-x-auto">
       {STATUS_TABS.map(({ value, label, statuses }) => (
-        <TabsTrigger key={value} value={value} className="max-lg:px-2.5">
+        <TabsTrigger key={value} value={value}>
           {label}
           {showsCounts && counts && (
             <span className="text-xs text-muted">

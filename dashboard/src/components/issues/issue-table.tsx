@@ -22,12 +22,12 @@ export function TitleCell({ issue }: { issue: IncidentResponse }): ReactNode {
   ];
   return (
     <div className="flex items-center gap-3">
-      <IssueIcon issue={issue} />
+      <IssueIcon issue={issue} className="max-lg:hidden" />
       <div className="min-w-0">
         <Link
           href={getIssuePath(issue.id)}
           title={issue.title}
-          className="block truncate font-medium hover:underline"
+          className="line-clamp-2 font-medium wrap-anywhere hover:underline"
         >
           {issue.title}
         </Link>

@@ -1,19 +1,19 @@
 import { createIssue, type Position } from '@beatline/api-client';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRouter } from 'next/navigation';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type Control, Controller, useController, useForm } from 'react-hook-form';
 import { toast } from 'sonner';
-import { v4 as generateUuid } from 'uuid';
 import { type InferType, mixed, object, string } from 'yup';
 
-import { Button } from '@/components/ui/button';
-import { Dialog, DialogFooter } from '@/components/ui/dialog';
-import { FormError, FormField } from '@/components/ui/form-field';
+import { Dialog } from '@/components/ui/dialog';
+import { FormField } from '@/components/ui/form-field';
+import { FormFooter } from '@/components/ui/form-footer';
 import { SelectField, TextareaField, TextField } from '@/components/ui/form-inputs';
 import { buildTextSchema } from '@/lib/field-schemas';
 import { formatCoordinates } from '@/lib/format';
 import { setServerErrors } from '@/lib/forms';
+import { useRequestId } from '@/lib/hooks/use-request-id';
 import { CATEGORIES, CATEGORY_OPTIONS, SEVERITIES, SEVERITY_OPTIONS } from '@/lib/incidents';
 import { getIssuePath } from '@/lib/paths';
 import { useInvalidateResources } from '@/lib/query/invalidation';
@@ -57,15 +57,16 @@ function PositionField({ control }: { control: Control<IssueValues> }): ReactNod
 export function RaiseIssueDialog({ onClose }: { onClose: () => void }): ReactNode {
   const router = useRouter();
   const invalidate = useInvalidateResources();
-  // Constant, so that submitting again after a lost response raises no second issue.
-  const [id] = useState(() => generateUuid());
+  const getRequestId = useRequestId();
   const form = useForm<IssueValues>({
     resolver: yupResolver(ISSUE_SCHEMA),
     defaultValues: { title: '', description: '', severity: 'medium', assigneeId: '' },
   });
-  const { control, formState } = form;
+  const { control } = form;
 
-  async function raiseIssue({ position, assigneeId, ...fields }: IssueValues): Promise<void> {
+  async function raiseIssue(values: IssueValues): Promise<void> {
+    const { position, assigneeId, ...fields } = values;
+    const id = getRequestId(values);
     try {
       await createIssue({ body: { id, ...fields, ...position, assigneeId: assigneeId || null } });
     } catch (error) {
@@ -122,15 +123,7 @@ export function RaiseIssueDialog({ onClose }: { onClose: () => void }): ReactNod
           </div>
           <PositionField control={control} />
         </div>
-        <FormError message={formState.errors.root?.message} />
-        <DialogFooter>
-          <Button variant="secondary" onClick={onClose}>
-            Cancel
-          </Button>
-          <Button type="submit" isLoading={formState.isSubmitting}>
-            Raise issue
-          </Button>
-        </DialogFooter>
+        <FormFooter control={control} submitLabel="Raise issue" onCancel={onClose} />
       </form>
     </Dialog>
   );

@@ -53,6 +53,7 @@ export function ReportCard({ issue }: { issue: IncidentResponse }): ReactNode {
               url={url}
               label={`Photo ${index + 1} of ${issue.photoUrls.length}`}
               caption={issue.title}
+              loading="eager"
               className="aspect-4/3 size-auto rounded-control"
             />
           ))}

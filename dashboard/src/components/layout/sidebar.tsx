@@ -89,7 +89,7 @@ export function Sidebar({ isCollapsed = false, onNavigate, footer }: SidebarProp
           </div>
         ))}
       </div>
-      {!isCollapsed && <NextStepLink />}
+      <NextStepLink isCollapsed={isCollapsed} />
       <div className="space-y-1 p-3">
         {footer}
         <UserMenu isCollapsed={isCollapsed} />

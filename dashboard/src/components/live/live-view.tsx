@@ -39,7 +39,7 @@ export function LiveView(): ReactNode {
           selectedMember={selectedMember}
           onSelect={selectUser}
         />
-        <SetupChecklist className="absolute inset-4 my-auto h-fit max-h-[calc(100%-2rem)]">
+        <SetupChecklist className="absolute inset-4 my-auto h-fit max-h-[calc(100%-2rem)] rounded-card border bg-surface shadow-floating">
           <LiveCounts siteId={siteId} staff={staff} />
         </SetupChecklist>
         {selectedMember && <StaffCard member={selectedMember} onClose={() => selectUser()} />}

@@ -9,8 +9,8 @@ import { type Resource, useInvalidateResources } from '@/lib/query/invalidation'
 interface ConfirmedActionProps {
   icon: LucideIcon;
   label: string;
-  question: string;
-  consequence: string;
+  dialogTitle: string;
+  dialogDescription: string;
   successMessage: string;
   resource: Resource;
   sendRequest: () => Promise<unknown>;
@@ -34,8 +34,8 @@ export function ConfirmedAction(props: ConfirmedActionProps): ReactNode {
       <IconButton icon={props.icon} label={props.label} onClick={() => setIsOpen(true)} />
       {isOpen && (
         <ConfirmDialog
-          title={props.question}
-          description={props.consequence}
+          title={props.dialogTitle}
+          description={props.dialogDescription}
           confirmLabel={props.label}
           onConfirm={runAction}
           onClose={() => setIsOpen(false)}

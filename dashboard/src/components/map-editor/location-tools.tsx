@@ -1,21 +1,29 @@
 import { ArrowRight, LocateFixed } from 'lucide-react';
 import { type ReactNode, type SyntheticEvent, useState } from 'react';
-import { useMapEvents } from 'react-leaflet';
+import { useMap, useMapEvents } from 'react-leaflet';
 
 import { MapOverlay } from '@/components/map/map-overlay';
 import { FormError } from '@/components/ui/form-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Input } from '@/components/ui/input';
+import { Notice } from '@/components/ui/notice';
+import { useZones } from '@/lib/query/configuration';
 import { parsePosition } from '@/lib/zones/coordinates';
 
 const SITE_ZOOM = 16;
+// Below this zoom a site is too small to draw.
+const MIN_DRAWING_ZOOM = 6;
 
 /** Moves the map to typed coordinates or to the browser's position. */
 export function LocationTools(): ReactNode {
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isLocating, setIsLocating] = useState(false);
-  const map = useMapEvents({
+  const hasNoZones = useZones().data?.length === 0;
+  const map = useMap();
+  const [zoom, setZoom] = useState(() => map.getZoom());
+  useMapEvents({
+    zoomend: () => setZoom(map.getZoom()),
     locationfound: () => setIsLocating(false),
     locationerror: () => {
       setIsLocating(false);
@@ -57,6 +65,9 @@ export function LocationTools(): ReactNode {
         />
       </form>
       <FormError message={errorMessage} />
+      {hasNoZones && zoom < MIN_DRAWING_ZOOM && !errorMessage && (
+        <Notice>Find your site first: type its coordinates, or use your location.</Notice>
+      )}
     </MapOverlay>
   );
 }

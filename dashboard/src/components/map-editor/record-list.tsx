@@ -8,6 +8,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import type { Tone } from '@/components/ui/tones';
+import { cn } from '@/lib/class-names';
 import { useUrlParam } from '@/lib/hooks/use-url-params';
 
 const PAGE_SIZE = 100;
@@ -22,15 +23,31 @@ export interface RowContent {
 interface RecordRowProps extends RowContent {
   name: string;
   onClick: () => void;
+  isHighlighted: boolean;
+  onHighlight: () => void;
 }
 
-function RecordRow({ icon, tone, name, description, badge, onClick }: RecordRowProps): ReactNode {
+function RecordRow({
+  icon,
+  tone,
+  name,
+  description,
+  badge,
+  onClick,
+  isHighlighted,
+  onHighlight,
+}: RecordRowProps): ReactNode {
   return (
     <li>
       <button
         type="button"
         onClick={onClick}
-        className="flex w-full items-center gap-3 border-b px-4 py-2.5 text-left -outline-offset-2 hover:bg-subtle"
+        onPointerEnter={onHighlight}
+        onFocus={onHighlight}
+        className={cn(
+          'flex w-full items-center gap-3 border-b px-4 py-2.5 text-left -outline-offset-2',
+          isHighlighted ? 'bg-primary-tint/50' : 'hover:bg-subtle',
+        )}
       >
         <IconTile icon={icon} tone={tone} />
         <span className="grid flex-1">
@@ -49,6 +66,9 @@ interface RecordListProps<Item> {
   emptyState: ReactNode;
   describeRecord: (record: Item) => RowContent;
   onSelect: (record: Item) => void;
+  highlightedId?: string;
+  /** Called when the pointer or the focus enters a record's row. */
+  onHighlight?: (record: Item) => void;
 }
 
 /** The records on the map, filtered by the URL parameter `search`. */
@@ -57,6 +77,8 @@ export function RecordList<Item extends { id: string; name: string }>({
   emptyState,
   describeRecord,
   onSelect,
+  highlightedId,
+  onHighlight,
 }: RecordListProps<Item>): ReactNode {
   const search = useUrlParam('search')?.toLowerCase() ?? '';
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
@@ -83,6 +105,8 @@ export function RecordList<Item extends { id: string; name: string }>({
           name={record.name}
           {...describeRecord(record)}
           onClick={() => onSelect(record)}
+          onHighlight={() => onHighlight?.(record)}
+          isHighlighted={record.id === highlightedId}
         />
       ))}
       {records.length > rowLimit && (

@@ -7,7 +7,6 @@ import './map.css';
 import type { ReactNode } from 'react';
 import { MapContainer, ScaleControl } from 'react-leaflet';
 
-import { cn } from '@/lib/class-names';
 import { getCentralMeridian, getSitePlanExtent, getZoneExtent } from '@/lib/map-geometry';
 import { useSitePlans, useSites } from '@/lib/query/configuration';
 
@@ -21,9 +20,6 @@ interface BaseMapProps extends Partial<ViewControlsProps> {
   label: string;
   /** A site plan to leave out, because the caller draws it. */
   hiddenSitePlanId?: string;
-  /** Absolutely positioned elements above the map. Their events do not reach it. */
-  overlay?: ReactNode;
-  className?: string;
   /** react-leaflet layers. */
   children?: ReactNode;
 }
@@ -35,8 +31,6 @@ export function BaseMap({
   fitKey = '',
   fitPadding,
   hiddenSitePlanId,
-  overlay,
-  className,
   children,
 }: BaseMapProps): ReactNode {
   const sites = useSites();
@@ -49,7 +43,7 @@ export function BaseMap({
   return (
     <section
       aria-label={label}
-      className={cn('base-map relative isolate size-full min-w-0 overflow-hidden', className)}
+      className="base-map relative isolate size-full min-w-0 overflow-hidden"
     >
       <div className="absolute inset-0 isolate">
         <MapContainer
@@ -73,7 +67,6 @@ export function BaseMap({
           </CentralMeridianContext>
         </MapContainer>
       </div>
-      {overlay}
     </section>
   );
 }

@@ -6,7 +6,7 @@ import { Circle } from 'react-leaflet';
 import { PinMarker } from './pin-marker';
 import { useToLatLng } from './projection';
 
-export const RADIUS_STYLE = {
+const RADIUS_STYLE = {
   color: 'var(--color-map-site)',
   weight: 1,
   opacity: 0.6,

@@ -18,6 +18,15 @@
   background-size: 64px 64px;
 }
 
+.base-map .leaflet-marker-icon.marker-icon {
+  border: 2px solid var(--color-primary);
+  box-shadow: 0 1px 3px rgb(15 23 42 / 0.4);
+}
+
+.base-map .leaflet-bottom .leaflet-control-scale {
+  margin: 0 0 8px 16px;
+}
+
 .base-map .leaflet-control-scale-line {
   border-color: var(--color-muted);
   border-radius: 0 0 4px 4px;

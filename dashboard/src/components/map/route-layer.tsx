@@ -11,6 +11,7 @@ const ROUTE_STYLE = { color: 'var(--color-muted)', weight: 2.5, dashArray: '1 7'
 interface RouteLayerProps {
   /** In the route's order. */
   checkpoints: readonly PatrolCheckpoint[];
+  /** Omitted for a route that is shown without a patrol. */
   visitedIds?: ReadonlySet<string>;
   onSelect?: (checkpointId: string) => void;
 }
@@ -18,6 +19,7 @@ interface RouteLayerProps {
 /** Numbered checkpoints, ticked once visited, and a dotted line to each that is not. */
 export function RouteLayer({ checkpoints, visitedIds, onSelect }: RouteLayerProps): ReactNode {
   const toLatLng = useToLatLng();
+  const unvisitedVariant = visitedIds ? 'outline' : 'primary';
   const remainingSegments = checkpoints.flatMap((checkpoint, index) =>
     index === 0 || visitedIds?.has(checkpoint.id)
       ? []
@@ -33,7 +35,8 @@ export function RouteLayer({ checkpoints, visitedIds, onSelect }: RouteLayerProp
             key={checkpoint.id}
             position={checkpoint}
             label={`${index + 1}. ${checkpoint.name}${isVisited ? ' (visited)' : ''}`}
-            variant={isVisited ? 'success' : 'outline'}
+            variant={isVisited ? 'success' : unvisitedVariant}
+            sizePx={visitedIds ? 24 : 30}
             onClick={onSelect && (() => onSelect(checkpoint.id))}
           >
             {isVisited ? <Check /> : index + 1}

@@ -27,15 +27,10 @@ export type MapZone = ZoneGeometry & Pick<ZoneResponse, 'id' | 'name' | 'kind'>;
 
 interface ZoneLayerProps {
   zones: readonly MapZone[];
-  selectedId?: string;
   onSelect?: (zoneId: string) => void;
 }
 
-export const ZoneLayer = memo(function ZoneLayer({
-  zones,
-  selectedId,
-  onSelect,
-}: ZoneLayerProps): ReactNode {
+export const ZoneLayer = memo(function ZoneLayer({ zones, onSelect }: ZoneLayerProps): ReactNode {
   const toLatLng = useToLatLng();
   // Sites are drawn first, so that the zones inside them receive the pointer.
   const orderedZones = zones.toSorted(
@@ -48,7 +43,7 @@ export const ZoneLayer = memo(function ZoneLayer({
     const key = `${zone.id}:${interactive}`;
     const shapeProps = {
       interactive,
-      pathOptions: { ...ZONE_STYLES[zone.kind], ...(zone.id === selectedId && { weight: 4 }) },
+      pathOptions: ZONE_STYLES[zone.kind],
       eventHandlers: { click: () => onSelect?.(zone.id) },
       children: interactive && <Tooltip sticky>{zone.name}</Tooltip>,
     };

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { FlagBadges } from '@/components/flags/flag-badges';
 import { Person } from '@/components/ui/avatar';
 import type { Column } from '@/components/ui/data-table';
+import { MeterBar } from '@/components/ui/meter-bar';
 import { TwoLineCell } from '@/components/ui/two-line-cell';
-import { cn } from '@/lib/class-names';
 import { formatDistance, formatElapsed, formatTime } from '@/lib/format';
 import { getPatrolPath } from '@/lib/paths';
 
@@ -20,12 +20,11 @@ function CheckpointProgress({ patrol }: { patrol: PatrolResponse }): ReactNode {
   const hasMissed = status !== 'active' && visitedCount < checkpointCount;
   return (
     <span className="flex items-center gap-3 whitespace-nowrap">
-      <span className="h-1.5 w-16 rounded-full bg-border max-xl:hidden">
-        <span
-          className={cn('block h-full rounded-full', hasMissed ? 'bg-orange-500' : 'bg-primary')}
-          style={{ width: `${(visitedCount / checkpointCount) * 100}%` }}
-        />
-      </span>
+      <MeterBar
+        percent={(100 * visitedCount) / checkpointCount}
+        isWarning={hasMissed}
+        className="w-16 max-xl:hidden"
+      />
       {visitedCount} of {checkpointCount}
     </span>
   );

@@ -26,7 +26,7 @@ export const PatrolSummary = memo(function PatrolSummary({
   const endedAt = patrol.status === 'active' ? nowMs : patrol.endedAt;
   const mockedCount = points.filter(point => point.mocked).length;
   const inaccurateCount = points.filter(point => !isAccurateFix(point)).length;
-  const figures = [
+  const metrics = [
     {
       label: 'Checkpoints',
       value:
@@ -46,7 +46,7 @@ export const PatrolSummary = memo(function PatrolSummary({
         detail={`${patrol.siteName} · ${formatDate(patrol.startedAt, timeZone)}`}
       />
       <dl className="flex divide-x rounded-card border bg-background py-2.5 text-center">
-        {figures.map(({ label, value }) => (
+        {metrics.map(({ label, value }) => (
           <div key={label} className="flex flex-auto flex-col-reverse justify-end px-1">
             <dt className="text-xs text-muted">{label}</dt>
             <dd className="text-base font-semibold">{value}</dd>

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { MeterBar } from '@/components/ui/meter-bar';
 import { formatNumber } from '@/lib/format';
-
-import { MeterBar } from './meter-bar';
 
 interface CountListProps {
   label: string;

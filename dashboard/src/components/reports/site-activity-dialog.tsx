@@ -13,6 +13,7 @@ import { Select } from '@/components/ui/select';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { DOWNLOAD_OPTIONS } from '@/lib/download';
 import { useSites, useZones } from '@/lib/query/configuration';
+import { buildRecordOptions } from '@/lib/record-options';
 
 import { useExport } from './use-export';
 import { useReportFilters } from './use-report-params';
@@ -26,7 +27,7 @@ function SiteActivityForm({ onClose }: { onClose: () => void }): ReactNode {
   const pdfExport = useExport('PDF', () =>
     getSiteActivityReport({ query: { from, to, siteId, format: 'pdf' }, ...DOWNLOAD_OPTIONS }),
   );
-  const options = sites.map(site => ({ value: site.id, label: site.name }));
+  const options = buildRecordOptions(sites);
 
   return (
     <div className="space-y-4">

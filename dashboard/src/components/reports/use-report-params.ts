@@ -2,7 +2,7 @@
 
 import type { GetEfficiencyReportData, GetTimesheetReportData } from '@beatline/api-client';
 
-import { buildFlagOptions } from '@/components/flags/flag-filter';
+import { SHIFT_FLAG_OPTIONS } from '@/components/flags/flag-filter';
 import { useUrlDateRange, useUrlOption, useUrlParam } from '@/lib/hooks/use-url-params';
 
 export const REPORT_TABS = [
@@ -16,15 +16,6 @@ export const TIMESHEET_VIEWS = [
   { value: 'employees', label: 'By employee' },
   { value: 'attention', label: 'Need attention' },
 ] as const;
-
-export const SHIFT_FLAG_OPTIONS = buildFlagOptions([
-  'missingCheckOut',
-  'mockLocation',
-  'clockSkew',
-  'borderline',
-  'staleConfiguration',
-  'receivedAfterDeactivation',
-]);
 
 export function useReportName(): (typeof REPORT_TABS)[number]['value'] {
   return useUrlOption('tab', REPORT_TABS) ?? 'efficiency';

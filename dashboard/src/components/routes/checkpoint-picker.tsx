@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
 import { Select } from '@/components/ui/select';
 import { formatCount, formatDistance } from '@/lib/format';
+import { buildRecordOptions } from '@/lib/record-options';
 
 import { computeLengthM, resolveCheckpoints } from './route-checkpoints';
 
@@ -102,7 +103,7 @@ export function CheckpointPicker({
             <Select
               {...controlProps}
               placeholder="Add a checkpoint"
-              options={otherCheckpoints.map(({ id, name }) => ({ value: id, label: name }))}
+              options={buildRecordOptions(otherCheckpoints)}
               value={undefined}
               disabled={otherCheckpoints.length === 0}
               onChange={addCheckpoint}

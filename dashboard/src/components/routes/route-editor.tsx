@@ -18,6 +18,7 @@ import { useSaveRecord } from '@/components/map-editor/use-save-record';
 import { SelectField, SwitchField, TextField } from '@/components/ui/form-inputs';
 import { buildIntegerSchema, nameSchema } from '@/lib/field-schemas';
 import { useSites } from '@/lib/query/configuration';
+import { buildRecordOptions, getOnlyRecordId } from '@/lib/record-options';
 
 import { CheckpointPicker } from './checkpoint-picker';
 import { resolveCheckpoints } from './route-checkpoints';
@@ -51,7 +52,7 @@ export function RouteEditor({ route, checkpoints, onClose }: RouteEditorProps): 
     resolver: yupResolver(routeSchema),
     defaultValues: {
       name: route?.name ?? '',
-      siteId: route?.siteId ?? (sites.length === 1 ? sites[0].id : ''),
+      siteId: route?.siteId ?? getOnlyRecordId(sites),
       checkpointIds: initialCheckpoints.map(checkpoint => checkpoint.id),
       expectedMinutes: route?.expectedMinutes ?? DEFAULT_EXPECTED_MINUTES,
       active: route?.active ?? true,
@@ -68,8 +69,8 @@ export function RouteEditor({ route, checkpoints, onClose }: RouteEditorProps): 
     <ConfirmedAction
       icon={Archive}
       label="Archive route"
-      question={`Archive ${route.name}?`}
-      consequence="Its schedules end and its upcoming rounds are cancelled. Past patrols are kept."
+      dialogTitle={`Archive ${route.name}?`}
+      dialogDescription="Its schedules end and its upcoming rounds are cancelled. Past patrols are kept."
       successMessage={`${route.name} archived`}
       resource="routes"
       sendRequest={() => archiveRoute({ path: { id: route.id } })}
@@ -92,7 +93,7 @@ export function RouteEditor({ route, checkpoints, onClose }: RouteEditorProps): 
         name="siteId"
         label="Site"
         placeholder="Choose a site"
-        options={sites.map(site => ({ value: site.id, label: site.name }))}
+        options={buildRecordOptions(sites)}
       />
       <TextField
         control={control}

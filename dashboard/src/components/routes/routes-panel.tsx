@@ -1,12 +1,13 @@
 import type { CheckpointResponse, RouteResponse } from '@beatline/api-client';
 import { Route } from 'lucide-react';
 import Link from 'next/link';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { SearchFilter } from '@/components/filters/search-filter';
 import { SidePanel } from '@/components/map-editor/map-workspace';
 import { RecordList, type RowContent } from '@/components/map-editor/record-list';
 import { CheckpointLayer } from '@/components/map/checkpoint-layer';
+import { RouteLayer } from '@/components/map/route-layer';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -51,6 +52,11 @@ function NextAction({ checkpoints, onSelect }: RoutesPanelProps): ReactNode {
 }
 
 export function RoutesPanel({ checkpoints, onSelect }: RoutesPanelProps): ReactNode {
+  const routesQuery = useRoutes();
+  const [highlightedId, setHighlightedId] = useState<string>();
+  const shownRoute =
+    routesQuery.data?.find(({ id }) => id === highlightedId) ?? routesQuery.data?.at(0);
+  const shownIds = shownRoute?.checkpointIds ?? [];
   const emptyState = (
     <EmptyState
       icon={Route}
@@ -61,13 +67,16 @@ export function RoutesPanel({ checkpoints, onSelect }: RoutesPanelProps): ReactN
   );
   return (
     <>
-      <CheckpointLayer checkpoints={checkpoints} />
+      <CheckpointLayer checkpoints={checkpoints.filter(({ id }) => !shownIds.includes(id))} />
+      <RouteLayer checkpoints={resolveCheckpoints(shownIds, checkpoints)} />
       <SidePanel>
         <div className="border-b p-4">
           <SearchFilter label="Find a route" className="w-full" />
         </div>
         <RecordList
-          query={useRoutes()}
+          query={routesQuery}
+          highlightedId={shownRoute?.id}
+          onHighlight={route => setHighlightedId(route.id)}
           emptyState={emptyState}
           describeRecord={route => describeRoute(route, checkpoints)}
           onSelect={onSelect}

@@ -32,6 +32,7 @@ test('a one-off assignment is described with its date', () => {
 test.each([
   [[1, 2, 3, 4, 5, 6, 7], 'Every day'],
   [[1, 2, 4, 5, 6, 7], 'Every day except Wednesday'],
+  [[1, 2, 5, 6, 7], 'Friday to Tuesday'],
   [[7, 6], 'Saturdays and Sundays'],
   [[1, 3, 5], 'Mondays, Wednesdays and Fridays'],
 ])('weekdays %j are described as "%s"', (weekdays, expectedText) => {

@@ -50,10 +50,17 @@ export function describeWeekdays(weekdays: number[]): string {
   if (names.length === WEEKDAYS.length - 1) {
     return `Every day except ${WEEKDAYS.find(day => !weekdays.includes(day.number))?.name}`;
   }
-  const areConsecutive = Math.max(...weekdays) - Math.min(...weekdays) + 1 === names.length;
-  return areConsecutive && names.length > 2
-    ? `${names.at(0)} to ${names.at(-1)}`
-    : new Intl.ListFormat('en-GB').format(names.map(name => `${name}s`));
+  // A range can span the end of the week, as Friday to Tuesday does.
+  const rangeStarts = WEEKDAYS.filter(
+    ({ number }) =>
+      weekdays.includes(number) && !weekdays.includes(number === 1 ? WEEKDAYS.length : number - 1),
+  );
+  if (rangeStarts.length === 1 && names.length > 2) {
+    const [firstDay] = rangeStarts;
+    const lastDay = WEEKDAYS[(WEEKDAYS.indexOf(firstDay) + names.length - 1) % WEEKDAYS.length];
+    return `${firstDay.name} to ${lastDay.name}`;
+  }
+  return new Intl.ListFormat('en-GB').format(names.map(name => `${name}s`));
 }
 
 function describeWindowEnd(window: LocalWindow): string {

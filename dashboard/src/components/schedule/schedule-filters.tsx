@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { ClearFiltersButton } from '@/components/filters/clear-filters-button';
 import { EmployeeFilter } from '@/components/filters/employee-filter';
 import { FilterBar } from '@/components/filters/filter-bar';
+import { RouteFilter } from '@/components/filters/route-filter';
 import { SearchFilter } from '@/components/filters/search-filter';
-import { SelectFilter } from '@/components/filters/select-filter';
 import { useUrlParam } from '@/lib/hooks/use-url-params';
-import { useRoutes } from '@/lib/query/configuration';
 
 export function useScheduleFilters(): { search?: string; userId?: string; routeId?: string } {
   return {
@@ -17,16 +16,10 @@ export function useScheduleFilters(): { search?: string; userId?: string; routeI
 }
 
 export function ScheduleFilters(): ReactNode {
-  const routeOptions = useRoutes().data?.map(route => ({ value: route.id, label: route.name }));
   return (
     <FilterBar>
       <SearchFilter label="Name or department" />
-      <SelectFilter
-        param="routeId"
-        label="Route"
-        emptyLabel="All routes"
-        options={routeOptions ?? []}
-      />
+      <RouteFilter />
       <EmployeeFilter />
       <ClearFiltersButton params={['search', 'userId', 'routeId']} />
     </FilterBar>

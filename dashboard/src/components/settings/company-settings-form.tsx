@@ -8,6 +8,7 @@ import { FormError, FormField } from '@/components/ui/form-field';
 import { TextField } from '@/components/ui/form-inputs';
 import { Input } from '@/components/ui/input';
 import { Notice } from '@/components/ui/notice';
+import { cn } from '@/lib/class-names';
 import { useCompany } from '@/lib/session';
 
 import { EmailSection } from './email-section';
@@ -85,7 +86,7 @@ export function CompanySettingsForm(): ReactNode {
     <form
       noValidate
       autoComplete="off"
-      className="grid max-w-6xl gap-4"
+      className="grid max-w-6xl gap-4 [&_input]:scroll-mb-32"
       onSubmit={form.handleSubmit(saveSettings)}
     >
       <CompanySection control={form.control} />
@@ -102,7 +103,12 @@ export function CompanySettingsForm(): ReactNode {
         />
       </SettingsSection>
       <EmailSection />
-      <Card className="grid gap-3 px-5 py-3">
+      <Card
+        className={cn(
+          'grid gap-3 px-5 py-3',
+          isDirty && 'sticky bottom-0 border-primary shadow-floating',
+        )}
+      >
         <FormError message={errors.root?.message} />
         <div className="flex items-center gap-2">
           <p className="flex-1 text-muted">

@@ -1,11 +1,9 @@
 import { Command } from 'cmdk';
-import { Check, ChevronDown, Search } from 'lucide-react';
+import { Check } from 'lucide-react';
 import { type ComponentProps, type ReactNode, useMemo, useState } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { CONTROL_CLASSES } from '@/components/ui/input';
+import { ComboboxInput, ComboboxTrigger } from '@/components/ui/combobox';
 import { Popover } from '@/components/ui/popover';
-import { cn } from '@/lib/class-names';
 
 interface TimeZoneListProps {
   value: string;
@@ -36,13 +34,7 @@ function TimeZoneList({ value, onChange }: TimeZoneListProps): ReactNode {
       label="Search time zones"
       filter={(text, search) => Number(text.toLowerCase().includes(search.trim().toLowerCase()))}
     >
-      <div className="flex items-center gap-2 border-b px-3">
-        <Search className="size-4 text-muted" />
-        <Command.Input
-          placeholder="City or time zone"
-          className="h-10 flex-1 outline-none placeholder:text-muted"
-        />
-      </div>
+      <ComboboxInput placeholder="City or time zone" />
       <Command.List label="Time zones" className="max-h-72 overflow-y-auto p-1">
         {options.map(({ id, label, name }) => (
           <Command.Item
@@ -78,17 +70,7 @@ export function TimeZonePicker({
     setIsOpen(false);
   }
 
-  const trigger = (
-    <Button
-      variant="secondary"
-      role="combobox"
-      className={cn(CONTROL_CLASSES, 'font-normal hover:bg-surface')}
-      {...props}
-    >
-      <span className="flex-1 truncate text-left">{formatTimeZoneId(value)}</span>
-      <ChevronDown />
-    </Button>
-  );
+  const trigger = <ComboboxTrigger {...props}>{formatTimeZoneId(value)}</ComboboxTrigger>;
   return (
     <Popover
       label="Choose a time zone"

@@ -2,7 +2,6 @@ import { Check, ChevronRight } from 'lucide-react';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/ui/card';
 import { TONE_CLASSES } from '@/components/ui/tones';
 import { cn } from '@/lib/class-names';
 
@@ -44,15 +43,14 @@ export function SetupChecklist({ className, children }: SetupChecklistProps): Re
   }
   const doneCount = steps.filter(step => step.isDone).length;
   return (
-    <Card
-      role="region"
+    <section
       aria-label="Set-up checklist"
-      className={cn('mx-auto my-8 max-w-md overflow-y-auto text-left', className)}
+      className={cn('mx-auto my-6 max-w-md overflow-y-auto text-left', className)}
     >
       <div className="p-5">
         <h2 className="text-lg font-semibold">Get ready for the first patrol</h2>
         <p className="mt-1 text-muted">
-          {doneCount} of {steps.length} steps done. It takes about ten minutes.
+          {doneCount} of {steps.length} steps done · about ten minutes
         </p>
       </div>
       <ol>
@@ -62,6 +60,6 @@ export function SetupChecklist({ className, children }: SetupChecklistProps): Re
           </li>
         ))}
       </ol>
-    </Card>
+    </section>
   );
 }

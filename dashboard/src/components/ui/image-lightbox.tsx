@@ -11,11 +11,19 @@ interface ImageLightboxProps {
   url: string | null;
   label: string;
   caption?: string;
+  /** Of the thumbnail. The default is lazy. */
+  loading?: 'eager' | 'lazy';
   className?: string;
 }
 
 /** A thumbnail that opens the whole image. */
-export function ImageLightbox({ url, label, caption, className }: ImageLightboxProps): ReactNode {
+export function ImageLightbox({
+  url,
+  label,
+  caption,
+  loading,
+  className,
+}: ImageLightboxProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const [failedUrl, setFailedUrl] = useState<string>();
   const thumbnailClasses = cn(
@@ -46,6 +54,7 @@ export function ImageLightbox({ url, label, caption, className }: ImageLightboxP
           src={url}
           alt={label}
           fill
+          loading={loading}
           className="object-cover"
           onError={() => setFailedUrl(url)}
         />

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { cn } from '@/lib/class-names';
 
 export const CONTROL_CLASSES =
-  'h-9 w-full min-w-0 rounded-control border bg-surface px-3 placeholder:text-muted hover:border-border-strong focus-visible:-outline-offset-1 disabled:opacity-55 aria-invalid:border-danger-text aria-invalid:outline-danger-text';
+  'h-9 w-full min-w-0 rounded-control border bg-surface px-3 placeholder:text-muted in-data-field:border-border-strong/60 hover:border-border-strong focus-visible:-outline-offset-1 disabled:opacity-55 aria-invalid:border-danger-text aria-invalid:outline-danger-text';
 
 export function Input({ className, ...props }: ComponentProps<'input'>): ReactNode {
   return <input className={cn(CONTROL_CLASSES, className)} {...props} />;

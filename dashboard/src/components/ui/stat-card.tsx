@@ -2,12 +2,10 @@ import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { Card } from './card';
-import { Skeleton } from './skeleton';
 
 interface StatCardProps {
   label: string;
   icon: LucideIcon;
-  /** Undefined shows a skeleton. */
   value: ReactNode;
   badge?: ReactNode;
   caption?: ReactNode;
@@ -21,11 +19,7 @@ export function StatCard({ label, icon: Icon, value, badge, caption }: StatCardP
         <Icon className="size-4 shrink-0" />
       </div>
       <div className="mt-1 flex min-h-10 flex-wrap items-center gap-x-2.5">
-        {value === undefined ? (
-          <Skeleton className="h-7 w-20" />
-        ) : (
-          <span className="text-[28px] leading-10 font-semibold">{value}</span>
-        )}
+        <span className="text-[28px] leading-10 font-semibold">{value}</span>
         {badge}
       </div>
       {caption && <p className="mt-0.5 text-xs text-muted">{caption}</p>}

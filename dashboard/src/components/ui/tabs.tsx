@@ -25,7 +25,7 @@ export function TabsTrigger({
   return (
     <RadixTabs.Trigger
       className={cn(
-        'flex grow items-center justify-center gap-2 rounded-lg px-3.5 font-medium whitespace-nowrap text-muted hover:text-foreground aria-selected:bg-surface aria-selected:text-foreground aria-selected:shadow-card',
+        'flex grow items-center justify-center gap-2 rounded-lg px-3.5 font-medium whitespace-nowrap text-muted hover:text-foreground aria-selected:bg-surface aria-selected:text-foreground aria-selected:shadow-card max-lg:px-2.5 dark:aria-selected:bg-slate-700',
         className,
       )}
       {...props}

@@ -30,8 +30,8 @@ export function CheckpointActions({ checkpoint, onArchived }: CheckpointActionsP
       <ConfirmedAction
         icon={RefreshCw}
         label="Replace QR code"
-        question={`Replace the QR code of ${name}?`}
-        consequence="The code that hangs there now, and any copy of it, stops working as soon as each phone syncs. Print the new one and put it up."
+        dialogTitle={`Replace the QR code of ${name}?`}
+        dialogDescription="The code that hangs there now, and any copy of it, stops working as soon as each phone syncs. Print the new one and put it up."
         successMessage="QR code replaced. Print the new one."
         resource="checkpoints"
         sendRequest={() => rotateCheckpointToken({ path: { id } })}
@@ -39,8 +39,8 @@ export function CheckpointActions({ checkpoint, onArchived }: CheckpointActionsP
       <ConfirmedAction
         icon={Archive}
         label="Archive checkpoint"
-        question={`Archive ${name}?`}
-        consequence={`Guards can no longer check in at it. ${routeNotice}Past visits are kept.`}
+        dialogTitle={`Archive ${name}?`}
+        dialogDescription={`Guards can no longer check in at it. ${routeNotice}Past visits are kept.`}
         successMessage={`${name} archived`}
         resource="checkpoints"
         sendRequest={() => archiveCheckpoint({ path: { id } })}

@@ -13,12 +13,14 @@ import * as yup from 'yup';
 
 import { EditorPanel } from '@/components/map-editor/editor-panel';
 import { MAP_EDIT_OPTIONS, serializeLatLngs } from '@/components/map-editor/map-positions';
+import { useFitOnInput } from '@/components/map-editor/use-fit-on-input';
 import { useSaveRecord } from '@/components/map-editor/use-save-record';
 import { CheckpointLayer } from '@/components/map/checkpoint-layer';
 import { SelectField, SwitchField, TextareaField, TextField } from '@/components/ui/form-inputs';
 import { Notice } from '@/components/ui/notice';
 import { buildNumberSchema, buildTextSchema, nameSchema } from '@/lib/field-schemas';
 import { useZones } from '@/lib/query/configuration';
+import { buildRecordOptions } from '@/lib/record-options';
 import { parsePositions, positionTextSchema, serializePositions } from '@/lib/zones/coordinates';
 import {
   CHECKPOINT_DEFAULTS,
@@ -77,6 +79,7 @@ export function CheckpointEditor({ checkpoint, onClose }: CheckpointEditorProps)
     control,
     name: ['position', 'radiusM', 'verificationMode'],
   });
+  const handleInput = useFitOnInput(position);
   const saveCheckpoint = useSaveRecord<CheckpointFields>('checkpoints', checkpoint?.id, {
     create: createCheckpoint,
     update: updateCheckpoint,
@@ -102,8 +105,14 @@ export function CheckpointEditor({ checkpoint, onClose }: CheckpointEditorProps)
       <Notice tone="info" icon={MousePointerClick}>
         Click the map to {position ? 'move' : 'place'} the checkpoint.
       </Notice>
-      <div className="grid grid-cols-[1fr_6rem] gap-2">
-        <TextField control={control} name="position" label="Position" hint="Latitude, longitude" />
+      <div className="grid grid-cols-[1fr_5.25rem] gap-2">
+        <TextField
+          control={control}
+          name="position"
+          label="Position"
+          onInput={handleInput}
+          hint="Latitude, longitude"
+        />
         <TextField control={control} name="radiusM" label="Radius (m)" inputMode="decimal" />
       </div>
       <SelectField
@@ -119,7 +128,7 @@ export function CheckpointEditor({ checkpoint, onClose }: CheckpointEditorProps)
         name="zoneId"
         label="Zone (optional)"
         emptyLabel="No zone"
-        options={zones.map(zone => ({ value: zone.id, label: zone.name }))}
+        options={buildRecordOptions(zones)}
       />
       <TextareaField
         control={control}

@@ -1,74 +1,40 @@
-import {
-  divIcon,
-  type LatLng,
-  latLng,
-  type LatLngBounds,
-  latLngBounds,
-  type Map as LeafletMap,
-  point,
-} from 'leaflet';
-import type { ReactNode } from 'react';
+import { divIcon, type LatLng, latLng, type LatLngBounds, latLngBounds } from 'leaflet';
+import { type ReactNode, useMemo, useState } from 'react';
 import { ImageOverlay, Marker, Rectangle } from 'react-leaflet';
 
-import { unwrapLongitude } from '@/lib/map-geometry';
-import { parsePosition } from '@/lib/zones/coordinates';
+import { moveBounds } from './plan-bounds';
 
-const VIEW_COVERAGE = 0.7;
 const OUTLINE_STYLE = { color: 'var(--color-map-site)', weight: 2, dashArray: '5 5', fill: false };
 // The class that Geoman gives its own handles.
 const HANDLE_ICON = divIcon({ className: 'marker-icon', iconSize: [16, 16] });
+// Above the checkpoints' markers.
+const HANDLE_Z_INDEX_OFFSET = 1000;
 
-/** Return undefined unless both texts are positions, and in the right order. */
-export function parseBounds(
-  northWestText: string,
-  southEastText: string,
-): LatLngBounds | undefined {
-  const northWest = parsePosition(northWestText);
-  const southEast = parsePosition(southEastText);
-  if (!northWest || !southEast) {
-    return undefined;
-  }
-  const east = unwrapLongitude(southEast.lng, northWest.lng);
-  const isOrdered = northWest.lat > southEast.lat && northWest.lng < east;
-  return isOrdered ? latLngBounds(northWest, [southEast.lat, east]) : undefined;
-}
-
-/** Return bounds in the middle of the map's view that have the proportions of `image`. */
-export function computeCenteredBounds(
-  map: LeafletMap,
-  image: { width: number; height: number },
-): LatLngBounds {
-  const viewSize = map.getSize();
-  const scale = VIEW_COVERAGE * Math.min(viewSize.x / image.width, viewSize.y / image.height);
-  const halfSize = point(image.width, image.height).multiplyBy(scale / 2);
-  const center = viewSize.divideBy(2);
-  return latLngBounds(
-    map.containerPointToLatLng(center.subtract(halfSize)),
-    map.containerPointToLatLng(center.add(halfSize)),
-  );
-}
-
-function moveBounds(bounds: LatLngBounds, newCenter: LatLng): LatLngBounds {
-  const center = bounds.getCenter();
-  return latLngBounds(
-    [bounds.getNorthWest(), bounds.getSouthEast()].map(({ lat, lng }) =>
-      latLng(lat + newCenter.lat - center.lat, lng + newCenter.lng - center.lng),
-    ),
-  );
-}
-
-interface HandleProps {
+interface DragHandleProps {
   position: LatLng;
-  onMove: (position: LatLng) => void;
+  computeBounds: (position: LatLng) => LatLngBounds;
+  onDrag: (bounds: LatLngBounds) => void;
+  onDragEnd: (bounds: LatLngBounds) => void;
 }
 
-function Handle({ position, onMove }: HandleProps): ReactNode {
+function DragHandle({
+  position: { lat, lng },
+  computeBounds,
+  onDrag,
+  onDragEnd,
+}: DragHandleProps): ReactNode {
+  // react-leaflet moves the marker for each new `position` object, which would interrupt a drag.
+  const position = useMemo(() => latLng(lat, lng), [lat, lng]);
   return (
     <Marker
       draggable
       position={position}
       icon={HANDLE_ICON}
-      eventHandlers={{ dragend: event => onMove(event.target.getLatLng()) }}
+      zIndexOffset={HANDLE_Z_INDEX_OFFSET}
+      eventHandlers={{
+        drag: event => onDrag(computeBounds(event.target.getLatLng())),
+        dragend: event => onDragEnd(computeBounds(event.target.getLatLng())),
+      }}
     />
   );
 }
@@ -80,33 +46,44 @@ interface EditablePlanProps {
 }
 
 export function EditablePlan({ imageUrl, bounds, onChange }: EditablePlanProps): ReactNode {
+  const [draggedBounds, setDraggedBounds] = useState<LatLngBounds>();
   const corners = [
     bounds.getNorthWest(),
     bounds.getNorthEast(),
     bounds.getSouthEast(),
     bounds.getSouthWest(),
   ];
+
+  function commitBounds(newBounds: LatLngBounds): void {
+    setDraggedBounds(undefined);
+    onChange(newBounds);
+  }
+
   return (
     <>
       <ImageOverlay
         url={imageUrl}
-        bounds={bounds}
+        bounds={draggedBounds ?? bounds}
         pane="sitePlans"
         alt="The site plan being positioned"
         className="map-imagery"
       />
-      <Rectangle bounds={bounds} pathOptions={OUTLINE_STYLE} interactive={false} />
-      <Handle
+      <Rectangle bounds={draggedBounds ?? bounds} pathOptions={OUTLINE_STYLE} interactive={false} />
+      <DragHandle
         position={bounds.getCenter()}
-        onMove={center => onChange(moveBounds(bounds, center))}
+        computeBounds={center => moveBounds(bounds, center)}
+        onDrag={setDraggedBounds}
+        onDragEnd={commitBounds}
       />
       {corners.map((corner, index) => {
         const oppositeCorner = corners[(index + 2) % corners.length];
         return (
-          <Handle
+          <DragHandle
             key={index}
             position={corner}
-            onMove={position => onChange(latLngBounds(position, oppositeCorner))}
+            computeBounds={position => latLngBounds(position, oppositeCorner)}
+            onDrag={setDraggedBounds}
+            onDragEnd={commitBounds}
           />
         );
       })}

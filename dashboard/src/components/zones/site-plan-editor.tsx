@@ -16,13 +16,15 @@ import * as yup from 'yup';
 import { ConfirmedAction } from '@/components/map-editor/confirmed-action';
 import { EditorPanel } from '@/components/map-editor/editor-panel';
 import { MAP_EDIT_OPTIONS, serializeLatLngs } from '@/components/map-editor/map-positions';
+import { useFitOnInput } from '@/components/map-editor/use-fit-on-input';
 import { useSaveRecord } from '@/components/map-editor/use-save-record';
 import { TextField } from '@/components/ui/form-inputs';
 import { Notice } from '@/components/ui/notice';
 import { nameSchema } from '@/lib/field-schemas';
 import { parsePositions, positionTextSchema, serializePositions } from '@/lib/zones/coordinates';
 
-import { computeCenteredBounds, EditablePlan, parseBounds } from './editable-plan';
+import { EditablePlan } from './editable-plan';
+import { computeCenteredBounds, parseBounds } from './plan-bounds';
 import { PlanImageField, type UploadedImage } from './plan-image-field';
 
 const planSchema = yup.object({
@@ -73,6 +75,7 @@ export function SitePlanEditor({ plan, onClose }: SitePlanEditorProps): ReactNod
     name: ['imageUrl', 'northWest', 'southEast'],
   });
   const bounds = parseBounds(northWest, southEast);
+  const handleInput = useFitOnInput(`${northWest}\n${southEast}`);
   const savePlan = useSaveRecord<PlanFields>('site-plans', plan?.id, {
     create: createSitePlan,
     update: updateSitePlan,
@@ -95,8 +98,8 @@ export function SitePlanEditor({ plan, onClose }: SitePlanEditorProps): ReactNod
     <ConfirmedAction
       icon={Trash2}
       label="Remove site plan"
-      question={`Remove ${plan.name}?`}
-      consequence="It disappears from every map, on guards' phones too. Zones and checkpoints stay."
+      dialogTitle={`Remove ${plan.name}?`}
+      dialogDescription="It disappears from every map, on guards' phones too. Zones and checkpoints stay."
       successMessage={`${plan.name} removed`}
       resource="site-plans"
       sendRequest={() => deleteSitePlan({ path: { id: plan.id } })}
@@ -126,12 +129,14 @@ export function SitePlanEditor({ plan, onClose }: SitePlanEditorProps): ReactNod
         control={control}
         name="northWest"
         label="Top left corner"
+        onInput={handleInput}
         hint="Latitude, longitude"
       />
       <TextField
         control={control}
         name="southEast"
         label="Bottom right corner"
+        onInput={handleInput}
         hint="Latitude, longitude"
       />
     </EditorPanel>

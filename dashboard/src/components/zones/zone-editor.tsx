@@ -58,8 +58,8 @@ export function ZoneEditor({ zone, onClose }: ZoneEditorProps): ReactNode {
     <ConfirmedAction
       icon={Archive}
       label="Archive zone"
-      question={`Archive ${zone.name}?`}
-      consequence={describeArchiving(zone)}
+      dialogTitle={`Archive ${zone.name}?`}
+      dialogDescription={describeArchiving(zone)}
       successMessage={`${zone.name} archived`}
       resource="zones"
       sendRequest={() => archiveZone({ path: { id: zone.id } })}

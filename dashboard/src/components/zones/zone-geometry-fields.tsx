@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { MAP_EDIT_OPTIONS, serializeLatLngs } from '@/components/map-editor/map-positions';
+import { useFitOnInput } from '@/components/map-editor/use-fit-on-input';
 import { Button } from '@/components/ui/button';
 import { SelectField, TextareaField, TextField } from '@/components/ui/form-inputs';
 import { Notice } from '@/components/ui/notice';
@@ -27,6 +28,7 @@ export function ZoneGeometryFields({ form }: { form: UseFormReturn<ZoneValues> }
   const [kind, shape, radiusM] = useWatch({ control, name: ['kind', 'shape', 'radiusM'] });
   const coordinatesField = shape === 'circle' ? 'center' : 'polygon';
   const coordinates = useWatch({ control, name: coordinatesField });
+  const handleInput = useFitOnInput(coordinates);
 
   function storeGeometry(layer: Layer): void {
     if (layer instanceof Circle) {
@@ -57,11 +59,17 @@ export function ZoneGeometryFields({ form }: { form: UseFormReturn<ZoneValues> }
         </Button>
       </div>
       <Notice tone="info" icon={MousePointerClick}>
-        {coordinates ? 'Drag the handles on the map to adjust it.' : DRAWING_INSTRUCTIONS[shape]}
+        {coordinates ? 'Drag the handles to adjust it.' : DRAWING_INSTRUCTIONS[shape]}
       </Notice>
       {shape === 'circle' ? (
-        <div className="grid grid-cols-[1fr_6rem] gap-2">
-          <TextField control={control} name="center" label="Centre" hint="Latitude, longitude" />
+        <div className="grid grid-cols-[1fr_5.25rem] gap-2">
+          <TextField
+            control={control}
+            name="center"
+            label="Centre"
+            onInput={handleInput}
+            hint="Latitude, longitude"
+          />
           <TextField control={control} name="radiusM" label="Radius (m)" inputMode="decimal" />
         </div>
       ) : (
@@ -69,6 +77,7 @@ export function ZoneGeometryFields({ form }: { form: UseFormReturn<ZoneValues> }
           control={control}
           name="polygon"
           label="Corners"
+          onInput={handleInput}
           rows={4}
           hint="Latitude, longitude, one corner a line. Right-click a handle to remove its corner."
         />

@@ -1,3 +1,4 @@
+import type { Position } from '@beatline/api-client';
 import { type ReactNode, useMemo } from 'react';
 
 import { FitView } from '@/components/map-editor/fit-view';
@@ -26,7 +27,16 @@ function PanelContent({ selection, onSelect }: SelectionProps): ReactNode {
   }
 }
 
-export function ZonesWorkspace({ selection, onSelect }: SelectionProps): ReactNode {
+interface ZonesWorkspaceProps extends SelectionProps {
+  /** The map moves to each new value. */
+  importedPositions: Position[] | undefined;
+}
+
+export function ZonesWorkspace({
+  selection,
+  onSelect,
+  importedPositions,
+}: ZonesWorkspaceProps): ReactNode {
   // The open editor draws its own record.
   const editedId = selection?.record?.id;
   const zones = useZones().data?.filter(zone => zone.id !== editedId) ?? [];
@@ -43,6 +53,7 @@ export function ZonesWorkspace({ selection, onSelect }: SelectionProps): ReactNo
 
   return (
     <MapWorkspace label="Map of zones and checkpoints" hiddenSitePlanId={editedId}>
+      <FitView positions={importedPositions} />
       <FitView positions={selectionExtent} />
       <ZoneLayer zones={zones} onSelect={selection ? undefined : selectZone} />
       <CheckpointLayer

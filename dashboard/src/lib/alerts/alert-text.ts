@@ -1,6 +1,6 @@
 import type { AlertResponse, AlertType } from '@beatline/api-client';
 
-import { formatShortDateTime, type Instant } from '../format';
+import { formatShortDateTime, getLocalDate, type Instant } from '../format';
 import { getIssuePath, getLiveStaffPath, getPatrolPath } from '../paths';
 import { isDelayedUpload } from '../upload-delay';
 
@@ -59,12 +59,14 @@ export function getAlertText(alert: AlertResponse, timeZone: string, now: Instan
 }
 
 /** Return the path of the page that says most about `alert`. */
-export function getAlertPath(alert: AlertResponse): string {
+export function getAlertPath(alert: AlertResponse, timeZone: string): string {
   if (alert.incidentId) {
     return getIssuePath(alert.incidentId);
   }
   if (alert.patrolId) {
     return getPatrolPath(alert.patrolId);
   }
-  return alert.assignmentId ? `/schedule/?userId=${alert.userId}` : getLiveStaffPath(alert.userId);
+  return alert.assignmentId
+    ? `/schedule/?userId=${alert.userId}&week=${getLocalDate(alert.at, timeZone)}`
+    : getLiveStaffPath(alert.userId);
 }

@@ -4,7 +4,7 @@ import { unwrapLongitude } from '../map-geometry';
 
 export const MAX_ACCURACY_M = 50;
 /** Over a longer interval between two fixes, the guard's position is unknown. */
-export const MAX_INTERPOLATION_MS = 2 * 60_000;
+const MAX_INTERPOLATION_MS = 2 * 60_000;
 
 export interface ReplayPoint extends LocationPointResponse {
   atMs: number;

@@ -8,6 +8,8 @@ import { isTransientError } from '../errors';
 const REQUEST_TIMEOUT_MS = 60_000;
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 1;
+/** Recovers the queries that have no Retry button, such as a map's zones and a filter's options. */
+const FAILED_QUERY_REFETCH_INTERVAL_MS = 15_000;
 
 client.setConfig({ timeout: REQUEST_TIMEOUT_MS });
 
@@ -21,6 +23,8 @@ function createQueryClient(): QueryClient {
         networkMode: 'always',
         staleTime: STALE_TIME_MS,
         retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && isTransientError(error),
+        refetchInterval: query =>
+          isTransientError(query.state.error) && FAILED_QUERY_REFETCH_INTERVAL_MS,
       },
       mutations: { networkMode: 'always' },
     },

@@ -17,7 +17,7 @@ export interface ImportCandidate {
   positions: Position[];
   hasHole: boolean;
   /** Why it cannot be imported, in the admin's words. */
-  problem?: string;
+  errorMessage?: string;
 }
 
 export interface ImportPreview {
@@ -59,7 +59,7 @@ function getRings(geometry: Geometry): Coordinates[][] {
   }
 }
 
-function findProblem(positions: Position[], isZone: boolean): string | undefined {
+function findGeometryError(positions: Position[], isZone: boolean): string | undefined {
   if (!positions.every(isValidPosition)) {
     return "Its coordinates aren't latitude and longitude. Export the file as WGS 84.";
   }
@@ -99,7 +99,7 @@ export function extractCandidates(features: Feature<Geometry | null>[]): ImportP
         kind: isZone ? 'site' : 'checkpoint',
         positions,
         hasHole: holes.length > 0,
-        problem: findProblem(positions, isZone),
+        errorMessage: findGeometryError(positions, isZone),
       });
     }
   }

@@ -72,7 +72,7 @@ test('a closed line is a zone', async () => {
 test('projected coordinates are reported', async () => {
   const [candidate] = await readGeoJson({ type: 'Point', coordinates: [519000, 417000] });
 
-  expect(candidate.problem).toContain('WGS 84');
+  expect(candidate.errorMessage).toContain('WGS 84');
 });
 
 test('a file with only a network link has no zones', async () => {

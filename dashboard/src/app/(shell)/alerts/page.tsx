@@ -12,6 +12,7 @@ import { EmployeeFilter } from '@/components/filters/employee-filter';
 import { FilterBar } from '@/components/filters/filter-bar';
 import { SelectFilter } from '@/components/filters/select-filter';
 import { SiteFilter } from '@/components/filters/site-filter';
+import { StatusFilter } from '@/components/filters/status-filter';
 import { Page } from '@/components/layout/page';
 import { DataTable } from '@/components/ui/data-table';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -56,12 +57,7 @@ export default function AlertsPage(): ReactNode {
           emptyLabel="All types"
           options={ALERT_TYPE_OPTIONS}
         />
-        <SelectFilter
-          param="status"
-          label="Status"
-          emptyLabel="Any status"
-          options={STATUS_OPTIONS}
-        />
+        <StatusFilter options={STATUS_OPTIONS} />
         <ClearFiltersButton params={FILTER_PARAMS} />
       </FilterBar>
       <DataTable

@@ -11,9 +11,9 @@ import { ClearFiltersButton } from '@/components/filters/clear-filters-button';
 import { DateRangeFilter } from '@/components/filters/date-range-filter';
 import { EmployeeFilter } from '@/components/filters/employee-filter';
 import { FilterBar } from '@/components/filters/filter-bar';
-import { SelectFilter } from '@/components/filters/select-filter';
 import { SiteFilter } from '@/components/filters/site-filter';
-import { buildFlagOptions, FlagFilter } from '@/components/flags/flag-filter';
+import { StatusFilter } from '@/components/filters/status-filter';
+import { FlagFilter, SHIFT_FLAG_OPTIONS } from '@/components/flags/flag-filter';
 import { Page } from '@/components/layout/page';
 import { DataTable } from '@/components/ui/data-table';
 import { SetupChecklist } from '@/components/setup/setup-checklist';
@@ -34,14 +34,6 @@ const STATUS_OPTIONS: SelectOption<ShiftStatus>[] = [
   { value: 'closed', label: 'Checked out' },
   { value: 'missingCheckOut', label: 'No check-out' },
 ];
-const FLAG_OPTIONS = buildFlagOptions([
-  'mockLocation',
-  'clockSkew',
-  'borderline',
-  'missingCheckOut',
-  'staleConfiguration',
-  'receivedAfterDeactivation',
-]);
 
 function openShift(shift: ShiftResponse): void {
   setUrlParams({ shiftId: shift.id });
@@ -56,7 +48,7 @@ export default function AttendancePage(): ReactNode {
     siteId: useUrlParam('siteId'),
     userId: useUrlParam('userId'),
     status: useUrlOption('status', STATUS_OPTIONS),
-    flag: useUrlOption('flag', FLAG_OPTIONS),
+    flag: useUrlOption('flag', SHIFT_FLAG_OPTIONS),
   };
   const shifts = usePagedQuery(page => listShiftsOptions({ query: { ...filters, ...page } }));
 
@@ -66,13 +58,8 @@ export default function AttendancePage(): ReactNode {
         <DateRangeFilter range={range} />
         <SiteFilter />
         <EmployeeFilter />
-        <SelectFilter
-          param="status"
-          label="Status"
-          emptyLabel="Any status"
-          options={STATUS_OPTIONS}
-        />
-        <FlagFilter options={FLAG_OPTIONS} />
+        <StatusFilter options={STATUS_OPTIONS} />
+        <FlagFilter options={SHIFT_FLAG_OPTIONS} />
         <ClearFiltersButton params={Object.keys(filters)} />
       </FilterBar>
       <DataTable

@@ -10,8 +10,9 @@ import { ClearFiltersButton } from '@/components/filters/clear-filters-button';
 import { DateRangeFilter } from '@/components/filters/date-range-filter';
 import { EmployeeFilter } from '@/components/filters/employee-filter';
 import { FilterBar } from '@/components/filters/filter-bar';
-import { SelectFilter } from '@/components/filters/select-filter';
+import { RouteFilter } from '@/components/filters/route-filter';
 import { SiteFilter } from '@/components/filters/site-filter';
+import { StatusFilter } from '@/components/filters/status-filter';
 import { buildFlagOptions, FlagFilter } from '@/components/flags/flag-filter';
 import { Page } from '@/components/layout/page';
 import { buildPatrolColumns } from '@/components/patrols/patrol-columns';
@@ -23,7 +24,6 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { formatLongDate } from '@/lib/format';
 import { useUrlDateRange, useUrlOption, useUrlParam } from '@/lib/hooks/use-url-params';
 import { getPatrolPath } from '@/lib/paths';
-import { useRoutes } from '@/lib/query/configuration';
 import { usePagedQuery } from '@/lib/query/use-paged-query';
 import { useTimeZone } from '@/lib/session';
 
@@ -50,10 +50,6 @@ export default function PatrolsPage(): ReactNode {
     flag: useUrlOption('flag', FLAG_OPTIONS),
   };
   const patrols = usePagedQuery(page => listPatrolsOptions({ query: { ...filters, ...page } }));
-  const routeOptions = (useRoutes().data ?? []).map(route => ({
-    value: route.id,
-    label: route.name,
-  }));
 
   return (
     <Page title="Patrols">
@@ -61,18 +57,8 @@ export default function PatrolsPage(): ReactNode {
         <DateRangeFilter range={range} />
         <SiteFilter />
         <EmployeeFilter />
-        <SelectFilter
-          param="routeId"
-          label="Route"
-          emptyLabel="All routes"
-          options={routeOptions}
-        />
-        <SelectFilter
-          param="status"
-          label="Status"
-          emptyLabel="Any status"
-          options={PATROL_STATUS_OPTIONS}
-        />
+        <RouteFilter />
+        <StatusFilter options={PATROL_STATUS_OPTIONS} />
         <FlagFilter options={FLAG_OPTIONS} />
         <ClearFiltersButton params={Object.keys(filters)} />
       </FilterBar>

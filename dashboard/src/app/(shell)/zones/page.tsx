@@ -1,5 +1,6 @@
 'use client';
 
+import type { Position } from '@beatline/api-client';
 import { Plus, Upload } from 'lucide-react';
 import dynamic from 'next/dynamic';
 import { type ReactNode, useState } from 'react';
@@ -22,6 +23,7 @@ export default function ZonesPage(): ReactNode {
   const tab = TABS.find(({ value }) => value === tabValue) ?? TABS[0];
   const [selection, setSelection] = useState<Selection>();
   const [isImportOpen, setIsImportOpen] = useState(false);
+  const [importedPositions, setImportedPositions] = useState<Position[]>();
 
   const actions = (
     <>
@@ -39,8 +41,14 @@ export default function ZonesPage(): ReactNode {
 
   return (
     <Page title="Zones" actions={!selection && actions} isFullBleed>
-      <ZonesWorkspace selection={selection} onSelect={setSelection} />
-      {isImportOpen && <ZoneImportDialog onClose={() => setIsImportOpen(false)} />}
+      <ZonesWorkspace
+        selection={selection}
+        onSelect={setSelection}
+        importedPositions={importedPositions}
+      />
+      {isImportOpen && (
+        <ZoneImportDialog onImport={setImportedPositions} onClose={() => setIsImportOpen(false)} />
+      )}
     </Page>
   );
 }

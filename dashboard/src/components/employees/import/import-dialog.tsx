@@ -1,22 +1,14 @@
-import { LoaderCircle } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { Dialog } from '@/components/ui/dialog';
-import { EmptyState } from '@/components/ui/empty-state';
-import { formatCount } from '@/lib/format';
 import { useUnloadWarning } from '@/lib/hooks/use-unload-warning';
 import { useInvalidateResources } from '@/lib/query/invalidation';
 
 import { FileStep } from './file-step';
 import { PasswordDownloadDialog } from './password-download-dialog';
 import { PreviewStep } from './preview-step';
+import { CreationProgress, ValidationProgress } from './progress-step';
 import { useImportRequest } from './use-import-request';
-
-function ProgressStep(props: { title: string; description: string }): ReactNode {
-  return (
-    <EmptyState role="status" icon={LoaderCircle} className="[&_svg]:animate-spin" {...props} />
-  );
-}
 
 export function ImportDialog({ onClose }: { onClose: () => void }): ReactNode {
   const invalidate = useInvalidateResources();
@@ -31,18 +23,13 @@ export function ImportDialog({ onClose }: { onClose: () => void }): ReactNode {
   function renderStep(): ReactNode {
     const outcome = creation.data ?? preview.data;
     if (preview.isPending) {
-      return <ProgressStep title="Checking the file…" description="Nobody is added yet." />;
+      return <ValidationProgress />;
     }
     if (!outcome) {
       return <FileStep error={preview.error} onSelect={preview.mutate} />;
     }
     if (creation.isPending) {
-      return (
-        <ProgressStep
-          title={`Adding ${formatCount(outcome.rows.length, 'employee')}…`}
-          description="Keep this page open to get their passwords. A few thousand can take a minute."
-        />
-      );
+      return <CreationProgress rowCount={outcome.rows.length} />;
     }
     return (
       <PreviewStep

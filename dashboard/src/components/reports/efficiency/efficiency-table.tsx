@@ -6,12 +6,12 @@ import { SEVERITY_TONES } from '@/components/issues/issue-badges';
 import { Badge } from '@/components/ui/badge';
 import { ClientDataTable } from '@/components/ui/client-data-table';
 import type { Column } from '@/components/ui/data-table';
+import { MeterBar } from '@/components/ui/meter-bar';
 import { formatDistance, formatNumber } from '@/lib/format';
 import { SEVERITIES, SEVERITY_LABELS } from '@/lib/incidents';
 import { formatPercent, NO_VALUE } from '@/lib/reports/figures';
 
 import { buildEmployeeColumn } from '../employee-column';
-import { MeterBar } from '../meter-bar';
 import { useEmployeePath } from '../use-report-params';
 
 const LOW_COVERAGE_PERCENT = 90;

@@ -1,4 +1,4 @@
-import type { IncidentStatus, IncidentTotals } from '@beatline/api-client';
+import type { IncidentTotals } from '@beatline/api-client';
 import { CircleDot, ClipboardList, Hourglass, Timer } from 'lucide-react';
 import type { ReactNode } from 'react';
 
@@ -11,13 +11,12 @@ import {
   SEVERITIES,
   SEVERITY_LABELS,
   STATUS_LABELS,
+  STATUSES,
 } from '@/lib/incidents';
 import { formatOptionalDuration } from '@/lib/reports/figures';
 
 import { CountList } from '../count-list';
 import { StatGrid } from '../report-body';
-
-const STATUSES: IncidentStatus[] = ['open', 'assigned', 'resolved', 'closed'];
 
 export function IncidentStats({ totals }: { totals: IncidentTotals }): ReactNode {
   const resolvedCount = totals.incidentCount - totals.unresolvedCount;

@@ -6,7 +6,7 @@ import { IssueStatusBadge, SeverityBadge } from '@/components/issues/issue-badge
 import { ReportCell, TitleCell } from '@/components/issues/issue-table';
 import { ClientDataTable } from '@/components/ui/client-data-table';
 import type { Column } from '@/components/ui/data-table';
-import { SEVERITIES } from '@/lib/incidents';
+import { SEVERITIES, STATUSES } from '@/lib/incidents';
 import { getIssuePath } from '@/lib/paths';
 import { formatOptionalDuration } from '@/lib/reports/figures';
 
@@ -25,7 +25,7 @@ const COLUMNS: Column<IncidentReportRow>[] = [
   {
     header: 'Status',
     renderCell: row => <IssueStatusBadge status={row.status} />,
-    getSortValue: row => row.status,
+    getSortValue: row => STATUSES.indexOf(row.status),
   },
   {
     header: 'Reported',

@@ -19,7 +19,7 @@ interface CorrectionDialogProps {
 
 export function CorrectionDialog({ shift, onClose }: CorrectionDialogProps): ReactNode {
   const [isExcluding, setIsExcluding] = useState(false);
-  const { advice } = SHIFT_STATUS_TEXTS[shift.status];
+  const { hint } = SHIFT_STATUS_TEXTS[shift.status];
   const excludeButton = shift.status !== 'excluded' && (
     <Button
       variant="secondary"
@@ -40,7 +40,7 @@ export function CorrectionDialog({ shift, onClose }: CorrectionDialogProps): Rea
       onClose={onClose}
     >
       <div className="space-y-4">
-        {advice && <Notice tone={shift.needsAttention ? 'warning' : 'info'}>{advice}</Notice>}
+        {hint && <Notice tone={shift.needsAttention ? 'warning' : 'info'}>{hint}</Notice>}
         <FlagNotices flags={getAdditionalFlags(shift)} />
         <ShiftForm shift={shift} secondaryAction={excludeButton} onClose={onClose} />
         <ShiftHistory shift={shift} />

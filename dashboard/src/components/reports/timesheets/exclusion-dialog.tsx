@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as yup from 'yup';
 
-import { Button } from '@/components/ui/button';
-import { Dialog, DialogFooter } from '@/components/ui/dialog';
-import { FormError } from '@/components/ui/form-field';
+import { Dialog } from '@/components/ui/dialog';
+import { FormFooter } from '@/components/ui/form-footer';
 import { TextareaField } from '@/components/ui/form-inputs';
 import { reasonSchema } from '@/lib/reports/shift-times';
 
@@ -37,15 +36,12 @@ export function ExclusionDialog({ shift, onSaved, onClose }: ExclusionDialogProp
     >
       <form noValidate className="space-y-4" onSubmit={handleSubmit}>
         <TextareaField control={form.control} name="reason" label="Reason" rows={2} />
-        <FormError message={form.formState.errors.root?.message} />
-        <DialogFooter>
-          <Button variant="secondary" onClick={onClose}>
-            Cancel
-          </Button>
-          <Button type="submit" variant="danger" isLoading={form.formState.isSubmitting}>
-            Exclude shift
-          </Button>
-        </DialogFooter>
+        <FormFooter
+          control={form.control}
+          submitLabel="Exclude shift"
+          variant="danger"
+          onCancel={onClose}
+        />
       </form>
     </Dialog>
   );

@@ -1,15 +1,14 @@
 import { addShift, adjustShift, type TimesheetRow } from '@beatline/api-client';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
-import { type Control, useController, useForm, useWatch } from 'react-hook-form';
+import { type Control, useForm, useWatch } from 'react-hook-form';
 
-import { EmployeePicker } from '@/components/filters/employee-picker';
-import { Button } from '@/components/ui/button';
-import { DialogFooter } from '@/components/ui/dialog';
-import { FormError, FormField } from '@/components/ui/form-field';
+import { EmployeeField } from '@/components/filters/employee-field';
+import { FormFooter } from '@/components/ui/form-footer';
 import { SelectField, TextareaField, TextField } from '@/components/ui/form-inputs';
 import { formatDuration } from '@/lib/format';
 import { useSites } from '@/lib/query/configuration';
+import { buildRecordOptions, getOnlyRecordId } from '@/lib/record-options';
 import {
   buildShiftSchema,
   formatTimeInput,
@@ -23,13 +22,10 @@ import { useReportFilters } from '../use-report-params';
 import { useCorrectionSubmit } from './use-correction-submit';
 
 function OwnerFields({ control }: { control: Control<ShiftValues> }): ReactNode {
-  const siteOptions = useSites().map(site => ({ value: site.id, label: site.name }));
-  const { field, fieldState } = useController({ control, name: 'userId' });
+  const siteOptions = buildRecordOptions(useSites());
   return (
     <>
-      <FormField label="Employee" error={fieldState.error?.message}>
-        {props => <EmployeePicker {...props} {...field} />}
-      </FormField>
+      <EmployeeField control={control} name="userId" label="Employee" />
       <SelectField control={control} name="siteId" label="Site" options={siteOptions} />
     </>
   );
@@ -51,13 +47,13 @@ export function ShiftForm({ shift, secondaryAction, onClose }: ShiftFormProps): 
     resolver: yupResolver(buildShiftSchema(context)),
     defaultValues: {
       userId: shift?.userId ?? filters.userId ?? '',
-      siteId: shift?.siteId ?? filters.siteId ?? (sites.length === 1 ? sites[0].id : ''),
+      siteId: shift?.siteId ?? filters.siteId ?? getOnlyRecordId(sites),
       checkInAt: formatTimeInput(shift?.checkInAt, timeZone),
       checkOutAt: formatTimeInput(shift?.checkOutAt, timeZone),
       reason: '',
     },
   });
-  const { control, formState } = form;
+  const { control } = form;
   const [checkInAt, checkOutAt] = useWatch({ control, name: ['checkInAt', 'checkOutAt'] });
   const times = parseShiftTimes({ checkInAt, checkOutAt }, context);
   const durationMinutes = times ? getDurationMinutes(times) : 0;
@@ -93,6 +89,7 @@ export function ShiftForm({ shift, secondaryAction, onClose }: ShiftFormProps): 
           name="checkOutAt"
           type="datetime-local"
           label="Check-out"
+          autoFocus={shift?.checkOutAt === null}
           hint={durationMinutes > 0 && `Counts as ${formatDuration(durationMinutes)}`}
         />
       </div>
@@ -103,16 +100,12 @@ export function ShiftForm({ shift, secondaryAction, onClose }: ShiftFormProps): 
         rows={2}
         hint="Shown on the timesheet with your name."
       />
-      <FormError message={formState.errors.root?.message} />
-      <DialogFooter>
-        {secondaryAction}
-        <Button variant="secondary" onClick={onClose}>
-          Cancel
-        </Button>
-        <Button type="submit" isLoading={formState.isSubmitting}>
-          {shift ? 'Save correction' : 'Add shift'}
-        </Button>
-      </DialogFooter>
+      <FormFooter
+        control={control}
+        submitLabel={shift ? 'Save correction' : 'Add shift'}
+        secondaryAction={secondaryAction}
+        onCancel={onClose}
+      />
     </form>
   );
 }

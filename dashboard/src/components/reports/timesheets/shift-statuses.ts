@@ -6,7 +6,7 @@ interface StatusText {
   label: string;
   tone: Tone;
   /** What the admin should know before correcting the shift. */
-  advice?: string;
+  hint?: string;
 }
 
 export const SHIFT_STATUS_TEXTS: Record<TimesheetStatus, StatusText> = {
@@ -16,30 +16,27 @@ export const SHIFT_STATUS_TEXTS: Record<TimesheetStatus, StatusText> = {
   open: {
     label: 'On duty',
     tone: 'success',
-    advice:
-      'This shift is still open. Times that you save now count instead of the check-out, if one arrives.',
+    hint: 'This shift is still open. Times that you save now count instead of the check-out, if one arrives.',
   },
   overlong: {
     label: 'Unusually long',
     tone: 'warning',
-    advice:
-      "The check-out came after your company's longest shift. All of its hours count unless you correct them.",
+    hint: "The check-out came after your company's longest shift. All of its hours count unless you correct them.",
   },
   missingCheckOut: {
     label: 'No check-out',
     tone: 'warning',
-    advice: 'This shift has no check-out. It counts no hours until you enter when it ended.',
+    hint: 'This shift has no check-out. It counts no hours until you enter when it ended.',
   },
   overlapping: {
     label: 'Overlaps another shift',
     tone: 'warning',
-    advice:
-      'The phone sent this shift after an admin had entered some of the same hours, so it counts none. Exclude one of the two shifts, or give this one times that do not overlap.',
+    hint: 'The phone sent this shift after an admin had entered some of the same hours, so it counts none. Exclude one of the two shifts, or give this one times that do not overlap.',
   },
   excluded: {
     label: 'Excluded',
     tone: 'neutral',
-    advice: 'This shift is excluded and counts no hours. Save its times to count it again.',
+    hint: 'This shift is excluded and counts no hours. Save its times to count it again.',
   },
 };
 

@@ -5,7 +5,7 @@ import { CalendarCheck, CircleCheck, Plus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 
 import { ClearFiltersButton } from '@/components/filters/clear-filters-button';
-import { FlagFilter } from '@/components/flags/flag-filter';
+import { FlagFilter, SHIFT_FLAG_OPTIONS } from '@/components/flags/flag-filter';
 import { CountBadge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -13,12 +13,7 @@ import { Tabs, TabsContent, TabsList, TabsTrigger } from '@/components/ui/tabs';
 import { setUrlParams } from '@/lib/hooks/use-url-params';
 
 import { REPORT_QUERY_OPTIONS, ReportBody } from '../report-body';
-import {
-  SHIFT_FLAG_OPTIONS,
-  TIMESHEET_VIEWS,
-  useTimesheetFilters,
-  useTimesheetView,
-} from '../use-report-params';
+import { TIMESHEET_VIEWS, useTimesheetFilters, useTimesheetView } from '../use-report-params';
 import { AddShiftDialog } from './add-shift-dialog';
 import { CorrectionDialog } from './correction-dialog';
 import { EmployeeTotalsTable } from './employee-totals-table';

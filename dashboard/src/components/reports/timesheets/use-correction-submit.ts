@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { toast } from 'sonner';
-import { v4 as generateUuid, v5 as deriveUuid } from 'uuid';
 
 import { setServerErrors } from '@/lib/forms';
+import { useRequestId } from '@/lib/hooks/use-request-id';
 import { useInvalidateResources } from '@/lib/query/invalidation';
 
 interface CorrectionSubmitOptions<Values> {
@@ -12,20 +11,17 @@ interface CorrectionSubmitOptions<Values> {
   onSaved: () => void;
 }
 
-/**
- * The submit handler of a correction form. The request id derives from the values, so a retry after
- * a lost response stores nothing twice, and an edited retry is not mistaken for a replay.
- */
+/** The submit handler of a correction form. */
 export function useCorrectionSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   { saveCorrection, successMessage, onSaved }: CorrectionSubmitOptions<Values>,
 ): ReturnType<UseFormReturn<Values>['handleSubmit']> {
   const invalidate = useInvalidateResources();
-  const [idNamespace] = useState(() => generateUuid());
+  const getRequestId = useRequestId();
 
   return form.handleSubmit(async values => {
     try {
-      await saveCorrection(deriveUuid(JSON.stringify(values), idNamespace), values);
+      await saveCorrection(getRequestId(values), values);
     } catch (error) {
       setServerErrors(form, error);
       return;

@@ -2,10 +2,9 @@ import type { RouteResponse } from '@beatline/api-client';
 import type { UseQueryResult } from '@tanstack/react-query';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
-import { type Control, useController, useWatch } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 
-import { EmployeePicker } from '@/components/filters/employee-picker';
-import { FormField } from '@/components/ui/form-field';
+import { EmployeeField } from '@/components/filters/employee-field';
 import { SelectField } from '@/components/ui/form-inputs';
 import { useRoutes } from '@/lib/query/configuration';
 
@@ -30,7 +29,6 @@ function renderRouteHint({ data, isError, refetch }: UseQueryResult<RouteRespons
 }
 
 export function AssigneeFields({ control }: { control: Control<ScheduleValues> }): ReactNode {
-  const { field, fieldState } = useController({ control, name: 'userId' });
   const routeId = useWatch({ control, name: 'routeId' });
   const routesQuery = useRoutes();
   const routeOptions = (routesQuery.data ?? [])
@@ -41,11 +39,12 @@ export function AssigneeFields({ control }: { control: Control<ScheduleValues> }
     }));
   return (
     <div className="grid grid-cols-2 gap-4">
-      <FormField label="Employee" error={fieldState.error?.message}>
-        {controlProps => (
-          <EmployeePicker {...controlProps} {...field} userFilter={{ status: 'active' }} />
-        )}
-      </FormField>
+      <EmployeeField
+        control={control}
+        name="userId"
+        label="Employee"
+        userFilter={{ status: 'active' }}
+      />
       <SelectField
         control={control}
         name="routeId"

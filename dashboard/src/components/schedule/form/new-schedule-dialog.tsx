@@ -1,15 +1,16 @@
-import { createAssignment, createSchedule } from '@beatline/api-client';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { toast } from 'sonner';
-import { v4 as generateUuid } from 'uuid';
 
 import { Dialog } from '@/components/ui/dialog';
 import { useToday } from '@/lib/hooks/use-today';
+import { useRoutes } from '@/lib/query/configuration';
 import { useInvalidateResources } from '@/lib/query/invalidation';
+import { getOnlyRecordId } from '@/lib/record-options';
 
 import { WEEKDAYS } from '../recurrence';
 import { ScheduleForm } from './schedule-form';
-import { getScheduleFields, type ScheduleValues } from './schedule-schema';
+import type { ScheduleValues } from './schedule-schema';
+import { useCreateSchedule } from './use-create-schedule';
 
 export interface SchedulePreset {
   userId?: string;
@@ -26,11 +27,12 @@ interface NewScheduleDialogProps {
 export function NewScheduleDialog({ preset, onClose }: NewScheduleDialogProps): ReactNode {
   const invalidate = useInvalidateResources();
   const today = useToday();
-  const [id] = useState(() => generateUuid());
+  const createSchedule = useCreateSchedule();
+  const activeRoutes = useRoutes().data?.filter(route => route.active) ?? [];
   const defaultValues: ScheduleValues = {
     isRecurring: !preset.date,
     userId: preset.userId ?? '',
-    routeId: preset.routeId ?? '',
+    routeId: preset.routeId ?? getOnlyRecordId(activeRoutes),
     startDate: preset.date ?? today,
     endDate: '',
     weekdays: WEEKDAYS.map(weekday => weekday.number),
@@ -40,12 +42,7 @@ export function NewScheduleDialog({ preset, onClose }: NewScheduleDialogProps): 
   };
 
   async function submitValues(values: ScheduleValues): Promise<void> {
-    if (values.isRecurring) {
-      await createSchedule({ body: { id, ...getScheduleFields(values) } });
-    } else {
-      const { userId, routeId, startDate: date, windowStart, windowEnd } = values;
-      await createAssignment({ body: { id, userId, routeId, date, windowStart, windowEnd } });
-    }
+    await createSchedule(values);
     await invalidate('schedules', 'assignments');
     toast.success(values.isRecurring ? 'Schedule saved' : 'Round saved');
     onClose();

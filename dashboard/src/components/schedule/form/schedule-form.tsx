@@ -2,9 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Button } from '@/components/ui/button';
-import { DialogFooter } from '@/components/ui/dialog';
-import { FormError } from '@/components/ui/form-field';
+import { FormFooter } from '@/components/ui/form-footer';
 import { TextField } from '@/components/ui/form-inputs';
 
 import { getAssignmentErrorMessage } from '../assignment-errors';
@@ -29,7 +27,7 @@ export function ScheduleForm({
   onCancel,
 }: ScheduleFormProps): ReactNode {
   const form = useForm<ScheduleValues>({ resolver: yupResolver(scheduleSchema), defaultValues });
-  const { control, formState } = form;
+  const { control } = form;
   const isRecurring = useWatch({ control, name: 'isRecurring' });
   const submitForm = form.handleSubmit(values =>
     onSubmit(values).catch(error =>
@@ -82,15 +80,11 @@ export function ScheduleForm({
         )}
       </div>
       <ScheduleSummary control={control} />
-      <FormError message={formState.errors.root?.message} />
-      <DialogFooter>
-        <Button variant="secondary" disabled={formState.isSubmitting} onClick={onCancel}>
-          Cancel
-        </Button>
-        <Button type="submit" isLoading={formState.isSubmitting}>
-          {isRecurring ? 'Save schedule' : 'Save round'}
-        </Button>
-      </DialogFooter>
+      <FormFooter
+        control={control}
+        submitLabel={isRecurring ? 'Save schedule' : 'Save round'}
+        onCancel={onCancel}
+      />
     </form>
   );
 }

@@ -1,15 +1,14 @@
 import { reassignAssignment } from '@beatline/api-client';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { toast } from 'sonner';
 import { v5 as deriveUuid } from 'uuid';
 import * as yup from 'yup';
 
-import { EmployeePicker } from '@/components/filters/employee-picker';
-import { Button } from '@/components/ui/button';
-import { Dialog, DialogFooter } from '@/components/ui/dialog';
-import { FormError, FormField } from '@/components/ui/form-field';
+import { EmployeeField } from '@/components/filters/employee-field';
+import { Dialog } from '@/components/ui/dialog';
+import { FormFooter } from '@/components/ui/form-footer';
 import { formatCount } from '@/lib/format';
 import { useInvalidateResources } from '@/lib/query/invalidation';
 
@@ -23,11 +22,10 @@ export function ReassignDialog({ week, assignmentIds, onClose }: AssignmentActio
     .string()
     .required('Choose an employee.')
     .notOneOf([week.userId], 'Choose someone else.');
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: yupResolver(yup.object({ userId: userIdSchema })),
     defaultValues: { userId: '' },
   });
-  const { field, fieldState } = useController({ control, name: 'userId' });
 
   async function reassignAssignments({ userId }: { userId: string }): Promise<void> {
     try {
@@ -54,20 +52,18 @@ export function ReassignDialog({ week, assignmentIds, onClose }: AssignmentActio
       onClose={onClose}
     >
       <form noValidate className="grid gap-4" onSubmit={handleSubmit(reassignAssignments)}>
-        <FormField label="Reassign to" error={fieldState.error?.message}>
-          {controlProps => (
-            <EmployeePicker {...controlProps} {...field} userFilter={{ status: 'active' }} />
-          )}
-        </FormField>
-        <FormError message={formState.errors.root?.message} />
-        <DialogFooter>
-          <Button variant="secondary" disabled={formState.isSubmitting} onClick={onClose}>
-            Go back
-          </Button>
-          <Button type="submit" isLoading={formState.isSubmitting}>
-            Reassign {countText}
-          </Button>
-        </DialogFooter>
+        <EmployeeField
+          control={control}
+          name="userId"
+          label="Reassign to"
+          userFilter={{ status: 'active' }}
+        />
+        <FormFooter
+          control={control}
+          submitLabel={`Reassign ${countText}`}
+          cancelLabel="Go back"
+          onCancel={onClose}
+        />
       </form>
     </Dialog>
   );

@@ -40,9 +40,9 @@ function KindCell({ row, isLocked, onChange }: PreviewRowProps): ReactNode {
 }
 
 export function PreviewRow({ row, isLocked, onChange }: PreviewRowProps): ReactNode {
-  const isDisabled = isLocked || row.isImported || Boolean(row.problem);
+  const isDisabled = isLocked || row.isImported || Boolean(row.errorMessage);
   const isNameMissing = row.isSelected && !row.name.trim();
-  const errorMessage = isNameMissing ? 'Enter a name.' : row.problem;
+  const errorMessage = isNameMissing ? 'Enter a name.' : row.errorMessage;
 
   return (
     <li className="grid grid-cols-[auto_1fr_9.5rem] items-center justify-items-start gap-x-2.5 gap-y-1.5 border-b p-3">

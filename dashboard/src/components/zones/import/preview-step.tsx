@@ -1,3 +1,4 @@
+import type { Position } from '@beatline/api-client';
 import { useMutation } from '@tanstack/react-query';
 import dynamic from 'next/dynamic';
 import type { ReactNode } from 'react';
@@ -23,13 +24,13 @@ function summarizeRows(rows: ImportRow[], skippedLineCount: number): string {
   const checkpointCount = rows.filter(row => row.kind === 'checkpoint').length;
   const zoneCount = rows.length - checkpointCount;
   const importedCount = rows.filter(row => row.isImported).length;
-  const problemCount = rows.filter(row => row.problem).length;
+  const errorCount = rows.filter(row => row.errorMessage).length;
   return [
     zoneCount && formatCount(zoneCount, 'zone'),
     checkpointCount && formatCount(checkpointCount, 'checkpoint'),
     skippedLineCount && `${formatCount(skippedLineCount, 'line')} left out`,
     importedCount && `${importedCount} imported`,
-    problemCount && `${problemCount} can't be imported`,
+    errorCount && `${errorCount} can't be imported`,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -38,14 +39,17 @@ function summarizeRows(rows: ImportRow[], skippedLineCount: number): string {
 interface PreviewStepProps {
   preview: ImportPreview;
   onBack: () => void;
+  /** Receives the positions of the stored rows, also when others were rejected. */
+  onImport: (positions: Position[]) => void;
   onDone: () => void;
 }
 
-export function PreviewStep({ preview, onBack, onDone }: PreviewStepProps): ReactNode {
+export function PreviewStep({ preview, onBack, onImport, onDone }: PreviewStepProps): ReactNode {
   const { rows, updateRow, importSelectedRows } = useImportRows(preview.candidates);
   const { mutate, error, isPending } = useMutation({
     mutationFn: importSelectedRows,
-    onSuccess: isComplete => {
+    onSuccess: ({ importedRows, isComplete }) => {
+      onImport(importedRows.flatMap(row => row.positions));
       if (isComplete) {
         toast.success('Import finished');
         onDone();
@@ -57,7 +61,7 @@ export function PreviewStep({ preview, onBack, onDone }: PreviewStepProps): Reac
 
   return (
     <div className="grid gap-4">
-      <div className="grid h-100 grid-cols-2 overflow-hidden rounded-card border">
+      <div className="grid h-100 grid-cols-[2fr_3fr] overflow-hidden rounded-card border lg:grid-cols-2">
         <PreviewMap rows={rows.filter(row => row.isSelected || row.isImported)} />
         <ul aria-label="Found in the file" className="relative overflow-y-auto border-l">
           {rows.map(row => (

@@ -11,11 +11,17 @@ export interface ImportRow extends ImportCandidate {
   isImported: boolean;
 }
 
+interface ImportResult {
+  importedRows: ImportRow[];
+  /** Whether the server accepted every selected row. */
+  isComplete: boolean;
+}
+
 interface ImportRows {
   rows: ImportRow[];
   updateRow: (id: string, changes: Partial<ImportRow>) => void;
-  /** Resolves to whether the server accepted every selected row. It is safe to call again. */
-  importSelectedRows: () => Promise<boolean>;
+  /** It is safe to call again. */
+  importSelectedRows: () => Promise<ImportResult>;
 }
 
 async function createRecord({ id, name, kind, positions }: ImportRow): Promise<void> {
@@ -33,7 +39,7 @@ export function useImportRows(candidates: ImportCandidate[]): ImportRows {
   const [rows, setRows] = useState<ImportRow[]>(() =>
     candidates.map(candidate => ({
       ...candidate,
-      isSelected: !candidate.problem,
+      isSelected: !candidate.errorMessage,
       isImported: false,
     })),
   );
@@ -52,21 +58,24 @@ export function useImportRows(candidates: ImportCandidate[]): ImportRows {
       if (!reason) {
         throw error;
       }
-      updateRow(row.id, { isSelected: false, problem: `Not imported: ${reason}.` });
+      updateRow(row.id, { isSelected: false, errorMessage: `Not imported: ${reason}.` });
       return false;
     }
   }
 
-  async function importSelectedRows(): Promise<boolean> {
-    const results = [];
+  async function importSelectedRows(): Promise<ImportResult> {
+    const selectedRows = rows.filter(row => row.isSelected);
+    const importedRows = [];
     try {
-      for (const row of rows.filter(({ isSelected }) => isSelected)) {
-        results.push(await importRow(row));
+      for (const row of selectedRows) {
+        if (await importRow(row)) {
+          importedRows.push(row);
+        }
       }
     } finally {
       await invalidate('zones', 'checkpoints');
     }
-    return results.every(Boolean);
+    return { importedRows, isComplete: importedRows.length === selectedRows.length };
   }
 
   return { rows, updateRow, importSelectedRows };

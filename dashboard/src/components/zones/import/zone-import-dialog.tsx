@@ -1,3 +1,4 @@
+import type { Position } from '@beatline/api-client';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
@@ -8,7 +9,12 @@ import { readZoneFile } from '@/lib/zones/zone-file';
 
 import { PreviewStep } from './preview-step';
 
-export function ZoneImportDialog({ onClose }: { onClose: () => void }): ReactNode {
+interface ZoneImportDialogProps {
+  onImport: (positions: Position[]) => void;
+  onClose: () => void;
+}
+
+export function ZoneImportDialog({ onImport, onClose }: ZoneImportDialogProps): ReactNode {
   const { data: preview, error, mutate, reset } = useMutation({ mutationFn: readZoneFile });
 
   return (
@@ -19,7 +25,7 @@ export function ZoneImportDialog({ onClose }: { onClose: () => void }): ReactNod
       onClose={onClose}
     >
       {preview ? (
-        <PreviewStep preview={preview} onBack={reset} onDone={onClose} />
+        <PreviewStep preview={preview} onBack={reset} onImport={onImport} onDone={onClose} />
       ) : (
         <div className="grid gap-4">
           <FileDropzone

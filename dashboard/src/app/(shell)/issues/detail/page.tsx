@@ -6,10 +6,11 @@ import type { ReactNode } from 'react';
 
 import { IssueStatusBadge } from '@/components/issues/issue-badges';
 import { IssueDetail } from '@/components/issues/issue-detail';
-import { IssuePlaceholder } from '@/components/issues/issue-placeholder';
 import { StatusActions } from '@/components/issues/status-actions';
 import { Page } from '@/components/layout/page';
 import { IncidentPdfButton } from '@/components/reports/incident-pdf-button';
+import { RecordPlaceholder } from '@/components/ui/record-placeholder';
+import { useMediaQuery } from '@/lib/hooks/use-media-query';
 import { useUrlParam } from '@/lib/hooks/use-url-params';
 
 const PARENT = { label: 'Issues', href: '/issues/' };
@@ -18,11 +19,15 @@ export default function IssueDetailPage(): ReactNode {
   const id = useUrlParam('id') ?? '';
   const issueQuery = useQuery({ ...getIssueOptions({ path: { id } }), enabled: Boolean(id) });
   const issue = issueQuery.data;
+  // The actions leave no room for the title in a narrow header. The first card repeats it.
+  const isNarrow = useMediaQuery('(width < 64rem)');
 
   if (!issue) {
     return (
       <Page title="Issue" parent={PARENT}>
-        <IssuePlaceholder
+        <RecordPlaceholder
+          recordLabel="Issue"
+          list={PARENT}
           hasId={Boolean(id)}
           error={issueQuery.error}
           onRetry={() => void issueQuery.refetch()}
@@ -32,7 +37,7 @@ export default function IssueDetailPage(): ReactNode {
   }
   return (
     <Page
-      title={issue.title}
+      title={isNarrow ? 'Issue' : issue.title}
       parent={PARENT}
       badge={<IssueStatusBadge status={issue.status} />}
       actions={

@@ -2,7 +2,7 @@
 
 import { getPatrolOptions } from '@beatline/api-client/queries';
 import { useQuery } from '@tanstack/react-query';
-import { Footprints, Radar } from 'lucide-react';
+import { Radar } from 'lucide-react';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 
@@ -10,10 +10,7 @@ import { Page } from '@/components/layout/page';
 import { PatrolDetail } from '@/components/patrols/patrol-detail';
 import { PatrolStatusBadge } from '@/components/patrols/patrol-status-badge';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { ErrorState } from '@/components/ui/error-state';
-import { Skeleton } from '@/components/ui/skeleton';
-import { isTransientError } from '@/lib/errors';
+import { RecordPlaceholder } from '@/components/ui/record-placeholder';
 import { useUrlParam } from '@/lib/hooks/use-url-params';
 import { getLiveStaffPath } from '@/lib/paths';
 
@@ -27,26 +24,16 @@ export default function PatrolDetailPage(): ReactNode {
     refetch,
   } = useQuery({ ...getPatrolOptions({ path: { id } }), enabled: Boolean(id), staleTime: 0 });
 
-  if (!id || (error && !isTransientError(error))) {
-    return (
-      <Page title="Patrol" parent={PARENT}>
-        <EmptyState
-          icon={Footprints}
-          title="This patrol doesn't exist"
-          description="The link may be incomplete."
-          action={
-            <Button asChild>
-              <Link href={PARENT.href}>See all patrols</Link>
-            </Button>
-          }
-        />
-      </Page>
-    );
-  }
   if (!patrol) {
     return (
       <Page title="Patrol" parent={PARENT}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton className="h-full" />}
+        <RecordPlaceholder
+          recordLabel="Patrol"
+          list={PARENT}
+          hasId={Boolean(id)}
+          error={error}
+          onRetry={refetch}
+        />
       </Page>
     );
   }

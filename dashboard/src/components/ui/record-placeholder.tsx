@@ -2,35 +2,43 @@ import { SearchX } from 'lucide-react';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
-import { ErrorState } from '@/components/ui/error-state';
-import { ListSkeleton } from '@/components/ui/skeleton';
 import { getErrorCode } from '@/lib/errors';
 
-import { DETAIL_GRID_CLASSES } from './issue-detail';
+import { Button } from './button';
+import { Card } from './card';
+import { EmptyState } from './empty-state';
+import { ErrorState } from './error-state';
+import { ListSkeleton } from './skeleton';
 
 const INVALID_ID_ERROR_CODES = ['not_found', 'validation_error'];
 
-interface IssuePlaceholderProps {
+interface RecordPlaceholderProps {
+  /** The kind of record, such as "Issue". */
+  recordLabel: string;
+  list: { label: string; href: string };
   hasId: boolean;
   error: unknown;
   onRetry: () => void;
 }
 
-/** The detail page's loading, not-found and error states. */
-export function IssuePlaceholder({ hasId, error, onRetry }: IssuePlaceholderProps): ReactNode {
+/** A detail page's loading, not-found and error states. */
+export function RecordPlaceholder({
+  recordLabel,
+  list,
+  hasId,
+  error,
+  onRetry,
+}: RecordPlaceholderProps): ReactNode {
   if (!hasId || INVALID_ID_ERROR_CODES.includes(getErrorCode(error) ?? '')) {
     return (
       <Card>
         <EmptyState
           icon={SearchX}
-          title="Issue not found"
+          title={`${recordLabel} not found`}
           description="The link may be incomplete, or belong to another company."
           action={
             <Button asChild variant="secondary">
-              <Link href="/issues/">See all issues</Link>
+              <Link href={list.href}>See all {list.label.toLowerCase()}</Link>
             </Button>
           }
         />
@@ -45,7 +53,7 @@ export function IssuePlaceholder({ hasId, error, onRetry }: IssuePlaceholderProp
     );
   }
   return (
-    <div className={DETAIL_GRID_CLASSES}>
+    <div className="grid items-start gap-4 lg:grid-cols-[3fr_2fr]">
       <Card className="px-0">
         <ListSkeleton />
       </Card>
