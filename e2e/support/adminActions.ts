@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Credentials } from './company';
 import { POSITIONS } from './positions';
@@ -53,4 +53,53 @@ export async function saveRecord(page: Page, name: string): Promise<void> {
   await page.getByLabel('Name', { exact: true }).fill(name);
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText(`${name} saved`)).toBeVisible();
+}
+
+/** A row of the list beside the map of Zones or Routes. */
+export function getRecordRow(page: Page, name: string): Locator {
+  return page.getByRole('listitem').getByRole('button', { name });
+}
+
+export async function selectRowAction(
+  page: Page,
+  rowName: string,
+  actionName: string,
+): Promise<void> {
+  await page
+    .getByRole('button', { name: `Actions for ${rowName}` })
+    .first()
+    .click();
+  await page.getByRole('menuitem', { name: actionName }).click();
+}
+
+export async function selectZoneFile(page: Page, kml: string): Promise<void> {
+  const file = { name: 'site.kml', mimeType: 'text/xml', buffer: Buffer.from(kml) };
+  await page.getByLabel('Zone file').setInputFiles(file);
+}
+
+/** Each of `lines` holds an employee ID, a name, a job title and a department. */
+export async function selectEmployeeFile(page: Page, lines: string[]): Promise<void> {
+  const buffer = Buffer.from(['Employee ID,Name,Job title,Department', ...lines].join('\r\n'));
+  await page
+    .getByLabel('Employee file')
+    .setInputFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer });
+  await page.getByRole('dialog').getByRole('table').waitFor();
+}
+
+/** Clicks the button of a destructive action, then the one with the same name in its dialog. */
+export async function confirmAction(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name }).click();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+}
+
+/** Submits a form. The server stores the request to `path`, but its response is dropped. */
+export async function submitWithLostResponse(
+  page: Page,
+  buttonName: string,
+  path: string,
+): Promise<void> {
+  await page.route(path, route => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.getByRole('button', { name: buttonName }).click();
+  await expect(page.getByText("Can't reach the server")).toBeVisible();
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createIncident } from '@beatline/api-client';
+import { createIncident, type IncidentCreate, type IncidentResponse } from '@beatline/api-client';
 
 import { sendLocationPoints } from './captures';
 import type { TestUser } from './company';
@@ -12,18 +12,28 @@ export async function leaveSite(user: TestUser): Promise<void> {
   await sendLocationPoints(user, [fix, fix]);
 }
 
-export async function sendSos({ client }: TestUser): Promise<void> {
-  await createIncident({
-    client,
-    body: {
-      id: randomUUID(),
-      isSos: true,
-      category: 'safety',
-      severity: 'critical',
-      title: 'SOS',
-      description: '',
-      createdAt: new Date().toISOString(),
-      ...POSITIONS.gate,
-    },
+export async function reportIncident(
+  { client }: TestUser,
+  overrides: Partial<IncidentCreate> = {},
+): Promise<IncidentResponse> {
+  const body: IncidentCreate = {
+    id: randomUUID(),
+    category: 'security',
+    severity: 'medium',
+    title: 'Cut fence',
+    description: '',
+    createdAt: new Date().toISOString(),
+    ...POSITIONS.gate,
+    ...overrides,
+  };
+  return (await createIncident({ client, body })).data;
+}
+
+export async function sendSos(user: TestUser): Promise<void> {
+  await reportIncident(user, {
+    isSos: true,
+    category: 'safety',
+    severity: 'critical',
+    title: 'SOS',
   });
 }

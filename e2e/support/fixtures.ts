@@ -19,6 +19,8 @@ interface TestFixtures {
   /** A fresh install at the gate, on its sign-in screen. */
   phone: Phone;
   faultProxy: FaultProxy;
+  /** A request to any other origin is a browser error. */
+  allowedOrigins: string[];
   /** Must be empty when the test ends. */
   browserErrors: string[];
 }
@@ -46,9 +48,11 @@ export const test = baseTest.extend<
     await proxy.close();
   },
 
+  allowedOrigins: ({ apiUrl, faultProxy }, use) =>
+    use([apiUrl, faultProxy.url, getSetting('E2E_PREVIEW_URL')]),
+
   browserErrors: [
-    async ({ faultProxy, context, apiUrl }, use) => {
-      const allowedOrigins = [apiUrl, faultProxy.url, getSetting('E2E_PREVIEW_URL')];
+    async ({ context, allowedOrigins }, use) => {
       const errors = collectBrowserErrors(context, allowedOrigins);
       await use(errors);
       expect(errors, 'browser errors').toEqual([]);

@@ -33,6 +33,7 @@ test('every page passes axe in both themes and requests no other origin', async 
   const paths = [
     ...(await listSidebarPaths(adminPage)),
     '/admin/alerts/',
+    '/admin/reports/?tab=incidents',
     `/admin/patrols/detail/?id=${patrol.id}`,
   ];
   test.setTimeout(paths.length * PAGE_TIMEOUT_MS);

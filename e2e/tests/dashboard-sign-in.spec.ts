@@ -1,13 +1,6 @@
 import { resetPassword } from '@beatline/api-client';
 
-import { expect, openLiveMap, test } from '../support';
-
-async function submitSignIn(page, { companyCode, employeeId, password }) {
-  await page.getByLabel('Company code').fill(companyCode);
-  await page.getByLabel('Employee ID').fill(employeeId);
-  await page.getByLabel('Password').fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-}
+import { expect, openLiveMap, submitDashboardSignIn, submitFirstPassword, test } from '../support';
 
 async function resetOwnPassword({ client, id }) {
   return (await resetPassword({ client, path: { id } })).data.temporaryPassword;
@@ -20,11 +13,8 @@ test('a temporary password is replaced before the requested page opens', async (
   const password = await resetOwnPassword(company.admin);
   await page.goto('/admin/patrols/?status=active');
 
-  await submitSignIn(page, { ...company.admin, password });
-  await page.getByLabel('Temporary password').fill(password);
-  await page.getByLabel('New password', { exact: true }).fill('a new password');
-  await page.getByLabel('Repeat new password').fill('a new password');
-  await page.getByRole('button', { name: 'Save password' }).click();
+  await submitDashboardSignIn(page, { ...company.admin, password });
+  await submitFirstPassword(page, password);
 
   await expect(page.getByRole('combobox', { name: 'Status' })).toHaveText('Running');
 });
@@ -32,7 +22,7 @@ test('a temporary password is replaced before the requested page opens', async (
 test('a guard who signs in is sent to the phone app', async ({ page, company }) => {
   await page.goto('/admin/');
 
-  await submitSignIn(page, company.staff);
+  await submitDashboardSignIn(page, company.staff);
 
   await expect(page.getByText('The dashboard is for admins.')).toBeVisible();
 });

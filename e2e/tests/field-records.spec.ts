@@ -7,15 +7,17 @@ import {
   formatLocalTime,
   getRegion,
   POSITIONS,
+  selectOption,
   startPatrol,
   test,
   visitCheckpoint,
 } from '../support';
 
 test.describe('a completed patrol', () => {
-  const visitAt = addMinutesToNow(-4);
+  let visitAt: Date;
 
   test.beforeEach(async ({ adminPage, company: { staff }, site, assignment }) => {
+    visitAt = addMinutesToNow(-4);
     const offsetVisitTime = seconds => new Date(visitAt.getTime() + seconds * 1000);
     await createAttendance(staff, 'in', { at: offsetVisitTime(-120) });
     const patrol = await startPatrol(staff, assignment.id, { at: offsetVisitTime(-60) });
@@ -80,8 +82,7 @@ test.describe('attendance', () => {
   });
 
   test('the flag filter keeps only the flagged shift', async ({ adminPage, company }) => {
-    await adminPage.getByRole('combobox', { name: 'Flag' }).click();
-    await adminPage.getByRole('option', { name: 'Simulated location' }).click();
+    await selectOption(adminPage, 'Flag', 'Simulated location');
 
     await expect(adminPage.getByRole('row', { name: company.secondStaff.name })).toContainText(
       'Simulated location',

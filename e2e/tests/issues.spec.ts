@@ -6,36 +6,15 @@ import type { Page } from '@playwright/test';
 import {
   expect,
   findAccessibilityViolations,
-  POSITIONS,
+  reportIncident,
+  selectOption,
+  submitWithLostResponse,
   test,
-  type TestUser,
   uploadPhoto,
 } from '../support';
 
-async function reportIncident(
-  { client }: TestUser,
-  overrides: Partial<api.IncidentCreate> = {},
-): Promise<api.IncidentResponse> {
-  const body: api.IncidentCreate = {
-    id: randomUUID(),
-    category: 'security',
-    severity: 'medium',
-    title: 'Cut fence',
-    description: 'A gap of one metre beside the gate.',
-    createdAt: new Date().toISOString(),
-    ...POSITIONS.gate,
-    ...overrides,
-  };
-  return (await api.createIncident({ client, body })).data;
-}
-
 async function openIssue(page: Page, { id }: { id: string }): Promise<void> {
   await page.goto(`/admin/issues/detail/?id=${id}`);
-}
-
-async function selectOption(page: Page, label: string, optionName: string): Promise<void> {
-  await page.getByRole('combobox', { name: label }).click();
-  await page.getByRole('option', { name: optionName }).click();
 }
 
 test('a reported incident appears in the list and the sidebar without a reload', async ({
@@ -108,12 +87,8 @@ test('a comment sent again after a lost response is stored once', async ({
   company,
 }) => {
   await openIssue(adminPage, await reportIncident(company.staff));
-  await adminPage.route('**/comments', route => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
   await adminPage.getByLabel('Comment').fill('Contractor booked');
-  await adminPage.getByRole('button', { name: 'Add comment' }).click();
-  await expect(adminPage.getByText("Can't reach the server")).toBeVisible();
+  await submitWithLostResponse(adminPage, 'Add comment', '/comments');
 
   await adminPage.getByRole('button', { name: 'Add comment' }).click();
 

@@ -1,28 +1,24 @@
 import * as api from '@beatline/api-client';
-import type { Page } from '@playwright/test';
 
 import {
   centerMapOnGate,
   clickMap,
+  confirmAction,
   expect,
-  findAccessibilityViolations,
+  getRecordRow,
   POSITIONS,
   saveRecord,
   selectOption,
+  selectZoneFile,
   test,
 } from '../support';
 
-const SITE_PLAN_PATH = new URL('../../dev/demo/site-plan.png', import.meta.url).pathname;
 const SQUARE = '11,48 11.01,48 11.01,48.01 11,48.01 11,48';
 const CROSSED_RING = '11,48 11.01,48.01 11.01,48 11,48.01 11,48';
 
 function buildPlacemark(name: string, ring: string) {
   const boundary = `<LinearRing><coordinates>${ring}</coordinates></LinearRing>`;
   return `<Placemark><name>${name}</name><Polygon><outerBoundaryIs>${boundary}</outerBoundaryIs></Polygon></Placemark>`;
-}
-
-function getListRow(page: Page, name: string) {
-  return page.getByRole('listitem').getByRole('button', { name });
 }
 
 test('a circle drawn on the map is stored', async ({ adminPage, company }) => {
@@ -32,7 +28,6 @@ test('a circle drawn on the map is stored', async ({ adminPage, company }) => {
   await selectOption(adminPage, 'Shape', 'Circle');
 
   await clickMap(adminPage, [0, 0], [100, 0]);
-  expect(await findAccessibilityViolations(adminPage)).toEqual([]);
   await saveRecord(adminPage, 'Depot');
 
   const [zone] = (await api.listZones({ client: company.admin.client })).data.items;
@@ -56,9 +51,7 @@ test('an import stores the valid zones and explains the others', async ({ adminP
   const content = `<kml>${buildPlacemark('Bow', CROSSED_RING)}${buildPlacemark('Yard', SQUARE)}</kml>`;
   await adminPage.goto('/admin/zones/');
   await adminPage.getByRole('button', { name: 'Import' }).click();
-  await adminPage
-    .getByLabel('Zone file')
-    .setInputFiles({ name: 'site.kml', mimeType: 'text/xml', buffer: Buffer.from(content) });
+  await selectZoneFile(adminPage, content);
 
   await adminPage.getByRole('button', { name: 'Import 2 selected' }).click();
 
@@ -68,27 +61,12 @@ test('an import stores the valid zones and explains the others', async ({ adminP
   expect(data.items).toMatchObject([{ name: 'Yard' }]);
 });
 
-test('an uploaded site plan lies under the live map', async ({ adminPage }) => {
-  await adminPage.goto('/admin/zones/?tab=plans');
-  await adminPage.getByRole('button', { name: 'Add site plan' }).click();
-  await adminPage.getByLabel('Top left corner').fill('53.64, -0.19');
-  await adminPage.getByLabel('Bottom right corner').fill('53.633705, -0.174832');
-  await adminPage.getByLabel('Plan image').setInputFiles(SITE_PLAN_PATH);
-  await adminPage.getByText('Drag the middle handle').waitFor();
-  await saveRecord(adminPage, 'Terminal');
-
-  await adminPage.getByRole('link', { name: 'Live map' }).click();
-
-  await expect(adminPage.getByAltText('Site plan: Terminal')).toBeVisible();
-});
-
 test("a route's checkpoints can be reordered", async ({ adminPage, company, site }) => {
   const [first, second, ...others] = site.checkpoints;
   await adminPage.goto('/admin/routes/');
-  await getListRow(adminPage, site.route.name).click();
+  await getRecordRow(adminPage, site.route.name).click();
 
   await adminPage.getByRole('button', { name: `Move ${first.name} down` }).click();
-  expect(await findAccessibilityViolations(adminPage)).toEqual([]);
   await saveRecord(adminPage, site.route.name);
 
   const { data } = await api.getRoute({ client: company.admin.client, path: site.route });
@@ -97,10 +75,56 @@ test("a route's checkpoints can be reordered", async ({ adminPage, company, site
 
 test('the QR codes download as a PDF', async ({ adminPage, site }) => {
   await adminPage.goto('/admin/zones/?tab=checkpoints');
-  await getListRow(adminPage, site.checkpoints[0].name).waitFor();
+  await getRecordRow(adminPage, site.checkpoints[0].name).waitFor();
   const download = adminPage.waitForEvent('download');
 
   await adminPage.getByRole('button', { name: 'Print QR codes' }).click();
 
   expect((await download).suggestedFilename()).toBe('checkpoint-qr-codes.pdf');
+});
+
+test('the map moves to an imported checkpoint', async ({ adminPage, site }) => {
+  await adminPage.goto('/admin/zones/');
+  await getRecordRow(adminPage, site.zone.name).waitFor();
+  await adminPage.getByRole('button', { name: 'Import' }).click();
+  await selectZoneFile(
+    adminPage,
+    '<kml><Placemark><name>Depot gate</name><Point><coordinates>11,48</coordinates></Point></Placemark></kml>',
+  );
+
+  await adminPage.getByRole('button', { name: 'Import 1 selected' }).click();
+
+  await expect(adminPage.getByRole('dialog')).toBeHidden();
+  await expect(adminPage.getByRole('img', { name: 'Depot gate' })).toBeInViewport();
+});
+
+test('the map moves to a typed position', async ({ adminPage, site }) => {
+  await adminPage.goto('/admin/zones/?tab=checkpoints');
+  await getRecordRow(adminPage, site.checkpoints[0].name).click();
+
+  await adminPage.getByLabel('Position').fill('48, 11');
+
+  await expect(adminPage.getByRole('img', { name: 'This checkpoint' })).toBeInViewport();
+  await expect(adminPage.getByRole('img', { name: site.checkpoints[1].name })).not.toBeInViewport();
+});
+
+test('an archived checkpoint leaves the list', async ({ adminPage, site }) => {
+  await adminPage.goto('/admin/zones/?tab=checkpoints');
+  await getRecordRow(adminPage, site.checkpoints[0].name).click();
+
+  await confirmAction(adminPage, 'Archive checkpoint');
+
+  await expect(getRecordRow(adminPage, site.checkpoints[1].name)).toBeVisible();
+  await expect(getRecordRow(adminPage, site.checkpoints[0].name)).toBeHidden();
+});
+
+test('replacing a QR code changes its token', async ({ adminPage, company, site }) => {
+  const [checkpoint] = site.checkpoints;
+  await adminPage.goto('/admin/zones/?tab=checkpoints');
+  await getRecordRow(adminPage, checkpoint.name).click();
+
+  await confirmAction(adminPage, 'Replace QR code');
+
+  const { data } = await api.getCheckpoint({ client: company.admin.client, path: checkpoint });
+  expect(data.qrToken).not.toBe(checkpoint.qrToken);
 });

@@ -1,22 +1,12 @@
-import type { Page } from '@playwright/test';
-
-import { addMinutesToNow, formatLocalDate } from '../../support';
+import {
+  addMinutesToNow,
+  formatLocalDate,
+  selectEmployeeFile,
+  selectRowAction,
+} from '../../support';
 import { captureLoaded, clickButton, test } from './support';
 
 const MINUTES_PER_WEEK = 7 * 24 * 60;
-
-async function selectMenuItem(page: Page, rowName: string, itemName: string): Promise<void> {
-  await clickButton(page, new RegExp(`^Actions for ${rowName}`));
-  await page.getByRole('menuitem', { name: itemName }).click();
-}
-
-async function selectEmployeeFile(page: Page, lines: string[]): Promise<void> {
-  const buffer = Buffer.from(['Employee ID,Name,Job title,Department', ...lines].join('\n'));
-  await page
-    .getByLabel('Employee file')
-    .setInputFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer });
-  await page.getByRole('dialog').getByRole('table').waitFor();
-}
 
 test('schedule-form', async ({ demoPage: page }) => {
   await page.goto('/admin/schedule/?tab=recurring');
@@ -26,10 +16,10 @@ test('schedule-form', async ({ demoPage: page }) => {
   await clickButton(page, 'Save round');
   await captureLoaded(page, 'schedule-one-off-invalid');
   await clickButton(page, 'Cancel');
-  await selectMenuItem(page, 'Tomas Berg', 'Edit');
+  await selectRowAction(page, 'Tomas Berg', 'Edit');
   await captureLoaded(page, 'schedule-edit');
   await clickButton(page, 'Cancel');
-  await selectMenuItem(page, 'Tomas Berg', 'End schedule');
+  await selectRowAction(page, 'Tomas Berg', 'End schedule');
   await captureLoaded(page, 'schedule-end');
 });
 
@@ -54,16 +44,16 @@ test('employees-dialogs', async ({ adminPage: page }) => {
   await page.getByText('Employee added').waitFor();
   await captureLoaded(page, 'employees-temporary-password');
   await clickButton(page, 'Done');
-  await selectMenuItem(page, 'Ines Vale', 'Reset password');
+  await selectRowAction(page, 'Ines Vale', 'Reset password');
   await captureLoaded(page, 'employees-reset-password');
   await clickButton(page, 'Cancel');
-  await selectMenuItem(page, 'Ines Vale', 'Deactivate');
+  await selectRowAction(page, 'Ines Vale', 'Deactivate');
   await captureLoaded(page, 'employees-deactivate');
   await clickButton(page, 'Deactivate');
-  await selectMenuItem(page, 'Ines Vale', 'Reactivate');
+  await selectRowAction(page, 'Ines Vale', 'Reactivate');
   await captureLoaded(page, 'employees-reactivate');
   await clickButton(page, 'Cancel');
-  await selectMenuItem(page, 'Ines Vale', 'Delete data');
+  await selectRowAction(page, 'Ines Vale', 'Delete data');
   await captureLoaded(page, 'employees-delete-data');
 });
 

@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-
+import { getRecordRow, selectZoneFile } from '../../support';
 import { captureLoaded, clickButton, test } from './support';
 
 const ZONE_FILE_CONTENT = `<kml>
@@ -10,25 +9,20 @@ const ZONE_FILE_CONTENT = `<kml>
   <Placemark><name>Signal box</name><Point><coordinates>519000,417000</coordinates></Point></Placemark>
 </kml>`;
 
-async function openRecord(page: Page, name: string): Promise<void> {
-  await page.getByRole('listitem').getByRole('button', { name }).click();
-}
-
-async function selectZoneFile(page: Page, content: string): Promise<void> {
-  const file = { name: 'site.kml', mimeType: 'text/xml', buffer: Buffer.from(content) };
-  await page.getByLabel('Zone file').setInputFiles(file);
-}
-
-test('zones-editor', async ({ demoPage: page }) => {
+test('zones-permission-denied', async ({ adminPage: page }) => {
   await page.goto('/admin/zones/');
   await clickButton(page, 'My location');
   await page.getByText("didn't share your location").waitFor();
   await captureLoaded(page, 'zones-permission-denied');
+});
+
+test('zones-editor', async ({ demoPage: page }) => {
+  await page.goto('/admin/zones/');
   await clickButton(page, 'Add zone');
   await clickButton(page, 'Save');
   await captureLoaded(page, 'zones-new-invalid');
   await clickButton(page, 'Cancel');
-  await openRecord(page, 'Fuel farm');
+  await getRecordRow(page, 'Fuel farm').click();
   await captureLoaded(page, 'zones-edit');
   await clickButton(page, 'Archive zone');
   await captureLoaded(page, 'zones-archive');
@@ -47,7 +41,7 @@ test('zones-import', async ({ demoPage: page }) => {
 
 test('checkpoints-editor', async ({ demoPage: page }) => {
   await page.goto('/admin/zones/?tab=checkpoints');
-  await openRecord(page, 'Main gate');
+  await getRecordRow(page, 'Main gate').click();
   await captureLoaded(page, 'checkpoints-edit');
   await clickButton(page, 'Replace QR code');
   await captureLoaded(page, 'checkpoints-replace-code');
@@ -58,7 +52,7 @@ test('site-plans-editor', async ({ demoPage: page }) => {
   await clickButton(page, 'Add site plan');
   await captureLoaded(page, 'site-plans-new');
   await clickButton(page, 'Cancel');
-  await openRecord(page, 'Shown under every map');
+  await getRecordRow(page, 'Shown under every map').click();
   await captureLoaded(page, 'site-plans-edit');
 });
 
@@ -67,7 +61,7 @@ test('routes-editor', async ({ demoPage: page }) => {
   await clickButton(page, 'Add route');
   await captureLoaded(page, 'routes-new');
   await clickButton(page, 'Cancel');
-  await openRecord(page, 'Yard and quay');
+  await getRecordRow(page, 'Yard and quay').click();
   await captureLoaded(page, 'routes-edit');
   await clickButton(page, 'Remove Workshop');
   await clickButton(page, 'Cancel');

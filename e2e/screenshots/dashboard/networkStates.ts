@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import type { Page, WebSocketRoute } from '@playwright/test';
 
 const SESSION_PATHS = ['/me', '/company'];
@@ -10,14 +12,15 @@ function isDataUrl({ pathname }: URL): boolean {
   return !/^\/(admin|media)\//.test(pathname) && !SESSION_PATHS.includes(pathname);
 }
 
-export async function suspendDataRequests(page: Page): Promise<void> {
-  await page.route(isDataUrl, () => undefined);
-}
-
-export async function failDataRequests(page: Page): Promise<void> {
-  await page.route(isDataUrl, route =>
-    route.fulfill({ status: 503, json: { code: 'service_unavailable' } }),
-  );
+/** Data requests wait until the returned function is called, and from then on fail with 503. */
+export async function suspendDataRequests(page: Page): Promise<() => void> {
+  const controller = new AbortController();
+  const abortEvent = once(controller.signal, 'abort');
+  await page.route(isDataUrl, async route => {
+    await abortEvent;
+    await route.fulfill({ status: 503, json: { code: 'service_unavailable' } });
+  });
+  return () => controller.abort();
 }
 
 function lengthenText(key: string, value: unknown): unknown {

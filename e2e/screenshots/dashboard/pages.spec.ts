@@ -3,13 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { listIssues, listPatrols } from '@beatline/api-client';
 
 import { expect, type TestUser, waitForPageContent } from '../../support';
-import {
-  failDataRequests,
-  lengthenResponseTexts,
-  prepareDisconnection,
-  suspendDataRequests,
-} from './networkStates';
-import { captureDashboard, captureLoaded, test, VIEWPORTS_WITH_PHONE } from './support';
+import { lengthenResponseTexts, prepareDisconnection, suspendDataRequests } from './networkStates';
+import { captureDashboard, captureLoaded, fitMaps, test, VIEWPORTS_WITH_PHONE } from './support';
 
 async function findPatrolId({ client }: TestUser): Promise<string | undefined> {
   const { data } = await listPatrols({ client, query: { status: 'completed' } });
@@ -48,10 +43,15 @@ for (const { name, path, viewports, findId } of PAGES) {
   const getDemoUrl = async (admin: TestUser): Promise<string> =>
     findId ? `${path}?id=${await findId(admin)}` : path;
 
-  test(`${name}-full`, async ({ demoPage: page, demoAdmin }) => {
+  test(`${name}-full, ${name}-offline`, async ({ demoPage: page, demoAdmin }) => {
+    const disconnect = await prepareDisconnection(page);
     await page.goto(await getDemoUrl(demoAdmin));
     await waitForPageContent(page);
     await captureLoaded(page, `${name}-full`, viewports);
+    await fitMaps(page);
+    await disconnect();
+    await page.getByRole('status').filter({ hasText: 'Offline' }).waitFor();
+    await captureDashboard(page, `${name}-offline`, viewports);
   });
 
   test(`${name}-long-text`, async ({ demoPage: page, demoAdmin }) => {
@@ -67,26 +67,12 @@ for (const { name, path, viewports, findId } of PAGES) {
     await captureLoaded(page, `${name}-empty`, viewports);
   });
 
-  test(`${name}-loading`, async ({ demoPage: page, demoAdmin }) => {
-    await suspendDataRequests(page);
+  test(`${name}-loading, ${name}-error`, async ({ demoPage: page, demoAdmin }) => {
+    const failRequests = await suspendDataRequests(page);
     await page.goto(await getDemoUrl(demoAdmin));
     await expect(page.getByRole('navigation')).toBeVisible();
     await captureDashboard(page, `${name}-loading`, viewports);
-  });
-
-  test(`${name}-error`, async ({ demoPage: page, demoAdmin }) => {
-    await failDataRequests(page);
-    await page.goto(await getDemoUrl(demoAdmin));
-    await waitForPageContent(page);
+    failRequests();
     await captureLoaded(page, `${name}-error`, viewports);
-  });
-
-  test(`${name}-offline`, async ({ demoPage: page, demoAdmin }) => {
-    const disconnect = await prepareDisconnection(page);
-    await page.goto(await getDemoUrl(demoAdmin));
-    await waitForPageContent(page);
-    await disconnect();
-    await page.getByRole('status').filter({ hasText: 'Offline' }).waitFor();
-    await captureDashboard(page, `${name}-offline`, viewports);
   });
 }

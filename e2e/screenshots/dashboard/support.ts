@@ -47,7 +47,7 @@ export const test = baseTest.extend<{ demoPage: Page }, WorkerFixtures>({
 });
 
 /** A map keeps its zoom when resized, whereas a page loaded at that size fits it. */
-async function fitMaps(page: Page): Promise<void> {
+export async function fitMaps(page: Page): Promise<void> {
   for (const button of await page.getByLabel('Fit to view').all()) {
     await button.dispatchEvent('click');
   }
