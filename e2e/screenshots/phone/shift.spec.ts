@@ -1,0 +1,84 @@
+import * as api from '@beatline/api-client';
+
+import { addMinutesToNow, createAssignment, expect, POSITIONS } from '../../support';
+import { assignIssue, capturePhone, test } from './support';
+
+test('phone attendance', async ({ assignment, company, phone }) => {
+  await assignIssue(company);
+  await phone.signIn(company.staff);
+  await capturePhone(phone, 'home-off-duty', assignment.routeName);
+  await phone.panel.setPosition(POSITIONS.outside300M);
+  await phone.getButton('Check in').click();
+  await capturePhone(phone, 'attendance-outside', 'm outside');
+  await phone.panel.setPosition(POSITIONS.gate);
+  await phone.panel.setAccuracy(80);
+  await capturePhone(phone, 'attendance-poor-gps', 'Waiting for better GPS');
+  await phone.panel.setAccuracy(8);
+  await capturePhone(phone, 'attendance-inside', 'You can check in here');
+  await phone.getButton('Take selfie').click();
+  await capturePhone(phone, 'attendance-review', 'Retake');
+  await phone.panel.setSwitch('Storage full', true);
+  await phone.getButton('Confirm check-in').click();
+  await capturePhone(phone, 'attendance-error', 'Not saved');
+  await phone.panel.setSwitch('Storage full', false);
+  await phone.getButton('Confirm check-in').click();
+  await capturePhone(phone, 'home-on-duty', 'Start patrol');
+  await phone.panel.setPosition(POSITIONS.outside300M);
+  await phone.getButton('Check out').click();
+  await capturePhone(phone, 'attendance-check-out', 'It will show as off site');
+});
+
+test('phone patrol', async ({ assignment, company, phone, site }) => {
+  const [warehouse, workshop, crossing, berth] = site.checkpoints;
+  await createAssignment(company.admin, { ...assignment, startsAt: addMinutesToNow(180) });
+  await phone.signIn(company.staff);
+  await phone.checkIn();
+  await phone.getButton('Start patrol').click();
+  await capturePhone(phone, 'patrol-start-full', 'Which round');
+  await phone.getButton(/Due now/).click();
+  await capturePhone(phone, 'patrol-start-selfie', 'about 45 min');
+  await phone.getButton('Take selfie').click();
+  await expect(phone.getButton('End patrol')).toBeVisible();
+  await phone.scanCheckpoint(warehouse);
+  await phone.scanCheckpoint(workshop);
+  await capturePhone(phone, 'patrol-full', '2 of 4');
+  await phone.getButton('All checkpoints').click();
+  await capturePhone(phone, 'checkpoint-list-full', 'Visited at');
+  await phone.getButton('Back').click();
+
+  await phone.panel.setQrCodeInView('');
+  await phone.getButton('Check in at checkpoint').click();
+  await capturePhone(phone, 'checkpoint-scanning', 'Scan its QR code');
+  await phone.panel.setQrCodeInView(crossing.qrToken);
+  await capturePhone(phone, 'checkpoint-too-far', "This visit doesn't count");
+  await phone.panel.setPosition(berth);
+  await phone.panel.setQrCodeInView(berth.qrToken);
+  await capturePhone(phone, 'checkpoint-selfie', 'Checkpoint selfie');
+  await phone.getButton('Take selfie').click();
+
+  await phone.getButton('End patrol').click();
+  await capturePhone(phone, 'end-patrol-reason', '1 checkpoint left');
+  await phone.screen.getByRole('radio', { name: 'Access blocked' }).click();
+  await phone.getButton('Continue to selfie').click();
+  await capturePhone(phone, 'end-patrol-selfie', 'Take selfie');
+  await phone.getButton('Take selfie').click();
+  await phone.getButton(/Later/).click();
+  await capturePhone(phone, 'patrol-start-early', "isn't due yet");
+});
+
+test('phone SOS', async ({ company, phone }) => {
+  const { client } = company.admin;
+  await api.updateCompany({ client, body: { emergencyPhone: '+44 1632 960999' } });
+  await phone.signIn(company.staff);
+  await phone.panel.setAirplaneMode(true);
+  await phone.getButton('SOS').hover();
+  await phone.page.mouse.down();
+  await expect(phone.getText('Raised on this phone')).toBeVisible();
+  await phone.page.mouse.up();
+  await capturePhone(phone, 'sos-offline', 'SOS not sent yet');
+  await phone.panel.setAirplaneMode(false);
+  await capturePhone(phone, 'sos-delivered', 'SOS delivered');
+  const [alert] = (await api.listAlerts({ client })).data.items;
+  await api.acknowledgeAlert({ client, path: { id: alert.id } });
+  await capturePhone(phone, 'sos-acknowledged', 'SOS acknowledged');
+});
