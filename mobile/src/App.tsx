@@ -11,6 +11,7 @@ import type { DeviceAdapters } from './device/adapters';
 import { getServices } from './getServices';
 import { ServicesContext } from './hooks/useServices';
 import { AppNavigator } from './navigation/AppNavigator';
+import { ThemeProvider } from './theme';
 
 interface AppProps {
   adapters: DeviceAdapters;
@@ -33,8 +34,10 @@ export function App({ adapters, serverUrl }: AppProps): ReactElement {
   return (
     <ServicesContext value={getServices(adapters, serverUrl)}>
       <SafeAreaProvider initialMetrics={getInitialMetrics()}>
-        <AppNavigator />
-        <ToastHost />
+        <ThemeProvider>
+          <AppNavigator />
+          <ToastHost />
+        </ThemeProvider>
       </SafeAreaProvider>
     </ServicesContext>
   );

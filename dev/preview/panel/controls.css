@@ -68,6 +68,14 @@
     accent-color: var(--primary);
   }
 
+  select {
+    padding-right: 26px;
+    background: var(--surface) right 8px center / 14px no-repeat
+      url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 14 14'%3E%3Cpath d='m3 5 4 4 4-4' fill='none' stroke='%238593a8' stroke-width='1.6'/%3E%3C/svg%3E");
+    text-overflow: ellipsis;
+    appearance: none;
+  }
+
   input[aria-invalid='true'] {
     outline-color: var(--warning-text);
   }

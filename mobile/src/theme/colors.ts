@@ -47,7 +47,7 @@ export const lightColors: ThemeColors = {
   warning: '#9A3412',
   danger: '#B91C1C',
   tints: {
-    neutral: '#F1F5F9',
+    neutral: '#EDF2F7',
     info: '#DBEAFE',
     success: '#D1FAE5',
     warning: '#FFEDD5',

@@ -12,3 +12,11 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Large variants grow less than body text, as on both platforms, so that a word fits a line. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  figure: 1.3,
+  heading: 1.7,
+};

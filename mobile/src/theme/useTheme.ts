@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { darkColors, lightColors, type ThemeColors } from './colors';
 
@@ -7,11 +8,13 @@ export interface Theme {
   isDark: boolean;
 }
 
-const LIGHT_THEME: Theme = { colors: lightColors, isDark: false };
-const DARK_THEME: Theme = { colors: darkColors, isDark: true };
+export const LIGHT_THEME: Theme = { colors: lightColors, isDark: false };
+export const DARK_THEME: Theme = { colors: darkColors, isDark: true };
+
+export const ThemeContext = createContext(LIGHT_THEME);
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }
 
 /** Builds one style sheet for each theme. The returned hook selects the current one. */

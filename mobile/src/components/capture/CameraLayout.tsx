@@ -12,16 +12,9 @@ interface CameraLayoutProps {
   preview: ReactNode;
   /** A `BottomPanel`. */
   children: ReactNode;
-  /** Defaults to going back. */
-  onClose?(): void;
 }
 
-export function CameraLayout({
-  title,
-  preview,
-  children,
-  onClose,
-}: CameraLayoutProps): ReactElement {
+export function CameraLayout({ title, preview, children }: CameraLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   return (
@@ -30,18 +23,13 @@ export function CameraLayout({
       <View style={styles.preview}>
         <View style={StyleSheet.absoluteFill}>{preview}</View>
         <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
-          <IconButton
-            icon="close"
-            label="Close"
-            color="onFill"
-            onPress={onClose ?? navigation.goBack}
-          />
+          <IconButton icon="close" label="Close" color="onFill" onPress={navigation.goBack} />
           <AppText
             variant="heading"
             color="onFill"
             role="heading"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.3}
             style={styles.title}
           >
             {title}
@@ -55,7 +43,8 @@ export function CameraLayout({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: cameraColors.background },
-  preview: { flex: 1 },
+  // Long or large text scrolls inside the panel instead of covering the viewfinder.
+  preview: { flex: 1, minHeight: '48%' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PhotoCameraProps, QrScannerProps } from '../../device/images';
 import { useServices } from '../../hooks/useServices';
-import { cameraColors, radii, spacing } from '../../theme';
+import { cameraColors, radii, sizes, spacing } from '../../theme';
 import { AppText, Button, Icon } from '../common';
 import type { CameraState } from './useCamera';
 
@@ -25,9 +26,9 @@ export function PhotoView({
         onError={() => camera.setStatus('failed')}
       />
       {facing === 'front' && (
-        <View style={styles.overlay}>
+        <CameraOverlay>
           <View style={styles.faceGuide} />
-        </View>
+        </CameraOverlay>
       )}
     </CameraGate>
   );
@@ -41,9 +42,9 @@ export function ScannerView({
   return (
     <CameraGate camera={camera}>
       <QrScanner {...scannerProps} onError={() => camera.setStatus('failed')} />
-      <View style={styles.overlay}>
+      <CameraOverlay>
         <View style={styles.codeGuide} />
-      </View>
+      </CameraOverlay>
     </CameraGate>
   );
 }
@@ -54,14 +55,14 @@ function CameraGate({ camera, children }: CameraViewProps & { children: ReactNod
   }
   const isDenied = camera.status === 'denied';
   return (
-    <View style={styles.overlay}>
+    <CameraOverlay>
       <Icon name="no-photography" size={36} color="onFill" />
-      <AppText variant="bodyStrong" color="onFill" align="center">
+      <AppText variant="bodyStrong" color="onFill" align="center" maxFontSizeMultiplier={1.5}>
         {isDenied ? 'Camera access is off' : "The camera didn't start"}
       </AppText>
       {isDenied ? (
-        <AppText variant="caption" color="onHeaderMuted" align="center">
-          This step can't be completed without the camera.
+        <AppText variant="caption" color="onHeaderMuted" align="center" maxFontSizeMultiplier={1.5}>
+          Photos and QR codes need it.
         </AppText>
       ) : (
         <Button
@@ -71,19 +72,23 @@ function CameraGate({ camera, children }: CameraViewProps & { children: ReactNod
           style={styles.retry}
         />
       )}
-    </View>
+    </CameraOverlay>
   );
 }
 
+/** Centres `children` in the part of the viewfinder between the header and the panel. */
+function CameraOverlay({ children }: { children: ReactNode }): ReactElement {
+  const paddingTop = useSafeAreaInsets().top + sizes.touchTarget + spacing.lg;
+  return <View style={[styles.overlay, { paddingTop }]}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
-  // The padding clears the header above and the panel below.
   overlay: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingTop: 104,
-    paddingBottom: 40,
+    paddingBottom: radii.sheet + spacing.sm,
     paddingHorizontal: spacing.xl,
   },
   faceGuide: {

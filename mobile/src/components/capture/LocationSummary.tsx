@@ -15,6 +15,8 @@ export interface LocationStatus {
   title: string;
   message: string;
   color?: ColorName;
+  /** The distance to the site while outside it. The map zooms out to include the site. */
+  siteDistanceM?: number;
 }
 
 export const WAITING_FOR_GPS: LocationStatus = {
@@ -38,7 +40,8 @@ interface LocationSummaryProps {
 export function LocationSummary({ fix, status }: LocationSummaryProps): ReactElement {
   const styles = useStyles();
   const isPermitted = usePermission('location') === 'granted';
-  const viewport = useMemo(() => fix && computeViewport([fix], MAP_MARGIN_M), [fix]);
+  const marginM = MAP_MARGIN_M + 1.5 * (status.siteDistanceM ?? 0);
+  const viewport = useMemo(() => fix && computeViewport([fix], marginM), [fix, marginM]);
   const { title, message, color } = isPermitted ? status : LOCATION_DENIED;
   return (
     <View style={styles.row}>
@@ -59,7 +62,7 @@ export function LocationSummary({ fix, status }: LocationSummaryProps): ReactEle
         )}
       </View>
       <View style={styles.text}>
-        <AppText variant="heading" color={color} aria-live="polite">
+        <AppText variant="heading" color={color} accessibilityLiveRegion="polite">
           {title}
         </AppText>
         <AppText variant="caption" color="muted">

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
-import { typography, useTheme, type ColorName, type TextVariant } from '../../theme';
+import { maxFontScales, typography, useTheme, type ColorName, type TextVariant } from '../../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -19,6 +19,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...textProps}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />

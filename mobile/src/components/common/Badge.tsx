@@ -16,7 +16,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   return (
     <View style={[styles.badge, { backgroundColor: colors.tints[tone] }]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <AppText variant="label" color={tone} style={styles.label}>
+      <AppText variant="label" color={tone} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </AppText>
     </View>

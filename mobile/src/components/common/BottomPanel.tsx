@@ -17,7 +17,11 @@ export function BottomPanel({ children, footer }: BottomPanelProps): ReactElemen
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.section}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        contentContainerStyle={styles.section}
+      >
         {children}
       </ScrollView>
       <View style={styles.section}>{footer}</View>
@@ -27,6 +31,7 @@ export function BottomPanel({ children, footer }: BottomPanelProps): ReactElemen
 
 const useStyles = createStyleHook(colors => ({
   panel: {
+    flexShrink: 1,
     gap: spacing.md,
     maxHeight: '75%',
     marginTop: -radii.sheet,
@@ -34,7 +39,7 @@ const useStyles = createStyleHook(colors => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
-    boxShadow: shadows.sheet,
+    boxShadow: `0 -1px 0 ${colors.border}, ${shadows.sheet}`,
   },
   section: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

@@ -50,7 +50,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
       {!isLoading && icon && <Icon name={icon} size={20} color={color} />}
-      <AppText variant="bodyStrong" color={color} align="center" style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={1.6}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -41,5 +41,10 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  floating: { backgroundColor: colors.surface, boxShadow: shadows.raised },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
 }));

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyleHook, radii, spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
+
+/** Above this font scale, `trailing` goes below the text. */
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 /** A row's position in its group. Adjacent rows draw one card, also in a virtualised list. */
 export interface RowPosition {
@@ -37,22 +40,24 @@ export function ListRow({
   rowCount = 1,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const content = (
     <>
       {icon !== undefined && <IconTile icon={icon} tone={tone} />}
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" color="muted">
-            {subtitle}
+      <View style={isStacked ? styles.stackedBody : styles.inlineBody}>
+        <View style={!isStacked && styles.inlineText}>
+          <AppText variant="bodyStrong" numberOfLines={3}>
+            {title}
           </AppText>
-        )}
+          {subtitle !== undefined && (
+            <AppText variant="caption" color="muted">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {trailing ? <View>{trailing}</View> : null}
       </View>
-      <View style={styles.trailing}>
-        {trailing || (onPress && <Icon name="chevron-right" color="muted" />)}
-      </View>
+      {!trailing && onPress && <Icon name="chevron-right" color="muted" />}
     </>
   );
 
@@ -88,7 +93,8 @@ const useStyles = createStyleHook(colors => ({
     minHeight: 56,
     padding: spacing.md,
   },
-  text: { flex: 1 },
-  trailing: { maxWidth: '40%', marginLeft: -spacing.xs },
+  inlineBody: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  inlineText: { flex: 1 },
+  stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   details: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 }));

@@ -35,8 +35,8 @@ export function ScreenHeader({
         <AppText
           variant={isRoot ? 'display' : 'heading'}
           role="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
           style={styles.title}
         >
           {title}

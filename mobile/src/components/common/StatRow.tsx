@@ -15,16 +15,19 @@ interface StatRowProps {
   stats: Stat[];
 }
 
+/** Three columns on a 360-point screen fit no larger text. */
+const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: 1.15 } as const;
+
 export function StatRow({ stats }: StatRowProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       {stats.map(({ value, label, color }, index) => (
         <View key={label} accessible style={[styles.stat, index > 0 && styles.divided]}>
-          <AppText variant="figure" color={color} align="center" maxFontSizeMultiplier={1.3}>
+          <AppText variant="figure" color={color} {...TEXT_PROPS}>
             {value}
           </AppText>
-          <AppText variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.3}>
+          <AppText variant="caption" color="muted" {...TEXT_PROPS}>
             {label}
           </AppText>
         </View>

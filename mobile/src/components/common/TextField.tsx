@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStyleHook, radii, sizes, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -38,6 +39,7 @@ export function TextField({
         {icon && <Icon name={icon} size={20} color="muted" />}
         <TextInput
           aria-label={label}
+          accessibilityHint={errorMessage}
           placeholderTextColor={colors.muted}
           secureTextEntry={isPassword && !isRevealed}
           autoCapitalize={isPassword ? 'none' : 'sentences'}
@@ -59,11 +61,7 @@ export function TextField({
           />
         )}
       </View>
-      {hasError && (
-        <AppText variant="caption" color="danger" role="alert">
-          {errorMessage}
-        </AppText>
-      )}
+      <FieldError message={errorMessage} />
     </View>
   );
 }

@@ -10,6 +10,7 @@ export { ConfirmSheet } from './ConfirmSheet';
 export { EmptyState } from './EmptyState';
 export { ErrorBanner } from './ErrorBanner';
 export { ErrorState } from './ErrorState';
+export { FieldError } from './FieldError';
 export { FocusedStatusBar } from './FocusedStatusBar';
 export { FormTextField } from './FormTextField';
 export { Icon, type IconName } from './Icon';

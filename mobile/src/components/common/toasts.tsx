@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, Vibration, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, Vibration, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { createStyleHook, radii, shadows, spacing } from '../../theme';
+import { radii, shadows, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
-import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { Icon, type IconName } from './Icon';
 
 type ToastTone = 'success' | 'warning' | 'danger';
 
@@ -21,7 +20,7 @@ const VISIBILITY_DURATION_MS = 3000;
 const VIBRATION_DURATION_MS = 200;
 
 const TOAST_CONFIG: ToastConfig = {
-  success: params => <ToastCard {...params} tone="success" icon="check" />,
+  success: params => <ToastCard {...params} tone="success" icon="check-circle" />,
   warning: params => <ToastCard {...params} tone="warning" icon="warning-amber" />,
   danger: params => <ToastCard {...params} tone="danger" icon="error-outline" />,
 };
@@ -48,21 +47,26 @@ export function ToastHost(): ReactElement {
 }
 
 function ToastCard({ tone, icon, text1, isVisible }: ToastCardProps): ReactElement | null {
-  const styles = useStyles();
+  const { colors } = useTheme();
   if (!isVisible) {
     return null;
   }
   return (
-    <View role="status" style={styles.card}>
-      <IconTile icon={icon} tone={tone} isRound />
-      <AppText variant="bodyStrong" style={styles.message}>
+    <View role="status" style={[styles.card, { backgroundColor: colors[tone] }]}>
+      <Icon name={icon} size={28} color="surface" />
+      <AppText
+        variant="bodyStrong"
+        color="surface"
+        maxFontSizeMultiplier={1.5}
+        style={styles.message}
+      >
         {text1}
       </AppText>
     </View>
   );
 }
 
-const useStyles = createStyleHook(colors => ({
+const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,12 +76,10 @@ const useStyles = createStyleHook(colors => ({
     // Leaves the SOS button uncovered.
     marginRight: 112,
     padding: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
+    minHeight: 60,
     borderRadius: radii.card,
-    backgroundColor: colors.surface,
     boxShadow: shadows.raised,
     pointerEvents: 'none',
   },
   message: { flex: 1 },
-}));
+});

@@ -26,10 +26,20 @@ interface SiteMapProps extends Pick<MapViewProps, 'viewport' | 'padding' | 'onPr
   isInteractive?: boolean;
 }
 
+const NO_CHECKPOINTS: MapCheckpoint[] = [];
+
+function buildCheckpointMarker({ id, lat, lng, number, state }: MapCheckpoint): MapMarker {
+  return {
+    id: `${id}-${number}-${state}`,
+    position: { lat, lng },
+    view: <CheckpointMarker number={number} state={state} />,
+  };
+}
+
 /** The company's site plans and zones, with optional layers above them. Fills its parent. */
 export function SiteMap({
   label,
-  checkpoints,
+  checkpoints = NO_CHECKPOINTS,
   trail,
   extraShapes,
   userPosition,
@@ -52,24 +62,24 @@ export function SiteMap({
     () => [
       ...scrimShapes,
       ...zoneShapes,
-      ...buildRouteShapes(checkpoints ?? []),
+      ...buildRouteShapes(checkpoints),
       ...(extraShapes ?? []),
       ...buildTrailShapes(trail ?? []),
     ],
     [scrimShapes, zoneShapes, checkpoints, extraShapes, trail],
   );
 
-  const markers = (checkpoints ?? []).map(({ id, lat, lng, number, state }): MapMarker => ({
-    id: `${id}-${number}-${state}`,
-    position: { lat, lng },
-    view: <CheckpointMarker number={number} state={state} />,
-  }));
+  // In drawing order. A visited checkpoint is on top, so that its tick shows while the user is there.
+  const markers = checkpoints.filter(({ state }) => state !== 'visited').map(buildCheckpointMarker);
   if (incidentPosition) {
     markers.push({ id: 'incident', position: incidentPosition, view: <IncidentMarker /> });
   }
   if (userPosition) {
     markers.push({ id: 'user', position: userPosition, view: <UserMarker /> });
   }
+  markers.push(
+    ...checkpoints.filter(({ state }) => state === 'visited').map(buildCheckpointMarker),
+  );
 
   return (
     <MapView

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   },
   number: { fontSize: 13, fontWeight: '700' },
   incident: { backgroundColor: mapColors.missed, borderColor: markerSurface },
-  halo: { padding: 11, borderRadius: radii.pill, backgroundColor: mapColors.halo },
+  halo: { padding: 13, borderRadius: radii.pill, backgroundColor: mapColors.halo },
   dot: {
     width: 20,
     height: 20,

@@ -7,6 +7,7 @@ import type { Assignment } from '../../stores/dutyStore';
 import type { Tone } from '../../theme';
 import { Badge, ListRow, type IconName, type RowPosition } from '../common';
 
+const NO_BREAK_SPACE = '\u00A0';
 const PHASE_APPEARANCES: Record<AssignmentPhase, { label: string; tone: Tone; icon: IconName }> = {
   inProgress: { label: 'In progress', tone: 'info', icon: 'directions-walk' },
   due: { label: 'Due now', tone: 'info', icon: 'route' },
@@ -39,7 +40,7 @@ export function AssignmentRow({
       icon={icon}
       tone={tone}
       title={route.name}
-      subtitle={`${formatDateTime(startsAt)}–${formatTime(endsAt)} · ${progress}`}
+      subtitle={`${formatDateTime(startsAt)}–${formatTime(endsAt)} · ${progress.replaceAll(' ', NO_BREAK_SPACE)}`}
       trailing={<Badge label={label} tone={tone} />}
     />
   );

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Card, EmptyState } from '../common';
+import { EmptyState } from '../common';
 
 export function NoOpenIssues(): ReactElement {
   return (
-    <Card>
-      <EmptyState
-        icon="assignment-turned-in"
-        title="No open issues"
-        message="Issues your admin assigns to you show up here."
-      />
-    </Card>
+    <EmptyState
+      icon="assignment-turned-in"
+      title="No open issues"
+      message="Issues your admin assigns to you show up here."
+    />
   );
 }

@@ -41,7 +41,7 @@ export function TrackingBanners(): ReactElement {
           tone="warning"
           icon="alarm"
           title={`Your shift ends automatically at ${formatTime(shift.autoEndAt)}`}
-          message="Check out before then so that your hours count."
+          message="Check out first, so your hours count."
         />
       )}
       {shift && isStorageFull && (

@@ -22,6 +22,7 @@ export function describeCheckInLocation(match: SiteMatch | null): LocationStatus
       title: describeDistanceOutside(match.site.name, match.boundaryDistanceM),
       message: 'Move inside the site to check in.',
       color: 'danger',
+      siteDistanceM: match.boundaryDistanceM,
     };
   }
   return {
@@ -44,6 +45,7 @@ export function describeCheckOutLocation(
       title: describeDistanceOutside(shift.siteName, geofence.boundaryDistanceM),
       message: 'You can check out. It will show as off site.',
       color: 'warning',
+      siteDistanceM: geofence.boundaryDistanceM,
     };
   }
   return {

@@ -31,13 +31,7 @@ export function SignInForm(): ReactElement {
       {signOutReason && !submit.error && (
         <Banner tone="warning" icon="lock-outline" message={SIGN_OUT_MESSAGES[signOutReason]} />
       )}
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-off"
-          message="You're offline. Signing in needs a connection."
-        />
-      )}
+
       <FormTextField
         control={control}
         name="companyCode"
@@ -69,7 +63,15 @@ export function SignInForm(): ReactElement {
         returnKeyType="go"
         onSubmitEditing={submit.run}
       />
-      <ErrorBanner error={submit.error} />
+      {isOnline ? (
+        <ErrorBanner error={submit.error} />
+      ) : (
+        <Banner
+          tone="warning"
+          icon="cloud-off"
+          message="You're offline. Signing in needs a connection."
+        />
+      )}
       <Button label="Sign in" isLoading={submit.isRunning} onPress={submit.run} />
     </>
   );

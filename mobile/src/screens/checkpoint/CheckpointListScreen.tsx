@@ -43,7 +43,10 @@ export function CheckpointListScreen({
       <ScreenHeader
         title="Checkpoints"
         trailing={
-          <AppText color="muted">{`${patrol.validVisits.length} of ${patrol.checkpointIds.length} visited`}</AppText>
+          <AppText
+            color="muted"
+            maxFontSizeMultiplier={1.3}
+          >{`${patrol.validVisits.length} of ${patrol.checkpointIds.length} visited`}</AppText>
         }
       />
       <FlatList

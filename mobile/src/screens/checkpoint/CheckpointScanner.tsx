@@ -53,13 +53,11 @@ export function CheckpointScanner({
       <BottomPanel
         footer={
           <>
-            {error ? (
-              <ErrorBanner error={error} />
-            ) : (
-              problem && <Banner icon="error-outline" {...problem} />
-            )}
             {(!isLocationGranted || camera.status === 'denied') && (
-              <PermissionButtons name={isLocationGranted ? 'camera' : 'location'} />
+              <PermissionButtons
+                name={isLocationGranted ? 'camera' : 'location'}
+                isSecondary={isVerifyOffered}
+              />
             )}
             <ButtonRow>
               {camera.status !== 'denied' && (
@@ -75,6 +73,11 @@ export function CheckpointScanner({
           </>
         }
       >
+        {error ? (
+          <ErrorBanner error={error} />
+        ) : (
+          problem && <Banner icon="error-outline" {...problem} />
+        )}
         <CheckpointSummary
           checkpoint={checkpoint}
           fix={fix}

@@ -9,7 +9,7 @@ import type { StoredPhoto } from '../../services/photos/PhotoFiles';
 import { findInvalidReason } from '../../services/rules/visits';
 import { describeInvalidAttempt, describeRepeatedVisit, type VisitProblem } from './visitProblems';
 
-export interface VisitSubmission {
+interface VisitSubmission {
   problem: VisitProblem | null;
   /** The attempt that proved presence. It has been recorded unless it still needs a selfie. */
   acceptedAttempt: VisitAttempt | null;

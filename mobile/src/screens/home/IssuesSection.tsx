@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAssignedIssues } from '../../api/issues';
-import { Button, SectionHeader } from '../../components/common';
+import { Button, Card, SectionHeader } from '../../components/common';
 import { IssueRow } from '../../components/records/IssueRow';
 import { NoOpenIssues } from '../../components/records/NoOpenIssues';
 import { useRootNavigation } from '../../navigation/routes';
@@ -29,7 +29,11 @@ export function IssuesSection(): ReactElement {
           )
         }
       />
-      {issues.length === 0 && <NoOpenIssues />}
+      {issues.length === 0 && (
+        <Card>
+          <NoOpenIssues />
+        </Card>
+      )}
       {issues.map((issue, index) => (
         <IssueRow key={issue.id} issue={issue} index={index} rowCount={issues.length} />
       ))}

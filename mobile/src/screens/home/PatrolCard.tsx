@@ -46,12 +46,9 @@ export function PatrolCard({ patrol }: { patrol: ActivePatrol }): ReactElement {
           <AppText variant="figure" numberOfLines={2}>
             {formatPatrolName(patrol)}
           </AppText>
-          <AppText variant="caption" color="muted">
-            {nextStep}
-          </AppText>
         </View>
         <View>
-          <AppText variant="display" color={timer.color} align="right" maxFontSizeMultiplier={1.3}>
+          <AppText variant="display" color={timer.color} align="right">
             {timer.value}
           </AppText>
           <AppText variant="caption" color="muted" align="right" maxFontSizeMultiplier={1.3}>
@@ -59,12 +56,16 @@ export function PatrolCard({ patrol }: { patrol: ActivePatrol }): ReactElement {
           </AppText>
         </View>
       </View>
+      <AppText variant="caption" color="muted" style={styles.nextStep}>
+        {nextStep}
+      </AppText>
       <CheckpointProgress patrol={patrol} />
     </DutyCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   route: { flex: 1, gap: spacing.xs },
+  nextStep: { marginBottom: spacing.sm },
 });

@@ -1,7 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Button, Card, EmptyState, SectionHeader } from '../../components/common';
+import {
+  AppText,
+  Button,
+  Card,
+  EmptyState,
+  SectionHeader,
+  showToast,
+} from '../../components/common';
 import { AssignmentRow } from '../../components/patrol/AssignmentRow';
 import { useShiftAssignments } from '../../hooks/useShiftAssignments';
 import { useDuty } from '../../hooks/useStores';
@@ -18,13 +25,18 @@ export function RoutesSection(): ReactElement {
   const visibleAssignments = isExpanded ? assignments : assignments.slice(0, COLLAPSED_ROW_COUNT);
   const doneCount = assignments.filter(assignment => assignment.status === 'done').length;
 
-  function getPressHandler({ id, patrolId }: Assignment): (() => void) | undefined {
-    if (patrol) {
-      return patrolId === patrol.id ? () => navigation.navigate('ActivePatrol') : undefined;
+  function openAssignment({ id, patrolId }: Assignment): void {
+    if (patrolId === patrol?.id) {
+      navigation.navigate('ActivePatrol');
+    } else if (patrolId !== null) {
+      navigation.navigate('PatrolDetail', { patrolId });
+    } else if (shift === null) {
+      showToast('warning', 'Check in to start this round');
+    } else if (patrol !== null) {
+      showToast('warning', 'End your patrol to start this round');
+    } else {
+      navigation.navigate('PatrolStartSelfie', { assignmentId: id });
     }
-    return shift && patrolId === null
-      ? () => navigation.navigate('PatrolStartSelfie', { assignmentId: id })
-      : undefined;
   }
 
   return (
@@ -42,7 +54,7 @@ export function RoutesSection(): ReactElement {
           <EmptyState
             icon="route"
             title="No routes today"
-            message="Rounds your admin assigns to you show up here."
+            message="Your assigned rounds show up here."
           />
         </Card>
       )}
@@ -53,7 +65,7 @@ export function RoutesSection(): ReactElement {
           nowMs={nowMs}
           index={index}
           rowCount={visibleAssignments.length}
-          onPress={getPressHandler(assignment)}
+          onPress={() => openAssignment(assignment)}
         />
       ))}
       {assignments.length > COLLAPSED_ROW_COUNT && (

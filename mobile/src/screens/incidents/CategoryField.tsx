@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { AppText, ChipGroup } from '../../components/common';
+import { AppText, ChipGroup, FieldError } from '../../components/common';
 import { CATEGORY_APPEARANCES } from '../../formatting/incidents';
 import type { IncidentFields } from '../../stores/incidentDraftStore';
 import { CATEGORIES } from './schema';
@@ -17,11 +17,7 @@ export function CategoryField({ control }: { control: Control<IncidentFields> })
         Category
       </AppText>
       <ChipGroup label="Category" options={OPTIONS} value={field.value} onChange={field.onChange} />
-      {fieldState.error && (
-        <AppText variant="caption" color="danger" role="alert">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <FieldError message={fieldState.error?.message} />
     </View>
   );
 }

@@ -42,9 +42,19 @@ export function PhotosField(): ReactElement {
         <AppText
           variant="label"
           color="muted"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
         >{`${photos.length} of ${MAX_PHOTO_COUNT}`}</AppText>
       </View>
+      {wasLibraryRefused && libraryPermission !== 'granted' && (
+        <Banner
+          tone="warning"
+          icon="hide-image"
+          title="Photo access is off"
+          message="Use the camera, or allow photos in settings."
+          onPress={() => adapters.permissions.openAppSettings()}
+        />
+      )}
+      <ErrorBanner error={pickPhotos.error} />
       <View style={styles.tiles}>
         {labelledPhotos.map((photo, index) => (
           <PhotoTile
@@ -70,16 +80,6 @@ export function PhotosField(): ReactElement {
           </>
         )}
       </View>
-      {wasLibraryRefused && libraryPermission !== 'granted' && (
-        <Banner
-          tone="warning"
-          icon="hide-image"
-          title="Photo access is off"
-          message="Use the camera, or allow photos in settings."
-          onPress={() => adapters.permissions.openAppSettings()}
-        />
-      )}
-      <ErrorBanner error={pickPhotos.error} />
     </View>
   );
 }

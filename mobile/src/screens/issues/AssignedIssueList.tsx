@@ -3,7 +3,7 @@ import { SectionList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAssignedIssues } from '../../api/issues';
-import { ErrorState, ListSkeleton, ScreenScrollView } from '../../components/common';
+import { Card, ErrorState, ListSkeleton, ScreenScrollView } from '../../components/common';
 import { GroupTitle } from '../../components/records/GroupTitle';
 import { IssueRow } from '../../components/records/IssueRow';
 import { NoOpenIssues } from '../../components/records/NoOpenIssues';
@@ -42,15 +42,22 @@ export function AssignedIssueList(): ReactElement {
   }
   return (
     <SectionList
-      sections={sections}
+      sections={issues.length > 0 ? sections : []}
       keyExtractor={issue => issue.id}
       stickySectionHeadersEnabled={false}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
+      ListEmptyComponent={NoOpenIssues}
       ListHeaderComponent={<SyncBanners />}
       ListHeaderComponentStyle={styles.header}
       renderSectionHeader={({ section }) => <GroupTitle title={section.title} />}
-      renderSectionFooter={({ section }) => (section.data.length === 0 ? <NoOpenIssues /> : null)}
+      renderSectionFooter={({ section }) =>
+        section.data.length === 0 ? (
+          <Card>
+            <NoOpenIssues />
+          </Card>
+        ) : null
+      }
       renderItem={({ item, index, section }) => (
         <IssueRow issue={item} index={index} rowCount={section.data.length} />
       )}
@@ -59,6 +66,6 @@ export function AssignedIssueList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   header: { gap: spacing.sm },
 });

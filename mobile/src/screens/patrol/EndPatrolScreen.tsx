@@ -64,6 +64,7 @@ export function EndPatrolScreen({ navigation }: RootScreenProps<'EndPatrol'>): R
           control={control}
           name="reason"
           label="Reason"
+          placeholder="Choose one above, or type your own"
           multiline
           maxLength={MAX_REASON_LENGTH}
         />

@@ -21,11 +21,11 @@ export function NextCheckpointRow({
       <IconTile icon={checkpoint?.number ?? 'check'} tone={checkpoint ? 'info' : 'success'} />
       <View style={styles.text}>
         {checkpoint && (
-          <AppText variant="caption" color="muted">
+          <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
             Next checkpoint
           </AppText>
         )}
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {checkpoint?.name ?? 'All checkpoints visited'}
         </AppText>
       </View>

@@ -23,15 +23,12 @@ export function PatrolMap({ patrolId }: { patrolId: string }): ReactElement {
   const hasRoute = checkpoints.length > 0;
   const [isFollowing, setIsFollowing] = useState(!hasRoute);
 
-  const [startFix] = trail;
-  const followedPosition = isFollowing ? position : null;
-  const viewport = useMemo(
-    () =>
-      followedPosition
-        ? computeViewport([followedPosition], FOLLOW_MARGIN_M)
-        : computeViewport(startFix ? [startFix, ...checkpoints] : checkpoints, ROUTE_MARGIN_M),
-    [followedPosition, startFix, checkpoints],
-  );
+  const { north, south, east, west } =
+    isFollowing && position
+      ? computeViewport([position], FOLLOW_MARGIN_M)
+      : computeViewport([...checkpoints, ...trail], ROUTE_MARGIN_M);
+  // A new `viewport` resets the user's pan and zoom, so a fix within the bounds must not create one.
+  const viewport = useMemo(() => ({ north, south, east, west }), [north, south, east, west]);
   const padding = useMemo(
     () => ({
       top: insets.top + sizes.touchTarget + spacing.xl,

@@ -6,6 +6,7 @@ import { AssignmentRow } from '../../components/patrol/AssignmentRow';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useShiftAssignments } from '../../hooks/useShiftAssignments';
 import type { RootScreenProps } from '../../navigation/routes';
+import { getAssignmentPhase } from '../../services/duty/assignments';
 import { spacing } from '../../theme';
 
 export function PatrolStartScreen({ navigation }: RootScreenProps<'PatrolStart'>): ReactElement {
@@ -13,6 +14,10 @@ export function PatrolStartScreen({ navigation }: RootScreenProps<'PatrolStart'>
   const { assignments, nowMs } = useShiftAssignments();
   const unusedAssignments = assignments.filter(assignment => assignment.patrolId === null);
   const hasAssignments = unusedAssignments.length > 0;
+  const dueAssignments = unusedAssignments.filter(
+    assignment => getAssignmentPhase(assignment, nowMs) === 'due',
+  );
+  const dueAssignment = dueAssignments.length === 1 ? dueAssignments[0] : undefined;
 
   function selectAssignment(assignmentId: string | null): void {
     navigation.navigate('PatrolStartSelfie', { assignmentId });
@@ -21,12 +26,21 @@ export function PatrolStartScreen({ navigation }: RootScreenProps<'PatrolStart'>
   return (
     <Screen
       footer={
-        <Button
-          variant={hasAssignments ? 'secondary' : 'primary'}
-          icon="directions-walk"
-          label="Patrol without a route"
-          onPress={() => selectAssignment(null)}
-        />
+        <>
+          <Button
+            variant={hasAssignments ? 'secondary' : 'primary'}
+            icon="directions-walk"
+            label="Patrol without a route"
+            onPress={() => selectAssignment(null)}
+          />
+          {dueAssignment && (
+            <Button
+              icon="route"
+              label="Start the due round"
+              onPress={() => selectAssignment(dueAssignment.id)}
+            />
+          )}
+        </>
       }
     >
       <ScreenHeader title="Start patrol" />

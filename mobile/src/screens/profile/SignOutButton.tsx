@@ -61,7 +61,7 @@ function SignOutWarnings(): ReactElement {
         <Banner
           tone="danger"
           icon="sync-problem"
-          title={`${formatCount(rejectedCount, 'item')} refused`}
+          title={`${formatCount(rejectedCount, 'item')} failed to sync`}
           message="You can retry only while you're signed in on this phone."
         />
       )}

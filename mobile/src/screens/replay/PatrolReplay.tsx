@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState, ErrorState } from '../../components/common';
+import { EmptyState, ErrorState, Icon } from '../../components/common';
 import type { RequestState } from '../../services/api/RequestState';
 import type { CheckpointResult, PatrolRecord } from '../../services/records/patrols';
 import { getReplayRange } from '../../services/replay/timeline';
@@ -44,7 +44,16 @@ export function PatrolReplay({
     );
   }
   if (request.isLoading) {
-    return <View accessible role="progressbar" aria-label="Loading the path" style={styles.map} />;
+    return (
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Loading the path"
+        style={[styles.map, styles.centered]}
+      >
+        <Icon name="map" size={40} color="muted" />
+      </View>
+    );
   }
   return (
     <View style={styles.placeholder}>
@@ -67,6 +76,7 @@ export function PatrolReplay({
 
 const useStyles = createStyleHook(colors => ({
   map: { height: '33%', backgroundColor: colors.border },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   placeholder: {
     minHeight: '33%',
     borderBottomWidth: 1,

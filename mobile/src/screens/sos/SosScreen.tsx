@@ -31,7 +31,6 @@ export function SosScreen({ navigation }: RootScreenProps<'Sos'>): ReactElement 
     <Screen
       footer={
         <>
-          <EmergencyCallButton />
           {sos?.stage === 'rejected' && (
             <Button
               variant="secondary"
@@ -42,6 +41,8 @@ export function SosScreen({ navigation }: RootScreenProps<'Sos'>): ReactElement 
           {sos?.stage === 'acknowledged' && (
             <Button variant="secondary" label="Done" onPress={dismissSos} />
           )}
+          {/* Last, so that it stays in place when the stage changes. */}
+          <EmergencyCallButton />
         </>
       }
     >

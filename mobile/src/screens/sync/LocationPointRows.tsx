@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Badge, ListRow, SectionHeader } from '../../components/common';
+import { ListRow, SectionHeader } from '../../components/common';
+import { DeliveryBadge } from '../../components/records/DeliveryBadge';
 import { formatCount } from '../../formatting/quantities';
 import { useSession } from '../../hooks/useServices';
 import { RejectionActions } from './RejectionActions';
@@ -23,7 +24,7 @@ export function LocationPointRows(): ReactElement | null {
           icon="route"
           tone="danger"
           title={formatCount(rejectedCount, 'location point')}
-          trailing={<Badge tone="danger" label="Failed" />}
+          trailing={<DeliveryBadge status="rejected" />}
         >
           <RejectionActions
             entryName="Location points"
@@ -40,7 +41,7 @@ export function LocationPointRows(): ReactElement | null {
           rowCount={rowCount}
           icon="route"
           title={formatCount(waitingCount, 'location point')}
-          trailing={<Badge tone="warning" label="Waiting" />}
+          trailing={<DeliveryBadge status="pending" />}
         />
       )}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Badge, ListRow, type RowPosition } from '../../components/common';
+import { DeliveryBadge } from '../../components/records/DeliveryBadge';
 import { formatCount } from '../../formatting/quantities';
 import { formatDateTime } from '../../formatting/time';
 import { useSession } from '../../hooks/useServices';
@@ -26,12 +27,12 @@ export function QueueItemRow({ item, isHeld, ...position }: QueueItemRowProps): 
     return (
       <ListRow
         {...rowProps}
-        trailing={isHeld ? <Badge label="On hold" /> : <Badge tone="warning" label="Waiting" />}
+        trailing={isHeld ? <Badge label="On hold" /> : <DeliveryBadge status="pending" />}
       />
     );
   }
   return (
-    <ListRow {...rowProps} tone="danger" trailing={<Badge tone="danger" label="Failed" />}>
+    <ListRow {...rowProps} tone="danger" trailing={<DeliveryBadge status="rejected" />}>
       <RejectionActions
         entryName={title}
         reason={describeRejection(item.rejectionCode)}

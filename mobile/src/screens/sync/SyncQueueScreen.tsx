@@ -36,7 +36,14 @@ export function SyncQueueScreen(): ReactElement {
   return (
     <Screen
       footer={
-        <Button icon="sync" label="Sync now" isLoading={syncNow.isRunning} onPress={syncNow.run} />
+        (sections.length > 0 || hasPoints) && (
+          <Button
+            icon="sync"
+            label="Sync now"
+            isLoading={syncNow.isRunning}
+            onPress={syncNow.run}
+          />
+        )
       }
     >
       <ScreenHeader title="Sync" />

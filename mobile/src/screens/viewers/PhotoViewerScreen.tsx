@@ -56,7 +56,7 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
           <AppText
             variant="bodyStrong"
             color="onFill"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
           >{`${currentIndex + 1} of ${photos.length}`}</AppText>
           <IconButton
             icon="chevron-right"

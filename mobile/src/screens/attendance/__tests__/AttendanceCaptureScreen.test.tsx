@@ -120,14 +120,22 @@ describe('check-in', () => {
     },
   );
 
-  test('with full storage shows an error and no confirmation, and can be repeated', async () => {
+  test('with full storage shows an error and no confirmation', async () => {
     await phone.emitFix(SITE_CENTER);
     await takeSelfie();
     phone.adapters.keyValueStorage.isFull = true;
 
     await pressButton('Confirm check-in');
+
     expect(screen.getByText(/storage is full/)).toBeVisible();
     expect(screen.queryByText('Checked in')).toBeNull();
+  });
+
+  test('can be repeated with the same selfie after a storage failure', async () => {
+    await phone.emitFix(SITE_CENTER);
+    await takeSelfie();
+    phone.adapters.keyValueStorage.isFull = true;
+    await pressButton('Confirm check-in');
 
     phone.adapters.keyValueStorage.isFull = false;
     await pressButton('Confirm check-in');

@@ -45,6 +45,16 @@ test('a wrong password shows an error and keeps the input', async () => {
   expect(screen.getByLabelText('Company code')).toHaveDisplayValue('ACME');
 });
 
+test('an attempt while offline shows the offline notice and no second error', async () => {
+  const phone = new TestPhone();
+  await phone.setOnline(false);
+
+  await submitCredentials(phone);
+
+  expect(screen.getByText(/You're offline/)).toBeVisible();
+  expect(screen.queryByText(/Can't reach the server/)).toBeNull();
+});
+
 test('a captive portal is reported as a connection problem', async () => {
   const phone = new TestPhone();
   phone.api.fault = 'captivePortal';

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
+  buildAssignment,
   checkIn,
   CHECKPOINTS,
   createSignedInPhone,
@@ -15,6 +16,7 @@ import {
   fillField,
   getButton,
   pressButton,
+  queryButton,
   renderActivePatrol,
   renderApp,
   takeSelfie,
@@ -42,6 +44,21 @@ describe('Patrol start', () => {
     expect(phone.api.listRecords('/patrols')).toMatchObject([
       { assignmentId: 'assignment-1', startLoc: SITE_CENTER },
     ]);
+  });
+
+  test('offers the only due assignment as the primary action', async () => {
+    await pressButton('Start the due round');
+    await takeSelfie();
+
+    expect(phone.api.listRecords('/patrols')).toMatchObject([{ assignmentId: 'assignment-1' }]);
+  });
+
+  test('offers no primary action when two assignments are due', async () => {
+    phone.api.snapshot.assignments.push(buildAssignment('assignment-2', 0));
+
+    await phone.refreshData();
+
+    expect(queryButton('Start the due round')).toBeNull();
   });
 
   test('starts a patrol without a route', async () => {
@@ -76,6 +93,32 @@ describe('Active patrol', () => {
       id: 'trail',
       positions: [SITE_CENTER, offsetNorth(40)],
     });
+  });
+
+  test('widens the map when the user walks beyond the route', async () => {
+    await advanceTime(30 * SECOND_MS);
+
+    await phone.emitFix(offsetNorth(-200));
+
+    expect(phone.adapters.map.lastProps?.viewport.south).toBeLessThan(offsetNorth(-200).lat);
+  });
+
+  test('keeps the viewport while the user is within the route', async () => {
+    const viewport = phone.adapters.map.lastProps?.viewport;
+    await advanceTime(30 * SECOND_MS);
+
+    await phone.emitFix(offsetNorth(40));
+
+    expect(phone.adapters.map.lastProps?.viewport).toBe(viewport);
+  });
+
+  test("draws a visited checkpoint above the user's marker", async () => {
+    await visitCheckpoint(phone);
+
+    expect(phone.adapters.map.lastProps?.markers.slice(-2)).toMatchObject([
+      { id: 'user' },
+      { id: expect.stringMatching(/visited$/) },
+    ]);
   });
 
   test('lists the checkpoints with their instructions and visit times', async () => {

@@ -45,16 +45,29 @@ test('an SOS off duty carries a fix that arrives during the hold', async () => {
   expect(phone.api.listRecords('/incidents')).toMatchObject([{ isSos: true, ...SITE_CENTER }]);
 });
 
-test('the screen follows the SOS from unsent to delivered to acknowledged', async () => {
+test('an SOS raised offline is shown as not sent', async () => {
+  await phone.setOnline(false);
+
+  await holdSosButton();
+
+  expect(screen.getByText('SOS not sent yet')).toBeVisible();
+});
+
+test('an SOS is shown as delivered after reconnecting', async () => {
   await phone.setOnline(false);
   await holdSosButton();
-  expect(screen.getByText('SOS not sent yet')).toBeVisible();
 
   await phone.setOnline(true);
+
   expect(screen.getByText('SOS delivered')).toBeVisible();
+});
+
+test("an admin's acknowledgement is shown", async () => {
+  await holdSosButton();
 
   phone.api.onRequest = () => ({ status: 200, data: { sosAcknowledgedAt: formatInstant(0) } });
   await advanceTime(2 * SECOND_MS);
+
   expect(screen.getByText('SOS acknowledged')).toBeVisible();
 });
 
