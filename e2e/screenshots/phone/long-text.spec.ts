@@ -25,7 +25,7 @@ test('phone long text', async ({ assignment, company, phone, site }) => {
   await phone.signIn(company.staff);
   await capturePhone(phone, 'home-long-text', 'Your shift ends automatically');
   await phone.getButton(/^Refrigerated/).click();
-  await capturePhone(phone, 'issue-detail-long-text', 'Reported by');
+  await capturePhone(phone, 'issue-detail-long-text', 'Mark resolved');
   await phone.getButton('Back').click();
   await phone.getButton('Check out').click();
   await capturePhone(phone, 'attendance-long-text', 'You can check out here');

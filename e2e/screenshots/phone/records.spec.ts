@@ -59,7 +59,7 @@ test('phone records of the demo guard', async ({ phone }) => {
     .getButton(/Equipment/)
     .first()
     .click();
-  await capturePhone(phone, 'issue-detail-full', 'Reported by');
+  await capturePhone(phone, 'issue-detail-full', 'Mark resolved');
   await phone.getButton('Open the map').click();
   await capturePhone(phone, 'position-viewer-full', 'Location');
   await phone.getButton('Back').click();
@@ -81,4 +81,11 @@ test('phone records of the demo guard', async ({ phone }) => {
   resumeRequests();
   await phone.screen.getByRole('slider').click();
   await capturePhone(phone, 'replay-full', 'walked');
+  await phone.getButton('Back').click();
+  await phone.panel.setAirplaneMode(true);
+  await phone
+    .getButton(/^Perimeter fence/)
+    .nth(1)
+    .click();
+  await capturePhone(phone, 'replay-offline', "Couldn't load the path");
 });

@@ -1,6 +1,12 @@
 import * as api from '@beatline/api-client';
 
-import { addMinutesToNow, createAssignment, expect, POSITIONS } from '../../support';
+import {
+  addMinutesToNow,
+  createAssignment,
+  createAttendance,
+  expect,
+  POSITIONS,
+} from '../../support';
 import { assignIssue, capturePhone, test } from './support';
 
 test('phone attendance', async ({ assignment, company, phone }) => {
@@ -66,6 +72,32 @@ test('phone patrol', async ({ assignment, company, phone, site }) => {
   await capturePhone(phone, 'patrol-start-early', "isn't due yet");
 });
 
+test('phone expired shift and wrong clock', async ({ assignment, company, phone }) => {
+  await createAttendance(company.staff, 'in', { at: addMinutesToNow(-16.5 * 60) });
+  await phone.signIn(company.staff);
+  await expect(phone.getText(assignment.routeName)).toBeVisible();
+  await capturePhone(phone, 'home-shift-expired', 'Your shift ended automatically');
+  await phone.page.clock.setSystemTime(addMinutesToNow(90));
+  await phone.restartApp();
+  await phone.getButton('Check in').click();
+  await capturePhone(phone, 'attendance-wrong-clock', "Your phone's clock");
+});
+
+test('phone patrol without a route', async ({ company, phone, site }) => {
+  await createAttendance(company.staff, 'in');
+  await phone.signIn(company.staff);
+  await expect(phone.getText(site.zone.name)).toBeVisible();
+  await phone.getButton('Start patrol').click();
+  await capturePhone(phone, 'patrol-start-empty', 'No rounds to start');
+  await phone.getButton('Patrol without a route').click();
+  await phone.getButton('Take selfie').click();
+  await capturePhone(phone, 'patrol-no-route', 'elapsed');
+  await phone.panel.setAirplaneMode(true);
+  await createAttendance(company.staff, 'out');
+  await phone.panel.setAirplaneMode(false);
+  await capturePhone(phone, 'patrol-ended-elsewhere', 'This patrol is over');
+});
+
 test('phone SOS', async ({ company, phone }) => {
   const { client } = company.admin;
   await api.updateCompany({ client, body: { emergencyPhone: '+44 1632 960999' } });
@@ -78,7 +110,8 @@ test('phone SOS', async ({ company, phone }) => {
   await capturePhone(phone, 'sos-offline', 'SOS not sent yet');
   await phone.panel.setAirplaneMode(false);
   await capturePhone(phone, 'sos-delivered', 'SOS delivered');
-  const [alert] = (await api.listAlerts({ client })).data.items;
-  await api.acknowledgeAlert({ client, path: { id: alert.id } });
+  for (const { id } of (await api.listAlerts({ client })).data.items) {
+    await api.acknowledgeAlert({ client, path: { id } });
+  }
   await capturePhone(phone, 'sos-acknowledged', 'SOS acknowledged');
 });

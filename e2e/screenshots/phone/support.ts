@@ -47,9 +47,13 @@ export const test = baseTest.extend({
   },
 });
 
-async function saveScreenshots({ page }: Phone, name: string): Promise<void> {
+async function saveScreenshots(
+  { page }: Phone,
+  name: string,
+  onResize?: () => Promise<void>,
+): Promise<void> {
   await page.addStyleTag({ content: FRAME_CSS });
-  await captureScreenshots(page, `phone/${name}`, { viewports: VIEWPORTS });
+  await captureScreenshots(page, `phone/${name}`, { viewports: VIEWPORTS, onResize });
 }
 
 /** Captures the screen once it shows `expectedText`, and no toast, skeleton or loading photo. */
@@ -58,11 +62,12 @@ export async function capturePhone(
   name: string,
   expectedText: string | RegExp,
 ): Promise<void> {
-  await expect(phone.getText(expectedText).first()).toBeVisible();
+  const text = phone.getText(expectedText).first();
+  await expect(text).toBeVisible();
   await expect(phone.screen.getByRole('status')).toHaveCount(0);
   await expect(phone.screen.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await expect(phone.screen.locator('[role=img] [role=progressbar]:visible')).toHaveCount(0);
-  await saveScreenshots(phone, name);
+  await saveScreenshots(phone, name, () => text.scrollIntoViewIfNeeded());
 }
 
 export async function captureSkeleton(phone: Phone, name: string): Promise<void> {
