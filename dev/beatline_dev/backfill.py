@@ -7,6 +7,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import time_machine
+from sqlalchemy import event
 
 from beatline.accounts.capture_context import CaptureContext
 from beatline.accounts.models import Company
@@ -14,13 +15,27 @@ from beatline.attendance.schemas import AttendanceCreate
 from beatline.captures.shifts import record_attendance
 from beatline.captures.timeline import ingest_points
 from beatline.core.database import CompanySession
+from beatline.patrols.models import Patrol
 from beatline.patrols.schemas import PatrolEnd, PatrolStart, VisitCreate
 from beatline.patrols.service import end_patrol, start_patrol
-from beatline.patrols.visits import create_visit
+from beatline.patrols.visits import build_visit
 from beatline.tracking.schemas import LocationPointCreate
 from beatline_dev.timeline import Capture
 
 UPLOAD_DELAY = timedelta(seconds=2)
+
+
+def retain_loaded_rows(session: CompanySession) -> None:
+    """Reference each row strongly, so that `session.get` finds it without another query."""
+    rows: list[object] = []
+    for event_name in ("pending_to_persistent", "loaded_as_persistent"):
+        event.listen(session, event_name, lambda _, row: rows.append(row))
+
+
+def add_visit(context: CaptureContext, body: VisitCreate) -> None:
+    """Leave the patrol's derived state to its end, which rebuilds it once for all visits."""
+    patrol = context.session.get_one(Patrol, body.patrol_id)
+    patrol.visits.append(build_visit(context, body, patrol))
 
 
 def store_captures(
@@ -45,7 +60,7 @@ def store_captures(
             case ["patrols"]:
                 start_patrol(context, PatrolStart.model_validate(body))
             case ["checkpoint-visits"]:
-                create_visit(context, VisitCreate.model_validate(body))
+                add_visit(context, VisitCreate.model_validate(body))
             case ["patrols", patrol_id, "end"]:
                 end_patrol(context, UUID(patrol_id), PatrolEnd.model_validate(body))
                 is_batch_complete = True

@@ -1,5 +1,6 @@
 """Seeds the past shifts and patrols of the roster."""
 
+import gc
 import os
 from contextlib import closing
 from dataclasses import dataclass
@@ -24,7 +25,7 @@ from beatline_dev.api import (
     sign_in,
 )
 from beatline_dev.assignments import build_assignment_body
-from beatline_dev.backfill import store_captures
+from beatline_dev.backfill import retain_loaded_rows, store_captures
 from beatline_dev.demo import DEMO, ROUTES_BY_NAME, RosterEntry, derive_id
 from beatline_dev.roster import (
     SCHEDULED_SLOT_INDEXES,
@@ -44,9 +45,11 @@ from beatline_dev.timeline import (
 from beatline_dev.track import Track
 
 HISTORY_DURATION = timedelta(days=14)
+# Older shifts have only their first scheduled patrol, to keep the seed fast.
+FULL_HISTORY_DURATION = timedelta(days=7)
 PATROL_FIX_INTERVAL = timedelta(seconds=30)
 # Sparser than a phone's, to keep the seed fast, and within the company's signal-lost threshold.
-STATIONARY_FIX_INTERVAL = timedelta(minutes=10)
+OFF_PATROL_FIX_INTERVAL = timedelta(minutes=10)
 MISSED_ASSIGNMENT_PROBABILITY = 0.05
 MISSING_CHECK_OUT_PROBABILITY = 0.03
 MAX_PROCESS_COUNT = 4
@@ -72,6 +75,11 @@ def count_ended_slots(shift: Shift, now: datetime) -> int:
     return shift.get_slot_index(min(now, shift.end))
 
 
+def has_assignment(shift: Shift, slot_index: int, now: datetime) -> bool:
+    is_recent = now - shift.end <= FULL_HISTORY_DURATION
+    return slot_index in (SCHEDULED_SLOT_INDEXES if is_recent else SCHEDULED_SLOT_INDEXES[:1])
+
+
 def is_assignment_missed(shift: Shift, slot_index: int) -> bool:
     random = Random(derive_id(shift.staff.employee_id, shift.get_slot_start(slot_index)))
     return random.random() < MISSED_ASSIGNMENT_PROBABILITY
@@ -85,7 +93,7 @@ def list_past_patrols(now: datetime) -> list[tuple[RosterEntry, PatrolPlan]]:
         for staff in DEMO.simulated_staff
         for shift in list_shifts(staff, now - HISTORY_DURATION, now)
         for slot_index in range(count_ended_slots(shift, now))
-        if slot_index in SCHEDULED_SLOT_INDEXES and not is_assignment_missed(shift, slot_index)
+        if has_assignment(shift, slot_index, now) and not is_assignment_missed(shift, slot_index)
     ]
 
 
@@ -96,22 +104,32 @@ def is_check_out_missing(shift: Shift) -> bool:
     return random.random() < MISSING_CHECK_OUT_PROBABILITY
 
 
+def build_patrol_slot_points(shift: Shift, slot_index: int, plan: PatrolPlan) -> list[Capture]:
+    points = build_location_points(shift, slot_index, plan.track, PATROL_FIX_INTERVAL)
+    off_patrol_stride = OFF_PATROL_FIX_INTERVAL // PATROL_FIX_INTERVAL
+    return [
+        point
+        for index, point in enumerate(points)
+        if plan.started_at <= point.at <= plan.ended_at or index % off_patrol_stride == 0
+    ]
+
+
 def prepare_slot(
-    session: CompanySession, shift: Shift, slot_index: int, qr_tokens_by_id: dict[str, str]
+    session: CompanySession, shift: Shift, slot_index: int, task: HistoryTask
 ) -> list[Capture]:
     """Create the slot's assignment, if it has one, and return the slot's captures."""
     staff, start = shift.staff, shift.get_slot_start(slot_index)
-    if slot_index in SCHEDULED_SLOT_INDEXES:
+    if has_assignment(shift, slot_index, task.now):
         body = AssignmentCreate.model_validate(build_assignment_body(staff, staff.route, start))
         create_assignment(session, body)
         if not is_assignment_missed(shift, slot_index):
             plan = plan_patrol(shift, slot_index, ROUTES_BY_NAME[staff.route])
             return [
-                *build_patrol_captures(plan, str(body.id), qr_tokens_by_id),
-                *build_location_points(shift, slot_index, plan.track, PATROL_FIX_INTERVAL),
+                *build_patrol_captures(plan, str(body.id), task.qr_tokens_by_id),
+                *build_patrol_slot_points(shift, slot_index, plan),
             ]
     return build_location_points(
-        shift, slot_index, Track(start, DEMO.gate), STATIONARY_FIX_INTERVAL
+        shift, slot_index, Track(start, DEMO.gate), OFF_PATROL_FIX_INTERVAL
     )
 
 
@@ -119,7 +137,7 @@ def create_shift(session: CompanySession, shift: Shift, task: HistoryTask) -> No
     """Store the slots of `shift` that have ended. The simulator continues from there."""
     captures = [build_check_in(shift)]
     for slot_index in range(count_ended_slots(shift, task.now)):
-        captures += prepare_slot(session, shift, slot_index, task.qr_tokens_by_id)
+        captures += prepare_slot(session, shift, slot_index, task)
     check_out = build_check_out(shift)
     if check_out.at <= task.now and not is_check_out_missing(shift):
         captures.append(check_out)
@@ -127,20 +145,27 @@ def create_shift(session: CompanySession, shift: Shift, task: HistoryTask) -> No
     store_captures(session, user_id, task.selfie_url, sorted(captures, key=get_capture_time))
 
 
-def create_staff_history(task: HistoryTask) -> None:
+def create_staff_history(database: Database, task: HistoryTask) -> None:
+    company = find_company_by_code(database, DEMO.company.code)
+    assert company is not None
+    admin_id = UUID(derive_id("user", DEMO.simulator_admin.employee_id))
+    # The demo login starts checked out, so its last shift must have ended.
+    is_demo_login = task.staff == DEMO_STAFF_ROSTER_ENTRY
+    min_age = SHIFT_DURATION + timedelta(minutes=5) if is_demo_login else timedelta()
+    for shift in list_shifts(task.staff, task.now - HISTORY_DURATION, task.now - min_age):
+        with (
+            time_machine.travel(shift.start),
+            database.begin_transaction(company.id, admin_id) as session,
+        ):
+            retain_loaded_rows(session)
+            create_shift(session, shift, task)
+
+
+def run_history_tasks(tasks: list[HistoryTask]) -> None:
+    """The tasks share one engine, because each engine compiles every statement again."""
     with closing(Database(Settings())) as database:
-        company = find_company_by_code(database, DEMO.company.code)
-        assert company is not None
-        admin_id = UUID(derive_id("user", DEMO.simulator_admin.employee_id))
-        # The demo login starts checked out, so its last shift must have ended.
-        is_demo_login = task.staff == DEMO_STAFF_ROSTER_ENTRY
-        min_age = SHIFT_DURATION + timedelta(minutes=5) if is_demo_login else timedelta()
-        for shift in list_shifts(task.staff, task.now - HISTORY_DURATION, task.now - min_age):
-            with (
-                time_machine.travel(shift.start),
-                database.begin_transaction(company.id, admin_id) as session,
-            ):
-                create_shift(session, shift, task)
+        for task in tasks:
+            create_staff_history(database, task)
 
 
 def prepare_history_tasks(admin: ApiSession, now: datetime) -> list[HistoryTask]:
@@ -159,6 +184,8 @@ def prepare_history_tasks(admin: ApiSession, now: datetime) -> list[HistoryTask]
 
 def create_history(tasks: list[HistoryTask]) -> None:
     process_count = min(os.cpu_count() or 1, MAX_PROCESS_COUNT)
+    # Otherwise every full garbage collection in a child scans and copies the parent's heap.
+    gc.freeze()
     # Only this process handles Ctrl-C. Leaving the block terminates the others.
     with Pool(process_count, signal, (SIGINT, SIG_IGN)) as pool:
-        pool.map(create_staff_history, tasks)
+        pool.map(run_history_tasks, [tasks[index::process_count] for index in range(process_count)])

@@ -14,6 +14,7 @@ from beatline.app.factory import create_app
 from beatline.cli import load_settings
 from beatline.core.database import Database
 from beatline.core.settings import Settings
+from beatline.jobs.alert_tasks import raise_deadline_alerts
 from beatline.migrations.runner import upgrade_database
 from beatline_dev.alerts import acknowledge_past_alerts
 from beatline_dev.api import ApiSession, sign_in
@@ -52,6 +53,8 @@ def create_demo_data(settings: Settings) -> None:
         history_tasks = prepare_history_tasks(admin, now)
     # This step forks, so no server thread may be running.
     create_history(history_tasks)
+    with closing(Database(settings)) as database:
+        raise_deadline_alerts(database, settings)
     with run_local_server(app) as client:
         admin = sign_in(client, DEMO.company, DEMO.company.admin)
         create_incidents(admin, now)
