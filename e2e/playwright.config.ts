@@ -14,6 +14,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   use: {
     actionTimeout: 15_000,
+    contextOptions: { reducedMotion: 'reduce' },
     locale: 'en-GB',
     timezoneId: COMPANY_TIMEZONE,
     viewport: { width: 1440, height: 900 },
@@ -22,6 +23,7 @@ export default defineConfig({
       executablePath: findChromiumPath(),
       args: [
         '--disable-background-networking',
+        '--disable-gpu',
         '--no-proxy-server',
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       ],

@@ -18,6 +18,7 @@ import {
   type Services,
 } from '@beatline/mobile/src/services/createServices';
 import type { UserSession } from '@beatline/mobile/src/services/session/UserSession';
+import { onTestFinished } from 'vitest';
 
 import { FakePushGateway } from '../../dev/FakePushGateway';
 import type { Credentials } from '../support/company';
@@ -52,21 +53,10 @@ export class HeadlessPhone {
     return session;
   }
 
-  /** Resolves once the first snapshot has been downloaded. */
-  async signIn({ companyCode, employeeId, password }: Credentials): Promise<void> {
-    await this.services.device.checkPermissions();
-    await this.services.auth.signIn({ companyCode, employeeId, password });
-    await this.session.refreshData();
-  }
-
   async restartApp(): Promise<void> {
-    this.stopApp();
+    stopServices(this.services);
     this.services = createServices(this.adapters, this.services.serverUrl);
     await this.services.auth.restoreSession();
-  }
-
-  stopApp(): void {
-    stopServices(this.services);
   }
 
   async takeSelfie({ lat, lng }: Position): Promise<SelfieEvidence> {
@@ -106,4 +96,17 @@ export class HeadlessPhone {
       { photos },
     );
   }
+}
+
+/** Resolves once the first snapshot has been downloaded. The app stops when the test ends. */
+export async function createSignedInPhone(
+  serverUrl: string,
+  { companyCode, employeeId, password }: Credentials,
+): Promise<HeadlessPhone> {
+  const phone = new HeadlessPhone(serverUrl);
+  onTestFinished(() => stopServices(phone.services));
+  await phone.services.device.checkPermissions();
+  await phone.services.auth.signIn({ companyCode, employeeId, password });
+  await phone.session.refreshData();
+  return phone;
 }

@@ -1,11 +1,26 @@
+import { getSetting } from '@beatline/dev/environment';
+import { startFaultProxy, type FaultProxy } from '@beatline/dev/fault-proxy';
 import { test as baseTest } from 'vitest';
 
 import { CompanyFactory, type TestCompany } from '../support/company';
 
-export const companyTest = baseTest.extend<{ company: TestCompany }>({
-  company: async ({}, use) => {
-    const factory = new CompanyFactory();
-    await use(await factory.createCompany());
-    await factory.close();
+export const companyTest = baseTest.extend<{
+  companyFactory: CompanyFactory;
+  company: TestCompany;
+  apiProxy: FaultProxy;
+}>({
+  companyFactory: [
+    async ({}, use) => {
+      const factory = new CompanyFactory();
+      await use(factory);
+      await factory.close();
+    },
+    { scope: 'file' },
+  ],
+  company: async ({ companyFactory }, use) => use(await companyFactory.createCompany()),
+  apiProxy: async ({}, use) => {
+    const proxy = await startFaultProxy({ targetUrl: getSetting('E2E_API_URL') });
+    await use(proxy);
+    await proxy.close();
   },
 });

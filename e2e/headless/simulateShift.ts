@@ -11,17 +11,22 @@ import { offsetNorth, POSITIONS } from '../support/positions';
 import type { TestSite } from '../support/site';
 import type { HeadlessPhone } from './HeadlessPhone';
 
-export const SHIFT_HOURS = 12;
-
 const SELFIE_SIZE_BYTES = 150_000;
-const MINUTES_PER_CHECKPOINT = 10;
 const WALKING_FIXES_PER_MINUTE = 4;
 const STATIONARY_FIXES_PER_MINUTE = 2;
 const STEP_LENGTH_M = 21;
 
-interface ShiftSimulation {
-  phone: HeadlessPhone;
+export interface ShiftPlan {
   site: TestSite;
+  startsAt: Date;
+  patrolCount: number;
+  minutesPerCheckpoint: number;
+  /** After each patrol. */
+  restMinutes: number;
+}
+
+interface ShiftSimulation extends ShiftPlan {
+  phone: HeadlessPhone;
   /** Online, each upload and the minute's snapshot refresh finish before the clock advances. */
   isOnline: boolean;
 }
@@ -57,7 +62,7 @@ async function simulatePatrol(simulation: ShiftSimulation): Promise<void> {
   assert(patrol, 'The patrol did not start');
 
   for (const checkpoint of listRouteCheckpoints(patrol, evidence.snapshot.checkpoints)) {
-    await advanceMinutes(simulation, MINUTES_PER_CHECKPOINT, WALKING_FIXES_PER_MINUTE);
+    await advanceMinutes(simulation, simulation.minutesPerCheckpoint, WALKING_FIXES_PER_MINUTE);
     const attempt = {
       patrolId: patrol.id,
       checkpoint,
@@ -72,23 +77,23 @@ async function simulatePatrol(simulation: ShiftSimulation): Promise<void> {
   await recordPatrolEnd(session, { patrol, reason: null }, await phone.takeSelfie(POSITIONS.gate));
 }
 
-/** Works the past 12 hours on a simulated clock: one 40-minute patrol an hour, and 26 selfies. */
+/** Works from check-in to check-out on a simulated clock. */
 export async function simulateShift(simulation: ShiftSimulation): Promise<void> {
-  const { phone, site } = simulation;
-  const restMinutes = 60 - site.checkpoints.length * MINUTES_PER_CHECKPOINT;
+  const { phone, site, startsAt, patrolCount, restMinutes } = simulation;
   phone.adapters.imageFiles.encodedJpegBase64 = btoa(
     atob(SAMPLE_JPEG_BASE64).padEnd(SELFIE_SIZE_BYTES, '\0'),
   );
-  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() - SHIFT_HOURS * 3_600_000 });
+  vi.useFakeTimers({ toFake: ['Date'], now: startsAt });
   try {
     await recordCheckIn(phone.session, site.zone, await phone.takeSelfie(POSITIONS.gate));
-    for (let hour = 0; hour < SHIFT_HOURS; hour += 1) {
+    for (let index = 0; index < patrolCount; index += 1) {
       await simulatePatrol(simulation);
       await advanceMinutes(simulation, restMinutes, STATIONARY_FIXES_PER_MINUTE);
     }
     const { shift } = phone.session.duty.state;
     assert(shift, 'The shift ended before the check-out');
     await recordCheckOut(phone.session, shift, await phone.takeSelfie(POSITIONS.gate));
+    await phone.session.sync.syncNow();
   } finally {
     vi.useRealTimers();
   }

@@ -7,7 +7,7 @@ import { expect } from 'vitest';
 
 import type { TestUser } from '../support/company';
 import { companyTest } from './fixtures';
-import { HeadlessPhone } from './HeadlessPhone';
+import { createSignedInPhone, type HeadlessPhone } from './HeadlessPhone';
 import { KillableApi } from './KillableApi';
 
 const ROUND_COUNT = 20;
@@ -25,7 +25,6 @@ const FAULT_CYCLE: Partial<Faults>[] = [
 const test = companyTest.extend<{
   faultProxy: FaultProxy;
   killableApi: KillableApi;
-  headlessPhone: HeadlessPhone;
 }>({
   killableApi: async ({}, use) => {
     const killableApi = new KillableApi(await getPort({ host: '127.0.0.1' }));
@@ -37,12 +36,6 @@ const test = companyTest.extend<{
     const proxy = await startFaultProxy({ targetUrl: killableApi.url });
     await use(proxy);
     await proxy.close();
-  },
-  headlessPhone: async ({ faultProxy, company }, use) => {
-    const phone = new HeadlessPhone(faultProxy.url);
-    await phone.signIn(company.staff);
-    await use(phone);
-    phone.stopApp();
   },
 });
 
@@ -73,9 +66,9 @@ async function listAllIncidents({ client }: TestUser): Promise<api.IncidentRespo
 test('1,000 captures each arrive once, with their photos, through faults, restarts and a killed API', async ({
   company,
   faultProxy,
-  headlessPhone,
   killableApi,
 }) => {
+  const phone = await createSignedInPhone(faultProxy.url, company.staff);
   const reports = Array.from({ length: ROUND_COUNT * CAPTURES_PER_ROUND }, (_, index) => ({
     title: `Report ${String(index).padStart(4, '0')}`,
     photoCount: index % 25 === 0 ? 2 : 0,
@@ -84,21 +77,21 @@ test('1,000 captures each arrive once, with their photos, through faults, restar
   for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex += 1) {
     const startIndex = roundIndex * CAPTURES_PER_ROUND;
     for (const report of reports.slice(startIndex, startIndex + CAPTURES_PER_ROUND)) {
-      await headlessPhone.reportIncident(report.title, report.photoCount);
+      await phone.reportIncident(report.title, report.photoCount);
     }
     // The next item has photos in odd rounds, so faults hit both kinds of request.
-    await syncUntilPendingCount(headlessPhone, 24 + (roundIndex % 2));
+    await syncUntilPendingCount(phone, 24 + (roundIndex % 2));
     faultProxy.setFaults(FAULT_CYCLE[roundIndex % FAULT_CYCLE.length]);
     await sleep(FAULT_DURATION_MS);
     faultProxy.setFaults({});
-    await headlessPhone.restartApp();
+    await phone.restartApp();
     if (roundIndex === KILL_ROUND_INDEX) {
       await sleep(FAULT_DURATION_MS);
       await killableApi.killProcess();
       await killableApi.startProcess();
     }
   }
-  await syncUntilPendingCount(headlessPhone, 0);
+  await syncUntilPendingCount(phone, 0);
 
   const incidents = await listAllIncidents(company.staff);
   const storedReports = incidents.map(({ title, photoUrls }) => ({

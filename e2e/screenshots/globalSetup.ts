@@ -3,7 +3,8 @@ import { once } from 'node:events';
 
 import { getSetting, PYTHON_PATH } from '@beatline/dev/environment';
 
-import { startServers, type Teardown } from '../support/globalSetup';
+import type { Teardown } from '../support/apiServer';
+import { startServers } from '../support/globalSetup';
 
 /** Starts the test servers on the demo seed, with the simulator's staff on duty. */
 export default async function startDemoServers(): Promise<Teardown> {

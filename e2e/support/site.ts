@@ -11,7 +11,7 @@ type Checkpoint = api.CheckpointResponse;
 export interface TestSite {
   /** Northgate Terminal. Contains the gate and alerts on exit. */
   zone: api.ZoneResponse;
-  /** Warehouse A, Workshop, Yard crossing and Berth 1. Only the last requires a selfie. */
+  /** Warehouse A, Workshop, Yard crossing and Berth 1. Only the last can require a selfie. */
   checkpoints: [Checkpoint, Checkpoint, Checkpoint, Checkpoint];
   /** Yard and quay: the four checkpoints in 45 minutes. */
   route: api.RouteResponse;
@@ -49,7 +49,10 @@ export async function createCheckpoint(
   return (await api.createCheckpoint({ client, body })).data;
 }
 
-export async function createSite(admin: TestUser): Promise<TestSite> {
+export async function createSite(
+  admin: TestUser,
+  { hasSelfieCheckpoint = true } = {},
+): Promise<TestSite> {
   const zone = await createZone(admin);
   const addCheckpoint = (
     name: string,
@@ -67,7 +70,7 @@ export async function createSite(admin: TestUser): Promise<TestSite> {
     await addCheckpoint('Warehouse A', 660, 520),
     await addCheckpoint('Workshop', 1020, 520),
     await addCheckpoint('Yard crossing', 1020, 755),
-    await addCheckpoint('Berth 1', 660, 990, true),
+    await addCheckpoint('Berth 1', 660, 990, hasSelfieCheckpoint),
   ];
   const body = {
     id: randomUUID(),

@@ -55,6 +55,7 @@ async function waitForAttendanceCount({ client }: TestUser, expectedCount: numbe
 /**
  * Reduces ids, times and photo URLs to their presence. Also the distance, because the stand-in
  * position jumps, and the speed filter then depends on the pace of the test.
+ * headless/offlineShift.test.ts compares location points and distance on a simulated clock.
  */
 function maskRunSpecificValues(records: object): unknown {
   const runSpecificKey = /^(id|at|shiftId|patrolId|assignmentId|distanceM)$|(At|Url)$/;
