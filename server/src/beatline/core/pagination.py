@@ -5,7 +5,7 @@ from collections.abc import Callable, Sequence
 from datetime import datetime
 from typing import Generic, TypeVar
 
-from pydantic import Field, TypeAdapter
+from pydantic import ConfigDict, Field, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import ColumnElement, Select, and_, or_
 from sqlalchemy.orm import InstrumentedAttribute
@@ -25,6 +25,9 @@ class PageQuery(Schema):
 
 
 class Page(Schema, Generic[ItemT]):
+    # Otherwise pydantic searches every stack frame for the source of each `Page[...]` at import.
+    model_config = ConfigDict(use_attribute_docstrings=False)
+
     items: list[ItemT]
     next_cursor: str | None
 
