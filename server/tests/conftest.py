@@ -9,7 +9,6 @@ from sqlalchemy.exc import OperationalError
 from beatline.core.database import Database
 from beatline.migrations.runner import upgrade_database
 from tests.support.builders import (
-    build_assignment,
     build_checkpoint,
     build_route,
     build_zone,
@@ -19,6 +18,7 @@ from tests.support.builders import (
 from tests.support.captures import post_check_in, post_patrol_start
 from tests.support.clients import ClientFactory, read_json
 from tests.support.environment import build_settings, create_temporary_database, run_server
+from tests.support.shifts import assign_route
 
 
 def pytest_sessionstart():
@@ -69,6 +69,11 @@ def anonymous_client(client_factory):
 @pytest.fixture
 def admin_client(client_factory):
     return client_factory.create_company_admin()
+
+
+@pytest.fixture
+def second_admin_client(client_factory, admin_client):
+    return client_factory.create_user(admin_client, role="admin")
 
 
 @pytest.fixture
@@ -127,8 +132,7 @@ def shift(staff_client, site, check_in_at):
 
 @pytest.fixture
 def assignment(admin_client, staff_client, route, patrol_start_at):
-    body = build_assignment(route, staff_client.user_id, patrol_start_at)
-    return admin_client.create_record("/assignments", body)
+    return assign_route(admin_client, staff_client, route, patrol_start_at)
 
 
 @pytest.fixture

@@ -23,11 +23,6 @@ SOCKET_ROUTE = "WS /live"
 PROTECTED_ROUTES = (ALL_ROUTES - PUBLIC_ROUTES) | {SOCKET_ROUTE}
 
 
-@pytest.fixture
-def second_admin_client(client_factory, admin_client):
-    return client_factory.create_user(admin_client, role="admin")
-
-
 def collect_refusals(client):
     """Return the status and code of each 401 or 403, by route.
 

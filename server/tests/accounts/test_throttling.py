@@ -104,7 +104,7 @@ def test_password_change_counts_a_wrong_current_password(staff_client):
     assert [response.status_code for response in responses] == [422] * 10 + [429]
 
 
-def test_concurrent_attempts_get_exactly_10_verdicts(staff_client):
+def test_limit_holds_for_concurrent_attempts(staff_client):
     with ThreadPoolExecutor(max_workers=25) as executor:
         responses = executor.map(lambda _: post_login(staff_client, password="x"), range(25))
 

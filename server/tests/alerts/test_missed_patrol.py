@@ -6,7 +6,7 @@ from beatline.patrols.alerts import raise_missed_patrol_alerts
 from tests.support.builders import get_past_time
 from tests.support.captures import post_patrol_start
 from tests.support.privacy import delete_user
-from tests.support.reports import assign_route
+from tests.support.shifts import assign_route
 
 
 @pytest.fixture

@@ -3,10 +3,16 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import Engine, event
 
 from beatline.tracking.signal_alerts import raise_signal_lost_alerts
-from tests.support.builders import build_point, get_past_time, offset_time, parse_time
+from benchmarks.query_log import record_queries
+from tests.support.builders import (
+    build_point,
+    get_future_time,
+    get_past_time,
+    offset_time,
+    parse_time,
+)
 from tests.support.captures import post_check_in, post_check_out, post_points
 
 
@@ -24,7 +30,7 @@ def post_points_by_age(client, ages_minutes):
 
 
 def check_in_with_clock_error(client, error_minutes):
-    device_time = get_past_time(minutes=-error_minutes)
+    device_time = get_future_time(minutes=error_minutes)
     client.headers["X-Device-Time"] = device_time.isoformat()
     post_check_in(client, device_time)
 
@@ -34,18 +40,6 @@ def alert(database, admin_client, shift, clock):
     clock.shift(timedelta(minutes=1))
     [alert] = scan_for_alerts(database, admin_client)
     return alert
-
-
-@pytest.fixture
-def executed_statements():
-    statements = []
-
-    def record_statement(statement, **_):
-        statements.append(statement)
-
-    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
-    yield statements
-    event.remove(Engine, "before_cursor_execute", record_statement)
 
 
 def test_alert_is_dated_15_minutes_after_the_last_fix(alert, check_in_at):
@@ -141,11 +135,11 @@ def test_second_gap_raises_a_second_alert(database, admin_client, staff_client, 
     assert len(scan_for_alerts(database, admin_client)) == 2
 
 
-def test_in_order_ingest_after_a_gap_reads_no_alerts(staff_client, alert, executed_statements):
+def test_in_order_ingest_after_a_gap_reads_no_alerts(staff_client, alert):
     post_points_by_age(staff_client, [1])
-    executed_statements.clear()
 
-    post_points_by_age(staff_client, [0])
+    with record_queries() as statements:
+        post_points_by_age(staff_client, [0])
 
-    assert "INSERT INTO location_points" in "".join(executed_statements)
-    assert "FROM alerts" not in "".join(executed_statements)
+    assert "INSERT INTO location_points" in "".join(statements)
+    assert "FROM alerts" not in "".join(statements)

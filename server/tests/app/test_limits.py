@@ -11,7 +11,7 @@ from tests.support.captures import post_points
 from tests.support.clients import PASSWORD
 from tests.support.imports import build_csv, post_import
 from tests.support.incidents import build_incident, post_comment, upload_photo
-from tests.support.schedules import get_date
+from tests.support.reports import build_range
 
 KILOBYTE = 1024
 MEGABYTE = 1024 * KILOBYTE
@@ -139,7 +139,6 @@ def test_page_size(admin_client, path, max_size):
 
 def test_report_range(admin_client):
     def get_report(day_count):
-        dates = {"from": get_date(1 - day_count), "to": get_date(0)}
-        return admin_client.get("/reports/efficiency", params=dates)
+        return admin_client.get("/reports/efficiency", params=build_range(day_count=day_count))
 
     assert_limit(get_report(366), get_report(367), "366")

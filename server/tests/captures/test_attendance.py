@@ -6,6 +6,7 @@ from tests.support.builders import (
     SITE_RADIUS_M,
     build_fix,
     build_zone,
+    get_future_time,
     get_past_time,
     offset_time,
     parse_time,
@@ -78,7 +79,7 @@ def test_concurrent_check_ins_open_one_shift(staff_client, check_in_at):
 
 
 def test_capture_more_than_24_hours_ahead_is_rejected(staff_client):
-    response = post_check_in(staff_client, get_past_time(hours=-25))
+    response = post_check_in(staff_client, get_future_time(hours=25))
 
     assert read_error(response) == (422, "future_capture")
 

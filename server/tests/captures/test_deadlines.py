@@ -9,6 +9,7 @@ from tests.support.captures import (
     post_visit,
 )
 from tests.support.clients import read_json
+from tests.support.schedules import get_assignment_status
 
 
 @pytest.fixture
@@ -18,10 +19,6 @@ def check_in_at():
 
 def get_patrol_status(client, patrol):
     return client.get_json(f"/patrols/{patrol['id']}")["status"]
-
-
-def get_assignment_status(client, assignment):
-    return client.get_json(f"/assignments/{assignment['id']}")["status"]
 
 
 def test_patrol_without_data_for_2_hours_is_abandoned(staff_client, patrol):

@@ -3,6 +3,7 @@ import pytest
 from tests.support.builders import build_path, build_point, get_past_time, offset_time, parse_time
 from tests.support.captures import post_check_in, post_check_out, post_points
 from tests.support.clients import read_json
+from tests.support.shifts import list_point_times
 
 pytestmark = pytest.mark.usefixtures("shift")
 
@@ -10,10 +11,6 @@ pytestmark = pytest.mark.usefixtures("shift")
 def read_counts(response):
     counts = read_json(response)
     return counts["storedCount"], counts["duplicateCount"], counts["discardedCount"]
-
-
-def list_point_times(client):
-    return [parse_time(point["at"]) for point in client.list_items("/location-points")]
 
 
 def test_check_in_position_is_stored_as_a_point(staff_client, check_in_at):

@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.support.builders import build_fix, build_path, build_zone, offset_position, parse_time
+from tests.support.builders import build_fix, build_path, build_zone, offset_position
 from tests.support.captures import (
     post_check_in,
     post_check_out,
@@ -11,13 +11,10 @@ from tests.support.captures import (
     post_points,
 )
 from tests.support.clients import read_json
-from tests.support.reports import build_time, get_report, record_shift
+from tests.support.reports import build_time, get_report
+from tests.support.shifts import list_point_times, record_shift
 
 pytestmark = pytest.mark.usefixtures("site")
-
-
-def list_point_times(client):
-    return [parse_time(point["at"]) for point in client.list_items("/location-points")]
 
 
 def record_late_break(client, **check_in_overrides):

@@ -1,14 +1,13 @@
 import pytest
 
-from tests.support.builders import build_jpeg, generate_id
+from tests.support.builders import build_jpeg, build_site_plan
 from tests.support.clients import read_error, read_json
 
 
 @pytest.fixture
 def body(admin_client):
     image = read_json(admin_client.upload_media("sitePlan", build_jpeg()), 201)
-    edges = {"north": 48.11, "south": 48.09, "east": 11.51, "west": 11.49}
-    return {"id": generate_id(), "name": "Ground plan", "imageUrl": image["url"], **edges}
+    return build_site_plan(image["url"])
 
 
 def test_site_plan_reaches_the_snapshot(admin_client, staff_client, body):

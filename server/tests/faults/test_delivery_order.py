@@ -23,7 +23,8 @@ from tests.support.captures import (
     post_visit,
 )
 from tests.support.clients import read_json
-from tests.support.reports import assign_route, get_report, record_shift
+from tests.support.reports import get_report
+from tests.support.shifts import assign_route, record_shift
 
 COMPARED_FIELDS_BY_PATH = {
     "/assignments": ("startsAt", "status"),

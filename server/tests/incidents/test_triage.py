@@ -1,6 +1,6 @@
-from beatline.accounts.models import User, UserStatus
 from tests.support.clients import read_error, read_json
 from tests.support.incidents import build_incident, build_issue, update_issue
+from tests.support.privacy import deactivate_user
 
 
 def test_issue_with_an_assignee_is_assigned(issue):
@@ -33,9 +33,8 @@ def test_status_assigned_needs_an_assignee(admin_client, issue):
     assert list(read_json(response, 422)["fields"]) == ["assigneeId"]
 
 
-def test_inactive_user_cannot_be_assigned(database, admin_client, staff_client):
-    with database.begin_transaction(admin_client.company.id) as session:
-        session.get_one(User, staff_client.user.id).status = UserStatus.INACTIVE
+def test_inactive_user_cannot_be_assigned(admin_client, staff_client):
+    deactivate_user(admin_client, staff_client)
 
     response = admin_client.post("/issues", json=build_issue(assigneeId=staff_client.user_id))
 

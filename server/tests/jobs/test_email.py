@@ -67,9 +67,16 @@ def test_high_severity_is_not_emailed(staff_client, deliver_emails):
     assert deliver_emails() == []
 
 
-def test_replayed_capture_and_concurrent_tasks_send_one_email(staff_client, deliver_emails):
+def test_replayed_capture_sends_one_email(staff_client, deliver_emails):
     incident = report_critical_incident(staff_client)
+
     staff_client.post("/incidents", json=build_incident(id=incident["id"], severity="critical"))
+
+    assert len(deliver_emails()) == 1
+
+
+def test_concurrent_tasks_send_one_email(staff_client, deliver_emails):
+    report_critical_incident(staff_client)
 
     with ThreadPoolExecutor() as executor:
         list(executor.map(lambda _: deliver_emails(), range(4)))

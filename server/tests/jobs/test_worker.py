@@ -2,7 +2,6 @@
 
 import os
 import subprocess
-import sys
 from contextlib import contextmanager
 from uuid import uuid4
 
@@ -13,11 +12,12 @@ from beatline.jobs.periodic import run_for_each_company
 from beatline.mail.models import PendingEmail
 from beatline.media.storage import get_media_path
 from beatline.privacy.deletion import delete_user_data
-from tests.support.builders import build_assignment, build_jpeg, get_past_time
+from tests.support.builders import build_jpeg, get_past_time
 from tests.support.environment import build_environment, wait_until
 from tests.support.incidents import build_sos
 from tests.support.privacy import deactivate_user
 from tests.support.processes import BEATLINE_COMMAND
+from tests.support.shifts import assign_route
 from tests.support.tcp_proxy import TcpProxy
 
 WORKER_TIMEOUT_S = 60
@@ -27,7 +27,7 @@ WORKER_TIMEOUT_S = 60
 def run_worker_process(settings, working_directory, **overrides):
     variables = {name.upper(): str(value) for name, value in overrides.items()}
     environment = os.environ | build_environment(settings) | variables
-    command = [sys.executable, BEATLINE_COMMAND, "worker"]
+    command = [*BEATLINE_COMMAND, "worker"]
     with subprocess.Popen(command, env=environment, cwd=working_directory) as process:
         try:
             yield process
@@ -46,8 +46,7 @@ def load_failure_count(database, admin_client):
 def test_worker_raises_alerts_and_exits_without_leaving_files(
     settings, admin_client, staff_client, route, tmp_path
 ):
-    body = build_assignment(route, staff_client.user_id, get_past_time(minutes=70))
-    admin_client.create_record("/assignments", body)
+    assign_route(admin_client, staff_client, route, get_past_time(minutes=70))
 
     with run_worker_process(settings, tmp_path) as process:
         wait_until(lambda: admin_client.list_items("/alerts"), WORKER_TIMEOUT_S)

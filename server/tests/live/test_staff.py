@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.support.builders import build_path, build_point, get_past_time
+from tests.support.builders import build_path, build_point, get_future_time, get_past_time
 from tests.support.captures import post_check_in, post_check_out, post_points
 
 
@@ -41,7 +41,7 @@ def test_late_batch_does_not_move_the_position_back(admin_client, staff_client, 
 
 @pytest.mark.parametrize("hours_ahead", [2, 365 * 24])
 def test_future_fix_does_not_freeze_the_position(admin_client, staff_client, shift, hours_ahead):
-    post_points(staff_client, [build_point(get_past_time(hours=-hours_ahead), north_m=10)])
+    post_points(staff_client, [build_point(get_future_time(hours=hours_ahead), north_m=10)])
     current_point = build_point(datetime.now(UTC), north_m=20)
 
     post_points(staff_client, [current_point])

@@ -1,23 +1,13 @@
 from concurrent.futures import ThreadPoolExecutor
-from datetime import UTC, datetime
 
 import pytest
 import time_machine
 from websockets.exceptions import ConnectionClosed
 
-from tests.support.builders import build_assignment, get_past_time, offset_time
+from tests.support.builders import build_assignment, get_future_time, get_past_time
 from tests.support.captures import post_check_in, post_patrol_start
 from tests.support.clients import read_error, read_json, receive_message
 from tests.support.privacy import deactivate_user, reactivate_user
-
-
-@pytest.fixture
-def second_admin_client(client_factory, admin_client):
-    return client_factory.create_user(admin_client, role="admin")
-
-
-def get_future_time(**duration):
-    return offset_time(datetime.now(UTC), **duration)
 
 
 def test_next_request_is_refused(admin_client, staff_client):

@@ -37,7 +37,7 @@ def staff_client(client_factory, admin_client):
     return client_factory.create_user(admin_client, **PROFILE)
 
 
-def record_shift(client, assignment, checkpoint, check_in_at):
+def record_patrols(client, assignment, checkpoint, check_in_at):
     """Record one completed patrol, then one that leaves the site and is never ended."""
     times = [offset_time(check_in_at, minutes=minutes) for minutes in range(10, 40, 5)]
     read_json(post_check_in(client, check_in_at, **FIX), 201)
@@ -59,7 +59,7 @@ def record_incidents(admin_client, client):
 
 @pytest.fixture(autouse=True)
 def history(admin_client, staff_client, site, assignment, checkpoints, check_in_at):
-    record_shift(staff_client, assignment, checkpoints[0], check_in_at)
+    record_patrols(staff_client, assignment, checkpoints[0], check_in_at)
     record_incidents(admin_client, staff_client)
     shift_times = offset_time(check_in_at, hours=-3), offset_time(check_in_at, hours=-2)
     read_json(post_addition(admin_client, staff_client, site, *shift_times, reason=MENTION), 201)

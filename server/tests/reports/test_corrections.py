@@ -5,6 +5,7 @@ import pytest
 
 from tests.support.builders import (
     build_zone,
+    get_future_time,
     get_past_time,
     offset_position,
     parse_time,
@@ -19,8 +20,8 @@ from tests.support.reports import (
     post_addition,
     post_adjustment,
     post_exclusion,
-    record_shift,
 )
+from tests.support.shifts import record_shift
 
 
 @pytest.fixture
@@ -79,14 +80,20 @@ def test_correction_outranks_a_later_check_out(admin_client, staff_client, shift
     assert (row["durationMinutes"], parse_time(row["capturedCheckOutAt"])) == (240, build_time(13))
 
 
-def test_latest_correction_counts_and_earlier_ones_are_kept(admin_client, shift_id):
+def test_latest_correction_counts(admin_client, shift_id):
+    post_adjustment(admin_client, shift_id, build_time(8), build_time(12))
+    post_adjustment(admin_client, shift_id, build_time(8), build_time(13))
+
+    assert get_durations(admin_client) == {"corrected": 300}
+
+
+def test_earlier_correction_is_kept(admin_client, shift_id):
     post_adjustment(admin_client, shift_id, build_time(8), build_time(12), reason="First")
     post_adjustment(admin_client, shift_id, build_time(8), build_time(13), reason="Second")
 
     corrections = admin_client.list_items("/timesheet-corrections", shiftId=shift_id)
 
     assert [correction["reason"] for correction in corrections] == ["Second", "First"]
-    assert get_durations(admin_client) == {"corrected": 300}
 
 
 def test_shift_corrected_to_another_date_counts_only_on_that_date(admin_client, shift_id):
@@ -123,7 +130,7 @@ def test_invalid_duration_is_rejected(
 
 def test_future_check_out_is_rejected(admin_client, shift_id):
     response = post_adjustment(
-        admin_client, shift_id, get_past_time(hours=1), get_past_time(hours=-1)
+        admin_client, shift_id, get_past_time(hours=1), get_future_time(hours=1)
     )
 
     assert read_json(response, 422)["fields"] == {"checkOutAt": "must not be in the future"}

@@ -8,15 +8,8 @@ from tests.support.builders import build_checkpoint, build_zone, offset_position
 from tests.support.captures import post_patrol_end, post_patrol_start, post_visit
 from tests.support.clients import read_json
 from tests.support.incidents import build_incident, build_issue
-from tests.support.reports import (
-    REPORT_DATE,
-    assign_route,
-    build_range,
-    build_time,
-    get_report,
-    record_patrol,
-    record_shift,
-)
+from tests.support.reports import REPORT_DATE, build_range, build_time, get_report
+from tests.support.shifts import assign_route, record_patrol, record_shift
 
 
 @pytest.fixture
@@ -29,7 +22,7 @@ def checkpoints(admin_client):
 
 @pytest.fixture
 def assignments(admin_client, staff_client, route):
-    """Two rounds, at 09:00 and 11:00, within one shift."""
+    """Two assignments, at 09:00 and 11:00, within one shift."""
     record_shift(staff_client, build_time(8), build_time(16))
     return [assign_route(admin_client, staff_client, route, build_time(hour)) for hour in (9, 11)]
 
@@ -105,7 +98,7 @@ def test_late_upload_corrects_the_missed_count(admin_client, staff_client, assig
     assert get_only_row(admin_client)["missedCount"] == 1
 
 
-def test_cancelled_round_is_not_missed(admin_client, assignments):
+def test_cancelled_assignment_is_not_missed(admin_client, assignments):
     admin_client.delete(f"/assignments/{assignments[0]['id']}")
 
     assert get_only_row(admin_client)["missedCount"] == 1

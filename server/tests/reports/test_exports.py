@@ -7,7 +7,6 @@ from beatline.reports.rendering import document
 from benchmarks.history import generate_history
 from tests.support.builders import build_zone
 from tests.support.clients import read_error
-from tests.support.incidents import build_incident
 from tests.support.pdf import read_pdf_pages, read_pdf_text
 from tests.support.reports import (
     REPORT_DATE,
@@ -16,14 +15,11 @@ from tests.support.reports import (
     download_report,
     get_report,
     read_csv_rows,
-    record_shift,
+    report_incident,
 )
+from tests.support.shifts import record_shift
 
 NAMES = ["Işıl Çağlıöz", "अमर कुमार", "عمر حداد", "김민준"]
-
-
-def report_incident(client, **overrides):
-    client.create_record("/incidents", build_incident(createdAt=build_time(9), **overrides))
 
 
 @pytest.fixture

@@ -1,20 +1,15 @@
 from pypdfium2 import PdfDocument, PdfImage
 
-from tests.support.builders import build_jpeg, get_past_time, offset_time
+from tests.support.builders import build_jpeg, get_future_time, get_past_time, offset_time
 from tests.support.clients import read_error, read_json
 from tests.support.incidents import (
-    build_incident,
     post_comment,
     post_resolution,
     update_issue,
     upload_photo,
 )
 from tests.support.pdf import read_pdf_text
-from tests.support.reports import build_range, build_time, get_report
-
-
-def report_incident(client, **overrides):
-    return client.create_record("/incidents", build_incident(createdAt=build_time(9)) | overrides)
+from tests.support.reports import build_range, get_report, report_incident
 
 
 def count_pdf_images(content):
@@ -35,7 +30,7 @@ def test_totals_count_by_severity_category_and_status(admin_client, staff_client
 
 
 def test_time_to_resolve_covers_only_resolved_incidents(admin_client, staff_client):
-    resolved_at = get_past_time(minutes=-1)
+    resolved_at = get_future_time(minutes=1)
     report_incident(staff_client, createdAt=get_past_time(hours=9))
     for minutes in (10, 30, 200):
         incident = report_incident(

@@ -3,7 +3,7 @@ from threading import Event
 
 import pytest
 
-from beatline.core.downloads import MAX_CONCURRENT_EXPORTS
+from beatline.core.concurrency_limits import MAX_CONCURRENT_EXPORTS
 from beatline.core.pdf import renderer
 from benchmarks.history import generate_history
 from benchmarks.query_log import record_queries

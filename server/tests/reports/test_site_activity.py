@@ -3,28 +3,31 @@ from datetime import UTC, date, datetime, time, timedelta
 import pytest
 import time_machine
 
-from tests.support.builders import build_checkpoint, build_route, build_zone, get_past_time
+from tests.support.builders import (
+    build_checkpoint,
+    build_route,
+    build_zone,
+    get_future_time,
+)
 from tests.support.captures import post_patrol_start
 from tests.support.clients import read_json
 from tests.support.incidents import build_incident
 from tests.support.pdf import read_pdf_text
 from tests.support.reports import (
-    assign_route,
     build_range,
     build_time,
     download_report,
     get_report,
     post_adjustment,
     read_csv_rows,
-    record_patrol,
-    record_shift,
 )
 from tests.support.schedules import build_schedule
+from tests.support.shifts import assign_route, record_patrol, record_shift
 
 
 @pytest.fixture
 def worked_shift(admin_client, staff_client, route, checkpoints):
-    """Has one round done with its second checkpoint skipped, one missed and one cancelled."""
+    """Has three assignments: done with the second checkpoint skipped, missed, and cancelled."""
     shift = record_shift(staff_client, build_time(8), build_time(16))
     done, _, cancelled = [
         assign_route(admin_client, staff_client, route, build_time(hour)) for hour in (9, 11, 13)
@@ -34,7 +37,7 @@ def worked_shift(admin_client, staff_client, route, checkpoints):
     return shift
 
 
-def test_totals_count_rounds_due_done_and_missed(admin_client, site, worked_shift):
+def test_totals_count_assignments_due_done_and_missed(admin_client, site, worked_shift):
     totals = get_report(admin_client, "site-activity", siteId=site["id"])["totals"]
 
     assert totals == {
@@ -77,7 +80,7 @@ def test_csv_has_one_row_for_each_checkpoint(admin_client, site, worked_shift):
     ]
 
 
-def test_patrol_without_a_round_is_listed_but_not_due(admin_client, staff_client, site):
+def test_patrol_without_an_assignment_is_listed_but_not_due(admin_client, staff_client, site):
     record_shift(staff_client, build_time(8))
     post_patrol_start(staff_client, build_time(9))
 
@@ -86,8 +89,8 @@ def test_patrol_without_a_round_is_listed_but_not_due(admin_client, staff_client
     assert (len(report["rows"]), report["totals"]["dueCount"]) == (1, 0)
 
 
-def test_future_round_is_not_due(admin_client, staff_client, site, route):
-    starts_at = get_past_time(hours=-2)
+def test_future_assignment_is_not_due(admin_client, staff_client, site, route):
+    starts_at = get_future_time(hours=2)
     assign_route(admin_client, staff_client, route, starts_at)
     params = build_range(starts_at.date()) | {"siteId": site["id"]}
 
@@ -97,7 +100,7 @@ def test_future_round_is_not_due(admin_client, staff_client, site, route):
 @pytest.mark.parametrize(
     ("start_date", "expected_count"), [(date(2026, 3, 28), 11), (date(2026, 10, 24), 13)]
 )
-def test_hourly_rounds_across_a_clock_change_are_all_due(
+def test_hourly_assignments_across_a_clock_change_are_all_due(
     client_factory, start_date, expected_count
 ):
     with time_machine.travel(datetime.combine(start_date, time(9), UTC)) as clock:

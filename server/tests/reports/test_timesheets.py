@@ -4,7 +4,8 @@ from zoneinfo import ZoneInfo
 import pytest
 
 from tests.support.builders import build_zone
-from tests.support.reports import REPORT_DATE, build_range, build_time, get_report, record_shift
+from tests.support.reports import REPORT_DATE, build_range, build_time, get_report
+from tests.support.shifts import record_shift
 
 pytestmark = pytest.mark.usefixtures("site")
 

@@ -10,19 +10,19 @@ from tests.support.builders import offset_position
 START_AT = datetime(2026, 1, 1, tzinfo=UTC)
 
 
-def build_fix(offset_s, east_m, accuracy_m):
+def build_timed_fix(offset_s, east_m, accuracy_m):
     position = offset_position(east_m=east_m)
     return Fix(START_AT + timedelta(seconds=offset_s), **position, accuracy_m=accuracy_m)
 
 
 fix_lists = st.lists(
-    st.builds(build_fix, st.integers(0, 200), st.integers(0, 300), st.integers(1, 60)),
+    st.builds(build_timed_fix, st.integers(0, 200), st.integers(0, 300), st.integers(1, 60)),
     unique_by=lambda fix: fix.at,
 ).map(lambda fixes: sorted(fixes, key=lambda fix: fix.at))
 
 
 def test_an_hour_of_jitter_adds_no_distance():
-    fixes = [build_fix(30 * index, 8 if index % 2 else -8, 20) for index in range(120)]
+    fixes = [build_timed_fix(30 * index, 8 if index % 2 else -8, 20) for index in range(120)]
 
     assert advance_distance(DistanceState(), fixes).distance_m == 0
 

@@ -1,9 +1,17 @@
-from datetime import datetime, time
+from datetime import UTC, datetime, time
 
 import pytest
+import time_machine
 
-from tests.support.builders import build_assignment
 from tests.support.schedules import build_schedule, get_date
+from tests.support.shifts import assign_route
+
+
+@pytest.fixture(autouse=True)
+def noon_clock():
+    """Keeps `get_date` from changing during a test."""
+    with time_machine.travel(datetime.combine(get_date(0), time(12), UTC)):
+        yield
 
 
 @pytest.fixture
@@ -19,5 +27,4 @@ def create_schedule(admin_client, staff_client, route):
 def future_assignment(admin_client, staff_client, route):
     """A one-off assignment from 14:00 to 15:00, three days from now."""
     starts_at = datetime.combine(get_date(3), time(14))
-    body = build_assignment(route, staff_client.user_id, starts_at)
-    return admin_client.create_record("/assignments", body)
+    return assign_route(admin_client, staff_client, route, starts_at)

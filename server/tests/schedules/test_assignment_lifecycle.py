@@ -1,15 +1,13 @@
-from datetime import UTC, datetime
-
-from beatline.accounts.users import lock_company
-from beatline.schedules.lifecycle import stop_user_assignments
-from tests.support.builders import build_assignment, offset_time
+from tests.support.builders import get_future_time, get_past_time
 from tests.support.clients import read_json
+from tests.support.privacy import deactivate_user
 from tests.support.schedules import (
     build_running_occurrence,
     get_assignment_status,
     get_date,
     list_pending_assignments,
 )
+from tests.support.shifts import assign_route
 
 
 def set_route_active(admin_client, route, is_active):
@@ -18,18 +16,6 @@ def set_route_active(admin_client, route, is_active):
 
 def set_timezone(admin_client, timezone):
     read_json(admin_client.patch("/company", json={"timezone": timezone}))
-
-
-def stop_assignments(database, client):
-    with database.begin_transaction(client.company.id) as session:
-        lock_company(session)
-        stop_user_assignments(session, client.user.id)
-
-
-def create_assignment(admin_client, staff_client, route, hour_offset):
-    starts_at = offset_time(datetime.now(UTC), hours=hour_offset)
-    body = build_assignment(route, staff_client.user_id, starts_at)
-    return admin_client.create_record("/assignments", body)
 
 
 def test_route_deactivation_cancels_open_and_future_assignments(
@@ -43,7 +29,7 @@ def test_route_deactivation_cancels_open_and_future_assignments(
 
 
 def test_route_deactivation_keeps_a_missed_assignment(admin_client, staff_client, route):
-    assignment = create_assignment(admin_client, staff_client, route, hour_offset=-3)
+    assignment = assign_route(admin_client, staff_client, route, get_past_time(hours=3))
 
     set_route_active(admin_client, route, False)
 
@@ -71,12 +57,12 @@ def test_route_reactivation_keeps_a_manual_cancellation(admin_client, route, fut
     assert get_assignment_status(admin_client, future_assignment) == "cancelled"
 
 
-def test_route_reactivation_restores_nothing_for_a_stopped_user(
-    database, admin_client, staff_client, route, create_schedule, future_assignment
+def test_route_reactivation_restores_nothing_for_an_inactive_user(
+    admin_client, staff_client, route, create_schedule, future_assignment
 ):
     create_schedule()
     set_route_active(admin_client, route, False)
-    stop_assignments(database, staff_client)
+    deactivate_user(admin_client, staff_client)
 
     set_route_active(admin_client, route, True)
 
@@ -92,14 +78,14 @@ def test_route_archiving_ends_its_schedules(admin_client, route, create_schedule
     assert list_pending_assignments(admin_client) == []
 
 
-def test_stopping_a_user_affects_only_that_user(
-    database, admin_client, staff_client, other_staff_client, create_schedule, future_assignment
+def test_user_deactivation_affects_only_that_user(
+    admin_client, staff_client, other_staff_client, create_schedule, future_assignment
 ):
     create_schedule(**build_running_occurrence())
     other_schedule = create_schedule(userId=other_staff_client.user_id)
     other_assignments = list_pending_assignments(other_staff_client)
 
-    stop_assignments(database, staff_client)
+    deactivate_user(admin_client, staff_client)
 
     assert admin_client.list_items("/schedules") == [other_schedule]
     assert list_pending_assignments(admin_client) == other_assignments
@@ -129,7 +115,7 @@ def test_timezone_change_does_not_recreate_a_cancelled_assignment(admin_client, 
 
 
 def test_timezone_change_cancels_a_window_that_would_have_ended(admin_client, staff_client, route):
-    assignment = create_assignment(admin_client, staff_client, route, hour_offset=1)
+    assignment = assign_route(admin_client, staff_client, route, get_future_time(hours=1))
 
     set_timezone(admin_client, "Asia/Tokyo")
 

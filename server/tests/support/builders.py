@@ -21,6 +21,10 @@ def get_past_time(**duration):
     return datetime.now(UTC) - timedelta(**duration)
 
 
+def get_future_time(**duration):
+    return datetime.now(UTC) + timedelta(**duration)
+
+
 def offset_time(at, **duration):
     return at + timedelta(**duration)
 

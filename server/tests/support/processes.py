@@ -9,7 +9,8 @@ from pathlib import Path
 
 from tests.support.environment import build_environment, wait_until
 
-BEATLINE_COMMAND = Path(sys.executable).with_name("beatline")
+# Poetry can write a relative interpreter path into the script, which fails in other directories.
+BEATLINE_COMMAND = (sys.executable, Path(sys.executable).with_name("beatline"))
 
 
 def find_free_port():
@@ -26,7 +27,7 @@ def is_port_open(port):
 def run_server_process(settings, worker_count=1, log_file=subprocess.DEVNULL):
     """Run `beatline serve`, and yield its base URL and its process."""
     port = find_free_port()
-    command = [BEATLINE_COMMAND, "serve", "--port", str(port), "--workers", str(worker_count)]
+    command = [*BEATLINE_COMMAND, "serve", "--port", str(port), "--workers", str(worker_count)]
     environment = os.environ | build_environment(settings)
     with subprocess.Popen(command, env=environment, stderr=log_file) as process:
         try:

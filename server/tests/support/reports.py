@@ -4,15 +4,8 @@ import csv
 from datetime import UTC, date, datetime, time, timedelta
 from io import StringIO
 
-from tests.support.builders import build_assignment, generate_id, offset_time
-from tests.support.captures import (
-    post_check_in,
-    post_check_out,
-    post_patrol_end,
-    post_patrol_start,
-    post_visit,
-)
-from tests.support.clients import read_json
+from tests.support.builders import generate_id
+from tests.support.incidents import build_incident
 
 REPORT_DATE = date(2025, 6, 2)
 
@@ -41,28 +34,8 @@ def read_csv_rows(content):
     return list(csv.DictReader(StringIO(content.decode("utf-8-sig"), newline="")))
 
 
-def record_shift(client, check_in_at, check_out_at=None, **overrides):
-    shift = read_json(post_check_in(client, check_in_at, **overrides), 201)
-    if check_out_at:
-        read_json(post_check_out(client, check_out_at), 201)
-    return shift
-
-
-def assign_route(admin_client, staff_client, route, starts_at):
-    body = build_assignment(route, staff_client.user_id, starts_at)
-    return admin_client.create_record("/assignments", body)
-
-
-def record_patrol(client, assignment, visited_checkpoints=(), duration=timedelta(minutes=30)):
-    """Start as the window opens and visit one checkpoint a minute. No `duration` abandons it."""
-    started_at = datetime.fromisoformat(assignment["startsAt"])
-    patrol = read_json(post_patrol_start(client, started_at, assignmentId=assignment["id"]), 201)
-    for minutes, checkpoint in enumerate(visited_checkpoints, start=1):
-        visited_at = offset_time(started_at, minutes=minutes)
-        read_json(post_visit(client, patrol, checkpoint, visited_at), 201)
-    if duration:
-        read_json(post_patrol_end(client, patrol, started_at + duration))
-    return patrol
+def report_incident(client, **overrides):
+    return client.create_record("/incidents", build_incident(createdAt=build_time(9)) | overrides)
 
 
 def post_adjustment(admin_client, shift_id, check_in_at, check_out_at, **overrides):
