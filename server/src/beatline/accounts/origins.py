@@ -10,7 +10,7 @@ from beatline.core.errors import ApiError
 
 
 def is_cross_origin(headers: Headers) -> bool:
-    # The browser's own verdict, which no proxy changes. "none" is an address typed by the user.
+    # Set by the browser, and no proxy changes it. "none" is an address typed by the user.
     if fetch_site := headers.get("Sec-Fetch-Site"):
         return fetch_site not in ("same-origin", "none")
     # Browsers send only Origin on a WebSocket or over plain HTTP. Other clients send neither.

@@ -56,13 +56,13 @@ def build_collation_key(text: str) -> ColumnElement[str]:
     return func.hex(func.replace(text_weights, space_weight, ""), type_=String)
 
 
-def select_recent_failures(failure_times: Sequence[datetime], now: datetime) -> list[datetime]:
+def filter_recent_failures(failure_times: Sequence[datetime], now: datetime) -> list[datetime]:
     return [at for at in failure_times if at + FAILURE_WINDOW > now]
 
 
 def require_remaining_attempt(throttle: LoginThrottle | None) -> None:
     now = get_current_time()
-    failure_times = select_recent_failures(throttle.failure_times, now) if throttle else []
+    failure_times = filter_recent_failures(throttle.failure_times, now) if throttle else []
     if len(failure_times) >= MAX_FAILURE_COUNT:
         retry_delay = failure_times[0] + FAILURE_WINDOW - now
         raise TooManyAttemptsError(math.ceil(retry_delay.total_seconds()))
@@ -78,7 +78,7 @@ def record_failure(session: Session, key: bytes) -> None:
     )
     throttle = session.get_one(LoginThrottle, key)
     require_remaining_attempt(throttle)
-    throttle.failure_times = [*select_recent_failures(throttle.failure_times, now), now]
+    throttle.failure_times = [*filter_recent_failures(throttle.failure_times, now), now]
     throttle.expires_at = now + FAILURE_WINDOW
 
 

@@ -7,7 +7,8 @@ from beatline.accounts.dependencies import AdminCaller
 from beatline.checkpoints import qr_sheet, service
 from beatline.checkpoints.models import Checkpoint
 from beatline.checkpoints.schemas import CheckpointCreate, CheckpointResponse, CheckpointUpdate
-from beatline.core.downloads import MEDIA_TYPES, build_download_response, limit_concurrent_exports
+from beatline.core.concurrency_limits import limit_concurrent_exports
+from beatline.core.downloads import MEDIA_TYPES, build_download_response
 from beatline.core.pagination import Page, PageQuery
 from beatline.core.records import create_record_once, get_record
 

@@ -1,12 +1,9 @@
 """Responses that a browser saves as a file."""
 
 import re
-from collections.abc import AsyncIterator
 from typing import Literal
 from urllib.parse import quote
 
-from anyio import Semaphore
-from anyio.lowlevel import RunVar
 from fastapi import Response
 
 FileFormat = Literal["csv", "pdf", "xlsx"]
@@ -17,26 +14,6 @@ MEDIA_TYPES: dict[FileFormat, str] = {
     "xlsx": "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
 }
 MAX_FILE_STEM_LENGTH = 100
-MAX_CONCURRENT_EXPORTS = 2
-
-export_semaphore = RunVar[Semaphore]("export_semaphore")
-
-
-def get_semaphore(variable: RunVar[Semaphore], initial_value: int) -> Semaphore:
-    """Return the semaphore that `variable` holds for the running event loop."""
-    semaphore = variable.get(None) or Semaphore(initial_value)
-    variable.set(semaphore)
-    return semaphore
-
-
-def get_export_semaphore() -> Semaphore:
-    return get_semaphore(export_semaphore, MAX_CONCURRENT_EXPORTS)
-
-
-async def limit_concurrent_exports() -> AsyncIterator[None]:
-    """Dependency that makes further exports wait without holding a thread or a connection."""
-    async with get_export_semaphore():
-        yield
 
 
 def build_download_response(content: bytes, file_stem: str, file_format: FileFormat) -> Response:

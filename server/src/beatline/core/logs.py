@@ -42,6 +42,7 @@ LOGGING_CONFIG = {
     "disable_existing_loggers": False,
     "formatters": {"redacting": {"class": f"{__name__}.RedactingFormatter", "format": LOG_FORMAT}},
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    # At INFO, Celery logs three lines for each run of each task.
     "loggers": {"celery": {"level": "WARNING"}, "kombu": {"level": "WARNING"}},
     "root": {"handlers": ["stderr"], "level": "INFO"},
 }

@@ -5,8 +5,9 @@ from beatline.accounts.models import Company, UserStatus
 from beatline.core.clock import get_current_time
 from beatline.core.database import CompanySession
 from beatline.incidents.models import Incident
+from beatline.mail.content import EmailContent, format_instant
 from beatline.mail.models import PendingEmail
-from beatline.mail.rules import EmailContent, compute_next_sos_reminder, format_instant
+from beatline.mail.rules import compute_next_sos_reminder
 
 
 def format_position(incident: Incident) -> str:

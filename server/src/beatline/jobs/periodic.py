@@ -1,4 +1,4 @@
-"""What a periodic task is, apart from Celery."""
+"""The definition of a periodic task. It does not depend on Celery."""
 
 import logging
 from collections.abc import Callable

@@ -27,8 +27,6 @@ REDIS_TIMEOUT_S = 10
 @setup_logging.connect
 def configure_logging(**_: object) -> None:
     logging.config.dictConfig(LOGGING_CONFIG)
-    # At INFO, Celery logs three lines for each run of each task.
-    logging.getLogger("celery").setLevel(logging.WARNING)
 
 
 def register_task(app: Celery, task: PeriodicTask, database: Database, settings: Settings) -> None:

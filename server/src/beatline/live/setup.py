@@ -1,4 +1,4 @@
-"""How far a company has come in setting itself up."""
+"""Which steps of the set-up checklist a company has completed."""
 
 from sqlalchemy import select
 

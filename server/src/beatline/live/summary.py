@@ -1,4 +1,4 @@
-"""The live map's counts that the list of staff on duty does not give."""
+"""The live map's counts of missed assignments and open alerts."""
 
 from uuid import UUID
 from zoneinfo import ZoneInfo

@@ -12,9 +12,10 @@ from beatline.core.clock import get_current_time
 from beatline.core.database import CompanySession, Database
 from beatline.core.models import CURRENT_TIME
 from beatline.core.settings import Settings
+from beatline.mail.content import EmailContent
 from beatline.mail.models import EmailKind, PendingEmail
 from beatline.mail.queue import IS_EMAIL_RECIPIENT
-from beatline.mail.rules import RETRY_PERIOD, EmailContent, compute_retry_delay
+from beatline.mail.rules import RETRY_PERIOD, compute_retry_delay
 from beatline.mail.smtp import send_email
 
 logger = logging.getLogger(__name__)

@@ -4,7 +4,7 @@ from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from pydantic import NameEmail
 
 from beatline.core.settings import Settings
-from beatline.mail.rules import EmailContent, encode_subject, format_body
+from beatline.mail.content import EmailContent, encode_subject, format_body
 
 DEFAULT_PORTS = {"starttls": 587, "tls": 465, "none": 25}
 SMTP_TIMEOUT_S = 15

@@ -51,7 +51,7 @@ def build_optional_position(lat: float | None, lng: float | None) -> Position | 
 
 
 class Patrol(UserRecord):
-    """One walk. The positions and selfies are null once the user is deleted."""
+    """The positions and selfies are null once the user is deleted."""
 
     __tablename__ = "patrols"
     __table_args__ = (

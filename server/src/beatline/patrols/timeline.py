@@ -1,4 +1,4 @@
-"""Keeps each patrol's derived columns in step with its points, its visits and its shift."""
+"""Keeps each patrol's derived columns consistent with its points, its visits and its shift."""
 
 from collections.abc import Sequence
 

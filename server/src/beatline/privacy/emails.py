@@ -2,8 +2,8 @@
 
 from beatline.accounts.models import Company
 from beatline.core.database import CompanySession
+from beatline.mail.content import EmailContent, format_instant
 from beatline.mail.models import PendingEmail
-from beatline.mail.rules import EmailContent, format_instant
 from beatline.privacy.models import AccountRequest, AccountRequestStatus, AccountRequestType
 
 REQUEST_LABELS = {

@@ -1,13 +1,11 @@
 """Returns a computed report in the requested format."""
 
-from collections.abc import AsyncIterator, Callable
+from collections.abc import Callable
 
-from anyio import Semaphore
-from anyio.lowlevel import RunVar
-from fastapi import Request, Response
+from fastapi import Response
 from pydantic_core import to_json
 
-from beatline.core.downloads import build_download_response, get_export_semaphore, get_semaphore
+from beatline.core.downloads import build_download_response
 from beatline.reports.efficiency.schemas import EfficiencyReport
 from beatline.reports.incidents.schemas import IncidentReport
 from beatline.reports.rendering.csv_file import CsvTable, render_csv
@@ -22,20 +20,6 @@ from beatline.reports.site_activity.schemas import SiteActivityReport
 from beatline.reports.timesheets.schemas import TimesheetReport
 
 Report = EfficiencyReport | IncidentReport | SiteActivityReport | TimesheetReport
-
-MAX_CONCURRENT_REPORTS = 2
-
-report_semaphore = RunVar[Semaphore]("report_semaphore")
-
-
-async def limit_concurrent_reports(request: Request) -> AsyncIterator[None]:
-    """Leave threads and connections for captures. PDFs queue apart, so no screen waits for one."""
-    if request.query_params.get("format") == "pdf":
-        semaphore = get_export_semaphore()
-    else:
-        semaphore = get_semaphore(report_semaphore, MAX_CONCURRENT_REPORTS)
-    async with semaphore:
-        yield
 
 
 def build_report_response(

@@ -6,8 +6,9 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query, Response
 
 from beatline.accounts.dependencies import AdminCaller
+from beatline.core.concurrency_limits import limit_concurrent_exports, limit_concurrent_reports
 from beatline.core.dependencies import AppSettings
-from beatline.core.downloads import build_download_response, limit_concurrent_exports
+from beatline.core.downloads import build_download_response
 from beatline.core.records import get_record
 from beatline.incidents.models import Incident
 from beatline.reports.efficiency import export as efficiency_export
@@ -18,7 +19,7 @@ from beatline.reports.incidents.detail import build_incident_sections, read_phot
 from beatline.reports.incidents.schemas import IncidentReport
 from beatline.reports.incidents.service import compute_incident_report
 from beatline.reports.rendering.document import render_document
-from beatline.reports.responses import build_report_response, limit_concurrent_reports
+from beatline.reports.responses import build_report_response
 from beatline.reports.scope import ReportQuery, begin_report_transaction, resolve_scope
 from beatline.reports.site_activity import export as site_activity_export
 from beatline.reports.site_activity.schemas import SiteActivityQuery, SiteActivityReport

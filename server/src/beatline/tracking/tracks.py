@@ -1,4 +1,4 @@
-"""Keeps a shift's zone state and live position in step with its location points."""
+"""Keeps a shift's zone state and live position consistent with its location points."""
 
 from collections.abc import Sequence
 from datetime import datetime

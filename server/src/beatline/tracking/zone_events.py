@@ -1,4 +1,4 @@
-"""Stores derived zone events and keeps their alerts in step."""
+"""Stores derived zone events and raises or withdraws their alerts."""
 
 from collections.abc import Sequence
 

@@ -41,6 +41,6 @@ class EfficiencyReport(Schema):
     rows: list[EfficiencyRow]
     totals: EfficiencyFigures
     previous_totals: EfficiencyFigures | None
-    """For the same number of days before `from`. Null if they had no patrol or missed round."""
+    """For the same number of days before `from`. Null without a patrol or missed assignment."""
     days: list[DailyPatrolCounts]
     most_missed_checkpoints: list[MissedCheckpoint]

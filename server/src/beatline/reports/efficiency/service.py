@@ -80,7 +80,7 @@ def build_rows(
     for missed in missed_sums:
         missed_counts[missed.user_id] += missed.missed_count
     incident_counts = count_incidents(session, scope)
-    active_user_ids = {*patrols_by_user, *missed_counts, *incident_counts}
+    listed_user_ids = {*patrols_by_user, *missed_counts, *incident_counts}
 
     return [
         EfficiencyRow(
@@ -93,7 +93,7 @@ def build_rows(
             ).model_dump(),
         )
         for user_id, employee in load_employees(session).items()
-        if user_id in active_user_ids
+        if user_id in listed_user_ids
     ]
 
 

@@ -49,7 +49,7 @@ CSV_HEADER = (
     "Checkpoint",
     "Visited",
 )
-ROUND_COLUMNS = (
+ASSIGNMENT_COLUMNS = (
     Column("Due", 2.3),
     Column("Route and guard", 3.8),
     Column("Result", 3),
@@ -87,7 +87,7 @@ def describe_result(row: SiteActivityRow) -> tuple[str, Tone]:
 
 
 def build_csv_rows(report: SiteActivityReport) -> Iterator[list[CsvValue]]:
-    """Yield one row for each checkpoint of a patrol, and one for a round without checkpoints."""
+    """Yield one row for each checkpoint of a patrol, or a single row if there is none."""
     for row in report.rows:
         assignment, patrol = row.assignment, row.patrol
         values: list[CsvValue] = [
@@ -123,7 +123,7 @@ def build_checkpoint_times(patrol: ActivityPatrol, timezone: ZoneInfo) -> list[L
     return items
 
 
-def build_round_row(row: SiteActivityRow, timezone: ZoneInfo) -> TableRow:
+def build_assignment_row(row: SiteActivityRow, timezone: ZoneInfo) -> TableRow:
     assignment, patrol = row.assignment, row.patrol
     window = ""
     if assignment:
@@ -169,10 +169,10 @@ def build_figure_cards(report: SiteActivityReport) -> FigureCards:
 def build_pdf_sections(report: SiteActivityReport, timezone: ZoneInfo) -> list[Section]:
     if not (report.rows or report.shifts or report.incidents):
         return [Notice("No rounds, shifts or incidents at this site in this period.")]
-    round_table = Table(
+    assignment_table = Table(
         "Rounds",
-        ROUND_COLUMNS,
-        [build_round_row(row, timezone) for row in report.rows],
+        ASSIGNMENT_COLUMNS,
+        [build_assignment_row(row, timezone) for row in report.rows],
         empty_text="No rounds were due in this period.",
         has_long_rows=any(
             len(row.patrol.checkpoints) > LONG_ROW_CHECKPOINT_COUNT
@@ -191,6 +191,6 @@ def build_pdf_sections(report: SiteActivityReport, timezone: ZoneInfo) -> list[S
         build_figure_cards(report),
         build_incident_table(report.incidents, timezone),
         shift_table,
-        round_table,
+        assignment_table,
         Footnote(DEFINITIONS),
     ]

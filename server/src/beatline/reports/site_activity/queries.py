@@ -28,7 +28,7 @@ IS_ASSIGNMENT_PATROL = Patrol.assignment_id == Assignment.id
 
 
 def build_due_conditions(scope: ReportScope) -> list[ColumnElement[bool]]:
-    """Requires an outer join to Patrol. A walked assignment is listed even if it was cancelled."""
+    """Requires an outer join to Patrol. A cancelled assignment is listed if it has a patrol."""
     is_due = Assignment.cancelled_at.is_(None) & (Assignment.starts_at <= CURRENT_TIME)
     return [*build_assignment_conditions(scope), or_(Patrol.id.is_not(None), is_due)]
 

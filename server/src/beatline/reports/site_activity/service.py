@@ -17,7 +17,7 @@ from beatline.reports.timesheets.schemas import TimesheetRow, TimesheetStatus
 from beatline.reports.timesheets.service import compute_timesheet_rows, sum_timesheet_rows
 from beatline.schedules.models import AssignmentStatus
 
-# Such a shift is void, or another row already shows its time.
+# Such a shift counts no hours, or another row already shows its time.
 OMITTED_SHIFT_STATUSES = (TimesheetStatus.EXCLUDED, TimesheetStatus.OVERLAPPING)
 
 

@@ -36,7 +36,7 @@ ATTENTION_STATUSES = {
     TimesheetStatus.OVERLAPPING,
     TimesheetStatus.OVERLONG,
 }
-# These put the times or the guard's presence in doubt.
+# These put the times or the user's presence in doubt.
 ATTENTION_FLAGS = {
     EvidenceFlag.CLOCK_SKEW,
     EvidenceFlag.MOCK_LOCATION,
