@@ -1,3 +1,5 @@
+from datetime import UTC, datetime
+
 import pytest
 
 from tests.support.builders import get_past_time, offset_time, parse_time
@@ -67,3 +69,16 @@ def test_shifts_can_be_filtered_by_date(admin_client, staff_client, shift, check
     listed_shifts = admin_client.list_items("/shifts", **{"from": date, "to": date})
 
     assert [item["id"] for item in listed_shifts] == [shift["id"]]
+
+
+@pytest.mark.parametrize(("snapshot_age_hours", "expected_hours"), [(1, 16), (0, 8)])
+def test_shift_takes_the_maximum_length_that_the_phone_held(
+    admin_client, staff_client, site, snapshot_age_hours, expected_hours
+):
+    admin_client.patch("/company", json={"maxShiftHours": 8})
+    at = datetime.now(UTC)
+
+    post_check_in(staff_client, at, snapshotAt=get_past_time(hours=snapshot_age_hours))
+
+    [stored_shift] = staff_client.list_items("/shifts")
+    assert parse_time(stored_shift["autoEndAt"]) == offset_time(at, hours=expected_hours)

@@ -1,10 +1,11 @@
 """Company onboarding and settings."""
 
+from datetime import datetime
 from uuid import uuid4
 
 from sqlalchemy import select
 
-from beatline.accounts.models import Company, Role
+from beatline.accounts.models import Company, PastShiftLimit, Role
 from beatline.accounts.passwords import generate_temporary_password
 from beatline.accounts.schemas import (
     CompanyCreate,
@@ -51,6 +52,8 @@ def create_company(database: Database, body: CompanyCreate) -> str:
 def update_company(session: CompanySession, update: CompanyUpdate) -> Company:
     company = lock_company(session)
     fields = merge_update(CompanyFields, company, update)
+    if fields.max_shift_hours != company.max_shift_hours:
+        session.add(PastShiftLimit(max_shift_hours=company.max_shift_hours))
     company.name = fields.name
     company.timezone = fields.timezone
     company.max_shift_hours = fields.max_shift_hours
@@ -59,6 +62,17 @@ def update_company(session: CompanySession, update: CompanyUpdate) -> Company:
     company.tile_url = fields.tile_url or None
     log_change(session, AuditAction.UPDATED, "company", company.id, company.name)
     return company
+
+
+def load_max_shift_hours(session: CompanySession, company: Company, at: datetime) -> int:
+    """Return the maximum shift length that was in force at `at`."""
+    past_max_shift_hours = session.scalar(
+        select(PastShiftLimit.max_shift_hours)
+        .where(PastShiftLimit.valid_until > at)
+        .order_by(PastShiftLimit.valid_until)
+        .limit(1)
+    )
+    return past_max_shift_hours or company.max_shift_hours
 
 
 def build_company_response(company: Company, settings: Settings) -> CompanyResponse:

@@ -41,6 +41,16 @@ class Company(Base):
         return ZoneInfo(self.timezone)
 
 
+class PastShiftLimit(Record):
+    """An earlier value of `Company.max_shift_hours`, which an offline phone may still hold."""
+
+    __tablename__ = "past_shift_limits"
+    __table_args__ = (Index(None, "company_id", "valid_until"),)
+
+    max_shift_hours: Mapped[int]
+    valid_until: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
 class User(Record):
     __tablename__ = "users"
     __table_args__ = (

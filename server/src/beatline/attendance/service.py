@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from beatline.accounts.capture_context import CaptureContext
+from beatline.accounts.companies import load_max_shift_hours
 from beatline.attendance.models import Attendance, Shift
 from beatline.attendance.schemas import AttendanceCreate
 from beatline.core.clock import MAX_INSTANT
@@ -54,9 +55,12 @@ def find_next_check_in_time(session: CompanySession, user_id: UUID, at: datetime
     return session.scalar(statement) or MAX_INSTANT
 
 
-def compute_auto_end(context: CaptureContext, check_in_at: datetime) -> datetime:
+def compute_auto_end(
+    context: CaptureContext, check_in_at: datetime, configuration_at: datetime
+) -> datetime:
+    max_shift_hours = load_max_shift_hours(context.session, context.company, configuration_at)
     return min(
-        check_in_at + timedelta(hours=context.company.max_shift_hours),
+        check_in_at + timedelta(hours=max_shift_hours),
         find_next_check_in_time(context.session, context.user_id, check_in_at),
         context.deactivated_at or MAX_INSTANT,
     )
@@ -113,7 +117,7 @@ def create_check_in(context: CaptureContext, body: AttendanceCreate) -> Attendan
         user_id=context.user_id,
         site_id=site.zone_id,
         check_in_at=body.at,
-        auto_end_at=compute_auto_end(context, body.at),
+        auto_end_at=compute_auto_end(context, body.at, configuration_at),
         synced_at=context.received_at,
     )
     context.session.add(shift)
