@@ -2,18 +2,27 @@
 
 import os
 import subprocess
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 from uuid import uuid4
 
+import pytest
 from redis import Redis
 from sqlalchemy import select
 
+from beatline.core.database import Database
 from beatline.jobs.periodic import run_for_each_company
 from beatline.mail.models import PendingEmail
 from beatline.media.storage import get_media_path
+from beatline.migrations.runner import upgrade_database
 from beatline.privacy.deletion import delete_user_data
 from tests.support.builders import build_jpeg, get_past_time
-from tests.support.environment import build_environment, wait_until
+from tests.support.environment import (
+    build_environment,
+    build_settings,
+    create_temporary_database,
+    run_server,
+    wait_until,
+)
 from tests.support.incidents import build_sos
 from tests.support.privacy import deactivate_user
 from tests.support.processes import BEATLINE_COMMAND
@@ -21,6 +30,26 @@ from tests.support.shifts import assign_route
 from tests.support.tcp_proxy import TcpProxy
 
 WORKER_TIMEOUT_S = 60
+
+
+@pytest.fixture(scope="module")
+def settings(tmp_path_factory):
+    """A database of its own, because a worker scans every company that earlier tests created."""
+    with create_temporary_database() as database_url:
+        upgrade_database(database_url)
+        yield build_settings(database_url, tmp_path_factory.mktemp("media"))
+
+
+@pytest.fixture(scope="module")
+def database(settings):
+    with closing(Database(settings)) as database:
+        yield database
+
+
+@pytest.fixture(scope="module")
+def server_url(settings):
+    with run_server(settings) as base_url:
+        yield base_url
 
 
 @contextmanager

@@ -92,6 +92,23 @@ def upgrade() -> None:
         mysql_engine="InnoDB",
     )
     op.create_table(
+        "past_shift_limits",
+        sa.Column("id", sa.BINARY(length=16), nullable=False),
+        sa.Column("company_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("max_shift_hours", sa.Integer(), nullable=False),
+        sa.Column("valid_until", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        mysql_engine="InnoDB",
+    )
+    op.create_index(
+        op.f("ix_past_shift_limits_company_id_valid_until"),
+        "past_shift_limits",
+        ["company_id", "valid_until"],
+        unique=False,
+    )
+    op.create_table(
         "pending_emails",
         sa.Column("id", sa.BINARY(length=16), nullable=False),
         sa.Column("company_id", sa.BINARY(length=16), nullable=False),
