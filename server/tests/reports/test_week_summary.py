@@ -1,13 +1,8 @@
 import pytest
 
 from tests.support.clients import read_json
-from tests.support.reports import (
-    assign_route,
-    build_time,
-    post_adjustment,
-    record_patrol,
-    record_shift,
-)
+from tests.support.reports import build_time, post_adjustment
+from tests.support.shifts import assign_route, record_patrol, record_shift
 
 
 @pytest.fixture(autouse=True)
