@@ -64,7 +64,7 @@ export class FakeApi {
   readonly adapter: AxiosAdapter = async config => {
     const request = this.parseRequest(config);
     this.requests.push(request);
-    let handleAbort = () => {};
+    let handleAbort = (): void => {};
     const cancellation = new Promise<null>(resolve => (handleAbort = () => resolve(null)));
     config.signal?.addEventListener?.('abort', handleAbort);
     const result = await Promise.race([this.applyFault(request), cancellation]);
