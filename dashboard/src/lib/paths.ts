@@ -17,6 +17,9 @@ export function getLiveStaffPath(userId: string): string {
   return `/?userId=${userId}`;
 }
 
+/** Dials the first number in `phoneNumber`, without a label before it or an extension after it. */
 export function getPhoneUrl(phoneNumber: string): string {
-  return `tel:${phoneNumber.replace(/\s/g, '')}`;
+  const [firstNumber = ''] =
+    /\+?\d+/.exec(phoneNumber.replace(/(?<=\+\d+\s*)\(0\)|[\s()./-]/g, '')) ?? [];
+  return `tel:${firstNumber}`;
 }

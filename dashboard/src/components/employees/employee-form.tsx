@@ -6,7 +6,7 @@ import * as yup from 'yup';
 
 import { FormFooter } from '@/components/ui/form-footer';
 import { SelectField, TextField } from '@/components/ui/form-inputs';
-import { buildTextSchema, phoneNumberSchema } from '@/lib/field-schemas';
+import { buildTextSchema } from '@/lib/field-schemas';
 import { setServerErrors } from '@/lib/forms';
 import { useCurrentUser } from '@/lib/session';
 
@@ -22,7 +22,7 @@ const employeeSchema = yup.object({
   employeeId: buildTextSchema(64).required('Enter an employee ID.'),
   jobTitle: buildTextSchema(200),
   department: buildTextSchema(200),
-  phoneWork: phoneNumberSchema,
+  phoneWork: buildTextSchema(40),
   email: buildTextSchema(254).email('Enter an address like name@example.com.'),
   role: yup.string<Role>().required(),
 });
