@@ -32,7 +32,9 @@ export function DisconnectedBadge(): ReactNode {
         tone={isServerUnreachable ? 'danger' : 'warning'}
         icon={WifiOff}
       >
-        {isServerUnreachable ? 'Offline' : 'Reconnecting'}
+        <span className="md:max-[56rem]:sr-only">
+          {isServerUnreachable ? 'Offline' : 'Reconnecting'}
+        </span>
       </Badge>
     </Tooltip>
   );

@@ -95,7 +95,7 @@ export function PatrolDetail({ patrol, onNewPosition }: PatrolDetailProps): Reac
       </div>
       <div className="relative min-h-0 space-y-5 overflow-y-auto bg-surface p-4 max-md:flex-1 max-md:border-t md:w-76 md:border-l xl:w-96">
         <PatrolSummary patrol={patrol} points={pointsQuery.data} />
-        {incidentsQuery.isError && (
+        {incidentsQuery.isLoadingError && (
           <Notice tone="danger">This patrol&apos;s incidents couldn&apos;t be loaded.</Notice>
         )}
         <PatrolTimeline patrol={patrol} incidents={incidentsQuery.data} onSeek={playback.seekTo} />

@@ -13,7 +13,7 @@ export function IncidentPdfButton({ incidentId }: { incidentId: string }): React
   );
   return (
     <Button variant="secondary" isLoading={pdfExport.isPending} onClick={() => pdfExport.mutate()}>
-      <FileText />
+      <FileText className="max-lg:hidden" />
       PDF
     </Button>
   );
