@@ -23,11 +23,11 @@
 }
 
 .map[data-dark='true'] :global(.leaflet-container) {
-  background: #212a1d;
+  background: #5f6976;
 }
 
 .map[data-dark='true'] .basePane > * {
-  filter: invert(0.92) hue-rotate(180deg);
+  filter: brightness(0.48);
 }
 
 .marker > div {

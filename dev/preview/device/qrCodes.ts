@@ -20,7 +20,9 @@ function findNearestCheckpoint({ checkpoints, position }: PanelState): PanelChec
 
 export function getQrCodeInView(state: PanelState): QrCode | null {
   if (state.qrSelection === 'text') {
-    return state.qrText === '' ? null : { content: state.qrText, label: state.qrText };
+    const content = state.qrText;
+    const label = state.checkpoints.find(({ qrToken }) => qrToken === content)?.name ?? content;
+    return content === '' ? null : { content, label };
   }
   const checkpoint =
     state.qrSelection === 'nearest'

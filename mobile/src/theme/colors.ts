@@ -78,23 +78,6 @@ export const darkColors: ThemeColors = {
   },
 };
 
-/** Drawn over a site plan, which is the same image in both themes. */
-export const mapColors = {
-  trail: '#2563EB',
-  halo: 'rgba(37, 99, 235, 0.16)',
-  route: '#64748B',
-  visited: '#059669',
-  missed: '#DC2626',
-  markerSurface: '#FFFFFF',
-  markerText: '#334155',
-  site: '#2563EB',
-  restricted: '#DC2626',
-  planScrim: 'rgba(11, 18, 32, 0.78)',
-  restrictedFill: 'rgba(220, 38, 38, 0.08)',
-  patrolArea: '#0D9488',
-  transparent: 'rgba(0, 0, 0, 0)',
-};
-
 /** Drawn over the camera preview in both themes. */
 export const cameraColors = {
   background: '#1E293B',

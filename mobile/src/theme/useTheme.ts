@@ -2,14 +2,20 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { darkColors, lightColors, type ThemeColors } from './colors';
+import { darkShapeColors, lightShapeColors, type ShapeColors } from './mapColors';
 
 export interface Theme {
   colors: ThemeColors;
+  shapeColors: ShapeColors;
   isDark: boolean;
 }
 
-export const LIGHT_THEME: Theme = { colors: lightColors, isDark: false };
-export const DARK_THEME: Theme = { colors: darkColors, isDark: true };
+export const LIGHT_THEME: Theme = {
+  colors: lightColors,
+  shapeColors: lightShapeColors,
+  isDark: false,
+};
+export const DARK_THEME: Theme = { colors: darkColors, shapeColors: darkShapeColors, isDark: true };
 
 export const ThemeContext = createContext(LIGHT_THEME);
 

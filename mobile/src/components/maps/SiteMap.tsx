@@ -48,25 +48,29 @@ export function SiteMap({
   ...mapProps
 }: SiteMapProps): ReactElement {
   const { MapView } = useServices().adapters.map;
-  const { isDark } = useTheme();
+  const { isDark, shapeColors } = useTheme();
   const { zones, sitePlans } = useSnapshot() ?? {};
   const imageOverlays = useSitePlanOverlays();
 
-  // iOS stacks shapes in the order of their creation, so a scrim must not wait for its image.
+  // iOS stacks shapes in the order of their creation, so a scrim exists from the first render,
+  // before its image has loaded and also in the light theme, where it is transparent.
   const scrimShapes = useMemo(
-    () => (isDark && sitePlans ? sitePlans.map(buildScrimShape) : []),
-    [isDark, sitePlans],
+    () => (sitePlans ?? []).map(sitePlan => buildScrimShape(sitePlan, shapeColors)),
+    [sitePlans, shapeColors],
   );
-  const zoneShapes = useMemo(() => (zones ?? []).map(buildZoneShape), [zones]);
+  const zoneShapes = useMemo(
+    () => (zones ?? []).map(zone => buildZoneShape(zone, shapeColors)),
+    [zones, shapeColors],
+  );
   const shapes = useMemo(
     () => [
       ...scrimShapes,
       ...zoneShapes,
-      ...buildRouteShapes(checkpoints),
+      ...buildRouteShapes(checkpoints, shapeColors),
       ...(extraShapes ?? []),
-      ...buildTrailShapes(trail ?? []),
+      ...buildTrailShapes(trail ?? [], shapeColors),
     ],
-    [scrimShapes, zoneShapes, checkpoints, extraShapes, trail],
+    [scrimShapes, zoneShapes, checkpoints, extraShapes, trail, shapeColors],
   );
 
   // In drawing order. A visited checkpoint is on top, so that its tick shows while the user is there.

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { mapColors, radii } from '../../theme';
+import { markerColors, radii } from '../../theme';
 import { Icon } from '../common';
 
 export type CheckpointState = 'pending' | 'next' | 'visited' | 'missed';
 
-const { markerSurface } = mapColors;
+const { surface } = markerColors;
 
 const CHECKPOINT_COLORS: Record<CheckpointState, { fill: string; border: string; text: string }> = {
-  pending: { fill: markerSurface, border: mapColors.route, text: mapColors.markerText },
-  next: { fill: mapColors.trail, border: markerSurface, text: markerSurface },
-  visited: { fill: mapColors.visited, border: markerSurface, text: markerSurface },
-  missed: { fill: markerSurface, border: mapColors.missed, text: mapColors.missed },
+  pending: { fill: surface, border: markerColors.pending, text: markerColors.text },
+  next: { fill: markerColors.primary, border: surface, text: surface },
+  visited: { fill: markerColors.visited, border: surface, text: surface },
+  missed: { fill: surface, border: markerColors.missed, text: markerColors.missed },
 };
 
 export function CheckpointMarker({
@@ -62,14 +62,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   number: { fontSize: 13, fontWeight: '700' },
-  incident: { backgroundColor: mapColors.missed, borderColor: markerSurface },
-  halo: { padding: 13, borderRadius: radii.pill, backgroundColor: mapColors.halo },
+  incident: { backgroundColor: markerColors.missed, borderColor: surface },
+  halo: { padding: 13, borderRadius: radii.pill, backgroundColor: markerColors.halo },
   dot: {
     width: 20,
     height: 20,
     borderWidth: 3,
-    borderColor: markerSurface,
+    borderColor: surface,
     borderRadius: radii.pill,
-    backgroundColor: mapColors.trail,
+    backgroundColor: markerColors.primary,
   },
 });

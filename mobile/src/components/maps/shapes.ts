@@ -1,8 +1,8 @@
-import type { SitePlanResponse, ZoneKind, ZoneResponse } from '@beatline/api-client';
+import type { SitePlanResponse, ZoneResponse } from '@beatline/api-client';
 
 import type { Position } from '../../device/location';
-import type { MapShape, MapShapeStyle } from '../../device/map';
-import { mapColors } from '../../theme';
+import type { MapShape } from '../../device/map';
+import type { ShapeColors } from '../../theme';
 import type { CheckpointState } from './markers';
 
 export interface MapCheckpoint extends Position {
@@ -13,29 +13,27 @@ export interface MapCheckpoint extends Position {
   state: CheckpointState;
 }
 
-const ZONE_STYLES: Record<ZoneKind, MapShapeStyle> = {
-  site: { strokeColor: mapColors.site, strokeWidth: 1.5, fillColor: mapColors.transparent },
-  restricted: {
-    strokeColor: mapColors.restricted,
-    strokeWidth: 1.5,
-    fillColor: mapColors.restrictedFill,
-  },
-  patrolArea: {
-    strokeColor: mapColors.patrolArea,
-    strokeWidth: 1,
-    fillColor: mapColors.transparent,
-  },
-};
+const TRANSPARENT = 'rgba(0, 0, 0, 0)';
 
-export function buildZoneShape({ id, kind, center, radiusM, polygon }: ZoneResponse): MapShape {
-  const style = ZONE_STYLES[kind];
+export function buildZoneShape(
+  { id, kind, center, radiusM, polygon }: ZoneResponse,
+  colors: ShapeColors,
+): MapShape {
+  const style = {
+    strokeColor: colors[kind],
+    strokeWidth: 1.5,
+    fillColor: kind === 'restricted' ? colors.restrictedFill : TRANSPARENT,
+  };
   return center && radiusM !== null
     ? { id, style, type: 'circle', center, radiusM }
     : { id, style, type: 'polygon', positions: polygon ?? [] };
 }
 
 /** Dims a site plan in the dark theme. The native maps can neither tint nor fade an image. */
-export function buildScrimShape({ id, north, south, east, west }: SitePlanResponse): MapShape {
+export function buildScrimShape(
+  { id, north, south, east, west }: SitePlanResponse,
+  colors: ShapeColors,
+): MapShape {
   return {
     id: `scrim-${id}`,
     type: 'polygon',
@@ -45,17 +43,17 @@ export function buildScrimShape({ id, north, south, east, west }: SitePlanRespon
       { lat: south, lng: east },
       { lat: south, lng: west },
     ],
-    style: { strokeColor: mapColors.transparent, strokeWidth: 0, fillColor: mapColors.planScrim },
+    style: { strokeColor: TRANSPARENT, strokeWidth: 0, fillColor: colors.planScrim },
   };
 }
 
 /** Returns the line through `checkpoints`, and the radius of the next one. */
-export function buildRouteShapes(checkpoints: MapCheckpoint[]): MapShape[] {
+export function buildRouteShapes(checkpoints: MapCheckpoint[], colors: ShapeColors): MapShape[] {
   const line: MapShape = {
     id: 'route',
     type: 'polyline',
     positions: checkpoints,
-    style: { strokeColor: mapColors.route, strokeWidth: 2.5, isDashed: true },
+    style: { strokeColor: colors.route, strokeWidth: 2.5, isDashed: true },
   };
   const circles = checkpoints
     .filter(checkpoint => checkpoint.state === 'next')
@@ -64,12 +62,12 @@ export function buildRouteShapes(checkpoints: MapCheckpoint[]): MapShape[] {
       type: 'circle',
       center: checkpoint,
       radiusM: checkpoint.radiusM,
-      style: { strokeColor: mapColors.trail, strokeWidth: 1, fillColor: mapColors.halo },
+      style: { strokeColor: colors.trail, strokeWidth: 1, fillColor: colors.radiusFill },
     }));
   return checkpoints.length > 1 ? [line, ...circles] : circles;
 }
 
-export function buildTrailShapes(positions: Position[]): MapShape[] {
-  const style = { strokeColor: mapColors.trail, strokeWidth: 4 };
+export function buildTrailShapes(positions: Position[], colors: ShapeColors): MapShape[] {
+  const style = { strokeColor: colors.trail, strokeWidth: 4 };
   return positions.length > 1 ? [{ id: 'trail', type: 'polyline', positions, style }] : [];
 }

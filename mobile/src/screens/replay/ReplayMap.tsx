@@ -8,7 +8,7 @@ import type { MapShape } from '../../device/map';
 import type { CheckpointResult } from '../../services/records/patrols';
 import { findFixIndex, interpolatePosition } from '../../services/replay/timeline';
 import type { TimedFix } from '../../services/rules/fixes';
-import { spacing } from '../../theme';
+import { spacing, useTheme, type ShapeColors } from '../../theme';
 
 /** The path is drawn in segments of this many steps, so that a frame redraws only the last one. */
 const SEGMENT_STEP_COUNT = 100;
@@ -22,12 +22,12 @@ interface ReplayMapProps {
   isPatrolActive: boolean;
 }
 
-function buildSegments(path: TimedFix[]): MapShape[] {
+function buildSegments(path: TimedFix[], colors: ShapeColors): MapShape[] {
   const segments: MapShape[] = [];
   for (let index = 0; index < path.length; index += SEGMENT_STEP_COUNT) {
     const positions = path.slice(index, index + SEGMENT_STEP_COUNT + 1);
     segments.push(
-      ...buildTrailShapes(positions).map(shape => ({ ...shape, id: `trail-${index}` })),
+      ...buildTrailShapes(positions, colors).map(shape => ({ ...shape, id: `trail-${index}` })),
     );
   }
   return segments;
@@ -43,7 +43,8 @@ export function ReplayMap({
     () => computeViewport([...path, ...checkpoints], MARGIN_M),
     [path, checkpoints],
   );
-  const segments = useMemo(() => buildSegments(path), [path]);
+  const { shapeColors } = useTheme();
+  const segments = useMemo(() => buildSegments(path, shapeColors), [path, shapeColors]);
   const fixIndex = findFixIndex(path, timeMs);
   const position = interpolatePosition(path, timeMs);
   const completedSegmentCount = Math.floor(Math.max(fixIndex, 0) / SEGMENT_STEP_COUNT);
