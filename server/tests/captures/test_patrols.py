@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.builders import build_fix, build_path, offset_time
+from tests.support.builders import build_fix, build_path, build_zone, offset_time
 from tests.support.captures import (
     post_check_in,
     post_check_out,
@@ -82,6 +82,17 @@ def test_patrol_keeps_the_route_it_started_with(admin_client, patrol, route, che
     detail = admin_client.get_json(f"/patrols/{patrol['id']}")
 
     assert [checkpoint["id"] for checkpoint in detail["checkpoints"]] == route["checkpointIds"]
+
+
+def test_late_upload_keeps_the_site_that_the_route_had(
+    admin_client, staff_client, shift, assignment, patrol_start_at
+):
+    other_site = admin_client.create_record("/zones", build_zone(radiusM=500))
+    admin_client.patch(f"/routes/{assignment['routeId']}", json={"siteId": other_site["id"]})
+
+    response = post_patrol_start(staff_client, patrol_start_at, assignmentId=assignment["id"])
+
+    assert read_json(response, 201)["siteId"] == assignment["siteId"]
 
 
 @pytest.mark.parametrize("batch_order", [(0, 1, 2), (2, 0, 1), (1, 1, 2, 0)])

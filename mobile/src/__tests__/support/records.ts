@@ -139,7 +139,6 @@ export function buildSnapshot(fields: Partial<Snapshot> = {}): Snapshot {
     expiredShift: null,
     activePatrol: null,
     assignedIssues: [],
-    recentSos: [],
     ...fields,
   };
 }

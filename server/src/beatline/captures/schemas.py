@@ -58,14 +58,6 @@ class SnapshotPatrol(PatrolSummary):
     valid_visits: list[SnapshotVisit]
 
 
-class SnapshotSos(Schema):
-    id: UUID
-    """The incident's id."""
-    created_at: datetime
-    synced_at: datetime
-    sos_acknowledged_at: datetime | None
-
-
 class Snapshot(Schema):
     snapshot_at: datetime
     user: UserResponse
@@ -86,5 +78,3 @@ class Snapshot(Schema):
     """
     assigned_issues: list[IncidentDetailResponse]
     """Newest first. A resolved or closed issue stays for 7 days."""
-    recent_sos: list[SnapshotSos]
-    """The caller's SOS incidents that were received in the last 24 h, newest first."""

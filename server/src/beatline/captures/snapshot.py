@@ -20,7 +20,7 @@ from beatline.captures.schemas import (
     SnapshotRoute,
     SnapshotSettings,
 )
-from beatline.captures.snapshot_incidents import load_assigned_issues, load_recent_sos
+from beatline.captures.snapshot_incidents import load_assigned_issues
 from beatline.checkpoints.service import build_checkpoint_fields, get_checkpoints
 from beatline.core.clock import get_current_time
 from beatline.core.database import CompanySession
@@ -142,5 +142,4 @@ def build_snapshot(session: CompanySession, caller: Caller) -> Snapshot:
         expired_shift=ShiftSummary.model_validate(expired_shift) if expired_shift else None,
         active_patrol=SnapshotPatrol.model_validate(patrol) if patrol else None,
         assigned_issues=load_assigned_issues(session, caller.user.id, now),
-        recent_sos=load_recent_sos(session, caller.user.id, now),
     )

@@ -1,4 +1,4 @@
-"""The snapshot's issues and SOS acknowledgements."""
+"""The snapshot's assigned issues."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -6,13 +6,11 @@ from uuid import UUID
 from sqlalchemy import or_, select
 from sqlalchemy.orm import selectinload
 
-from beatline.captures.schemas import SnapshotSos
 from beatline.core.database import CompanySession
 from beatline.incidents.models import Comment, Incident, IssueEvent
 from beatline.incidents.schemas import IncidentDetailResponse
 
 MAX_RESOLVED_ISSUE_AGE = timedelta(days=7)
-MAX_SOS_AGE = timedelta(hours=24)
 
 
 def load_assigned_issues(
@@ -34,14 +32,3 @@ def load_assigned_issues(
         )
     )
     return [IncidentDetailResponse.model_validate(issue) for issue in issues]
-
-
-def load_recent_sos(session: CompanySession, user_id: UUID, now: datetime) -> list[SnapshotSos]:
-    # Selected by receive time, because an SOS may have any device time.
-    rows = session.execute(
-        select(Incident.id, Incident.created_at, Incident.synced_at, Incident.sos_acknowledged_at)
-        .where(Incident.user_id == user_id, Incident.is_sos)
-        .where(Incident.synced_at >= now - MAX_SOS_AGE)
-        .order_by(Incident.synced_at.desc())
-    )
-    return [SnapshotSos.model_validate(row) for row in rows]

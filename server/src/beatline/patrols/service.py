@@ -50,7 +50,7 @@ def apply_assignment(
     revision = get_revision_at(assignment.route.revisions, configuration_at)
     patrol.assignment_id = assignment.id
     patrol.route_id = assignment.route_id
-    patrol.site_id = assignment.site_id
+    patrol.site_id = revision.site_id
     patrol.checkpoint_ids = [
         checkpoint.id
         for checkpoint in get_checkpoints(session, revision.checkpoint_ids)

@@ -14,12 +14,13 @@ class RouteRevision(Revision):
     __tablename__ = "route_revisions"
 
     route_id: Mapped[UUID] = mapped_column(ForeignKey("routes.id"))
+    site_id: Mapped[UUID] = mapped_column(ForeignKey("zones.id"))
     checkpoint_ids: Mapped[list[UUID]] = mapped_column(TypedJson(TypeAdapter(list[UUID])))
     expected_minutes: Mapped[int]
 
     @property
     def definition(self) -> tuple[object, ...]:
-        return (self.checkpoint_ids, self.expected_minutes)
+        return (self.site_id, self.checkpoint_ids, self.expected_minutes)
 
 
 class Route(Record):

@@ -38,6 +38,7 @@ def build_route_response(route: Route) -> RouteResponse:
 def build_revision(session: CompanySession, fields: RouteFields) -> RouteRevision:
     checkpoints = get_checkpoints(session, fields.checkpoint_ids)
     return RouteRevision(
+        site_id=fields.site_id,
         checkpoint_ids=[checkpoint.id for checkpoint in checkpoints],
         expected_minutes=fields.expected_minutes,
     )

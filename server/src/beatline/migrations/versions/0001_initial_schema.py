@@ -799,6 +799,7 @@ def upgrade() -> None:
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("company_id", sa.BINARY(length=16), nullable=False),
         sa.Column("route_id", sa.BINARY(length=16), nullable=False),
+        sa.Column("site_id", sa.BINARY(length=16), nullable=False),
         sa.Column("checkpoint_ids", mysql.MEDIUMTEXT(), nullable=False),
         sa.Column("expected_minutes", sa.Integer(), nullable=False),
         sa.Column("valid_from", mysql.DATETIME(fsp=6), nullable=False),
@@ -806,6 +807,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["route_id"], ["routes.id"], name=op.f("fk_route_revisions_route_id")
         ),
+        sa.ForeignKeyConstraint(["site_id"], ["zones.id"], name=op.f("fk_route_revisions_site_id")),
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
