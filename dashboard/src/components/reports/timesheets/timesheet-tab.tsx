@@ -66,7 +66,7 @@ export function TimesheetTab(): ReactNode {
         <div className="flex gap-2">
           <FlagFilter options={SHIFT_FLAG_OPTIONS} />
           <Button onClick={() => setIsAdding(true)}>
-            <Plus className="max-lg:hidden" />
+            <Plus />
             Add shift
           </Button>
         </div>
