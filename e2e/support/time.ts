@@ -39,3 +39,11 @@ export function formatLocalDate(instant: Date): string {
 export function formatLocalTime(instant: Date): string {
   return instant.toLocaleTimeString('en-GB', { timeZone: COMPANY_TIMEZONE, timeStyle: 'short' });
 }
+
+/** Returns the instant of `localTime`, which is `YYYY-MM-DDTHH:mm` in the company's time zone. */
+export function parseLocalTime(localTime: string): Date {
+  const utcInstant = new Date(`${localTime}Z`);
+  const shiftedMs = Date.parse(`${formatLocalDate(utcInstant)}T${formatLocalTime(utcInstant)}Z`);
+  const offsetMs = shiftedMs - utcInstant.getTime();
+  return new Date(utcInstant.getTime() - offsetMs);
+}

@@ -8,6 +8,7 @@ import {
   downloadFile,
   endPatrol,
   expect,
+  parseLocalTime,
   readCsvLines,
   readPdfText,
   reportIncident,
@@ -110,7 +111,7 @@ test('a correction gives hours to a shift without a check-out', async ({
   company,
   site,
 }) => {
-  await createAttendance(company.staff, 'in', { at: new Date('2025-06-02T18:30+01:00') });
+  await createAttendance(company.staff, 'in', { at: parseLocalTime('2025-06-02T18:30') });
   await page.goto(TIMESHEET_PATH);
   const row = page.getByRole('row', { name: site.zone.name });
 
@@ -139,8 +140,8 @@ test('an added shift is not counted again when the phone uploads it', async ({
   await dialog.getByRole('button', { name: 'Add shift' }).click();
   await expect(dialog).toBeHidden();
 
-  await createAttendance(company.staff, 'in', { at: new Date('2025-06-02T07:55+01:00') });
-  await createAttendance(company.staff, 'out', { at: new Date('2025-06-02T16:05+01:00') });
+  await createAttendance(company.staff, 'in', { at: parseLocalTime('2025-06-02T07:55') });
+  await createAttendance(company.staff, 'out', { at: parseLocalTime('2025-06-02T16:05') });
   await page.reload();
 
   await expect(page.getByText('Overlaps another shift')).toBeVisible();

@@ -5,6 +5,7 @@ import {
   addMinutesToNow,
   expect,
   formatLocalDate,
+  parseLocalTime,
   selectOption,
   submitWithLostResponse,
   test,
@@ -86,7 +87,7 @@ test.describe('after a lost response', () => {
 });
 
 test('a narrow week opens with today in view', async ({ adminPage }) => {
-  await adminPage.clock.setSystemTime('2025-06-07T12:00Z');
+  await adminPage.clock.setSystemTime(parseLocalTime('2025-06-07T12:00'));
   await adminPage.setViewportSize({ width: 768, height: 900 });
 
   await adminPage.goto('/admin/schedule/');
