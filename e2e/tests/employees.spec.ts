@@ -50,3 +50,14 @@ test('the import preview lists problems by row', async ({ adminPage }) => {
 
   await expect(adminPage.getByRole('row', { name: '3 Name is missing.' })).toBeVisible();
 });
+
+test('Escape keeps a form with typed text open', async ({ adminPage }) => {
+  const nameField = adminPage.getByRole('dialog').getByLabel('Name');
+  await adminPage.goto('/admin/employees/');
+  await adminPage.getByRole('button', { name: 'Add employee' }).click();
+  await nameField.fill('Ines Vale');
+
+  await nameField.press('Escape');
+
+  await expect(nameField).toHaveValue('Ines Vale');
+});

@@ -47,6 +47,18 @@ test('a typed boundary that crosses itself gets a message', async ({ adminPage }
   await expect(adminPage.getByText('The boundary crosses itself')).toBeVisible();
 });
 
+test('declining to leave keeps an unsaved zone', async ({ adminPage }) => {
+  await adminPage.goto('/admin/zones/');
+  await adminPage.getByRole('button', { name: 'Add zone' }).click();
+  await adminPage.getByLabel('Name').fill('Depot');
+  const dismissal = adminPage.waitForEvent('dialog').then(dialog => dialog.dismiss());
+
+  await adminPage.getByRole('link', { name: 'Employees' }).click();
+  await dismissal;
+
+  await expect(adminPage.getByLabel('Name')).toHaveValue('Depot');
+});
+
 test('an import stores the valid zones and explains the others', async ({ adminPage, company }) => {
   const content = `<kml>${buildPlacemark('Bow', CROSSED_RING)}${buildPlacemark('Yard', SQUARE)}</kml>`;
   await adminPage.goto('/admin/zones/');

@@ -40,6 +40,8 @@ export function Dialog({
 }: DialogProps): ReactNode {
   // Radix restores focus only to a Dialog.Trigger, and this dialog has none.
   const [opener] = useState(() => document.activeElement);
+  // Escape is easy to press twice when closing a menu, so it must not discard typed text.
+  const [hasTypedText, setHasTypedText] = useState(false);
   return (
     <RadixDialog.Root open onOpenChange={() => onClose()}>
       <RadixDialog.Portal>
@@ -48,6 +50,8 @@ export function Dialog({
             role={role}
             {...(!description && { 'aria-describedby': undefined })}
             onInteractOutside={closesOnOutsideClick ? undefined : event => event.preventDefault()}
+            onInput={() => setHasTypedText(true)}
+            onEscapeKeyDown={hasTypedText ? event => event.preventDefault() : undefined}
             onCloseAutoFocus={() => opener instanceof HTMLElement && opener.focus()}
             className={cn('floating-panel relative m-auto w-full min-w-0 p-6', SIZE_CLASSES[size])}
           >
