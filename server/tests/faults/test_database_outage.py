@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import make_url
 
 from tests.support.builders import build_path
 from tests.support.captures import post_points
@@ -15,7 +16,10 @@ def proxy(settings):
 
 @pytest.fixture
 def server_url(settings, proxy):
-    with run_server(settings.model_copy(update={"database_url": proxy.url})) as base_url:
+    # MySQL 8 offers TLS, which would hide the statements from `cut_trigger`.
+    url = make_url(proxy.url).update_query_dict({"ssl_disabled": "true"})
+    database_url = url.render_as_string(hide_password=False)
+    with run_server(settings.model_copy(update={"database_url": database_url})) as base_url:
         yield base_url
 
 

@@ -30,7 +30,7 @@ def read_session_id(connection: HTTPConnection, settings: Settings) -> UUID:
     if scheme.lower() != "bearer":
         require_same_origin(connection)
         token = connection.cookies.get(SESSION_COOKIE_NAME, "")
-    return decode_session_id(settings, token)
+    return decode_session_id(settings.secret_key, token)
 
 
 async def authenticate_caller(connection: HTTPConnection) -> Caller:

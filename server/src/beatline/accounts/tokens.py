@@ -1,8 +1,10 @@
 """Session tokens: a JWT that names a `LoginSession` row."""
 
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from beatline.core.errors import ApiError
 from beatline.core.settings import Settings
@@ -15,16 +17,18 @@ class UnauthenticatedError(ApiError):
         super().__init__(401, "unauthenticated", "The session token is missing, invalid or revoked")
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
 
 
 def encode_token(settings: Settings, session_id: UUID) -> str:
-    return jwt.encode({"sid": str(session_id)}, load_signing_key(settings), ALGORITHM)
+    return jwt.encode({"sid": str(session_id)}, load_signing_key(settings.secret_key), ALGORITHM)
 
 
-def decode_session_id(settings: Settings, token: str) -> UUID:
-    key = load_signing_key(settings)
+# A token has no expiry of its own, so the result never changes. Its session row is read each time.
+@lru_cache(maxsize=16_384)
+def decode_session_id(secret_key: SecretStr, token: str) -> UUID:
+    key = load_signing_key(secret_key)
     try:
         claims = jwt.decode(token, key, [ALGORITHM], options={"require": ["sid"]})
     except jwt.InvalidTokenError as error:

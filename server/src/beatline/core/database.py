@@ -28,7 +28,12 @@ def create_database_engine(database_url: str, query_timeout_s: int | None = None
         max_overflow=10,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"charset": "utf8mb4", "connect_timeout": 5, "read_timeout": query_timeout_s},
+        connect_args={
+            "charset": "utf8mb4",
+            "connect_timeout": 5,
+            "read_timeout": query_timeout_s,
+            "write_timeout": query_timeout_s,
+        },
     )
 
 
