@@ -47,3 +47,17 @@ test('an open dashboard returns to sign-in when its session is revoked', async (
 
   await expect(adminPage.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 });
+
+test('a signed-out visitor is sent to the sign-in page once', async ({ page }) => {
+  const navigationPaths: string[] = [];
+  page.on('request', request => {
+    if (request.isNavigationRequest()) {
+      navigationPaths.push(new URL(request.url()).pathname);
+    }
+  });
+
+  await page.goto('/admin/');
+  await page.getByLabel('Company code').waitFor();
+
+  expect(navigationPaths).toEqual(['/admin/', '/admin/sign-in/']);
+});

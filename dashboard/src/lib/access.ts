@@ -8,6 +8,7 @@ import { BASE_PATH, getSafeReturnPath } from './paths';
 
 const SIGN_IN_PATH = `${BASE_PATH}/sign-in/`;
 const CHANGE_PASSWORD_PATH = `${BASE_PATH}/change-password/`;
+const NAVIGATION_TIMEOUT_MS = 10_000;
 
 function getReturnPath(): string {
   const { pathname, search } = window.location;
@@ -17,7 +18,16 @@ function getReturnPath(): string {
   );
 }
 
+// Several requests fail at once when access ends, and each further navigation would abort the first.
+let isOpeningAuthPage = false;
+
 function openAuthPage(path: string, params: Record<string, string> = {}): void {
+  if (isOpeningAuthPage) {
+    return;
+  }
+  isOpeningAuthPage = true;
+  // An admin with unsaved input can decline to leave.
+  setTimeout(() => (isOpeningAuthPage = false), NAVIGATION_TIMEOUT_MS);
   window.location.replace(`${path}?${new URLSearchParams({ next: getReturnPath(), ...params })}`);
 }
 
