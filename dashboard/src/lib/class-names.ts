@@ -6,6 +6,6 @@ const mergeTailwindClasses = extendTailwindMerge({
 });
 
 /** Join class names. Of two conflicting Tailwind classes, the later one wins. */
-export function cn(...classNames: ClassValue[]): string {
+export function mergeClassNames(...classNames: ClassValue[]): string {
   return mergeTailwindClasses(clsx(classNames));
 }

@@ -5,7 +5,7 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 
 import { ComboboxTrigger } from '@/components/ui/combobox';
 import { Popover } from '@/components/ui/popover';
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { EmployeeSearch, type EmployeeSearchProps } from './employee-search';
 
@@ -47,7 +47,10 @@ export function EmployeePicker({
   }
 
   const trigger = (
-    <ComboboxTrigger className={cn(!value && !emptyLabel && 'text-muted', className)} {...props}>
+    <ComboboxTrigger
+      className={mergeClassNames(!value && !emptyLabel && 'text-muted', className)}
+      {...props}
+    >
       {value ? selectedName : (emptyLabel ?? 'Choose an employee')}
     </ComboboxTrigger>
   );

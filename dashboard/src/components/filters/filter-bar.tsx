@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 export const FILTER_CLASSES = 'w-auto max-w-56 font-medium';
 
@@ -9,7 +9,7 @@ export function FilterBar({ className, ...props }: ComponentProps<'div'>): React
     <div
       role="group"
       aria-label="Filters"
-      className={cn('flex flex-wrap items-center gap-2', className)}
+      className={mergeClassNames('flex flex-wrap items-center gap-2', className)}
       {...props}
     />
   );

@@ -2,7 +2,7 @@ import { Search } from 'lucide-react';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { Input } from '@/components/ui/input';
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 import { TYPING_DEBOUNCE_MS } from '@/lib/hooks/use-debounced-value';
 import { setUrlParams, useUrlParam } from '@/lib/hooks/use-url-params';
 
@@ -35,7 +35,7 @@ export function SearchFilter({
   }
 
   return (
-    <div className={cn('relative w-60', className)}>
+    <div className={mergeClassNames('relative w-60', className)}>
       <Search className="pointer-events-none absolute top-2.5 left-3 size-4 text-muted" />
       <Input
         type="search"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Select, type SelectProps } from '@/components/ui/select';
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 import { setUrlParams, useUrlParam } from '@/lib/hooks/use-url-params';
 
 import { FILTER_CLASSES } from './filter-bar';
@@ -21,7 +21,7 @@ export function SelectFilter({ param, label, className, ...props }: SelectFilter
       value={useUrlParam(param)}
       onChange={value => setUrlParams({ [param]: value })}
       onClear={() => setUrlParams({ [param]: undefined })}
-      className={cn(FILTER_CLASSES, className)}
+      className={mergeClassNames(FILTER_CLASSES, className)}
       {...props}
     />
   );

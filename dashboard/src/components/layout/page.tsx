@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { AlertMenu } from '@/components/alerts/alert-menu';
 import { DisconnectedBadge } from '@/components/live/connection-badges';
 import { Button } from '@/components/ui/button';
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { DocumentTitle } from './document-title';
 import { NavigationDrawer } from './navigation-drawer';
@@ -57,7 +57,7 @@ export function Page({
         <AlertMenu />
       </header>
       <div
-        className={cn(
+        className={mergeClassNames(
           'relative min-h-0 flex-1',
           isFullBleed ? 'flex' : 'space-y-4 overflow-y-auto p-4 md:px-6 md:pb-6',
           className,

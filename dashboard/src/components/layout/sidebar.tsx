@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { NextStepLink } from '@/components/setup/next-step-link';
 import { CountBadge } from '@/components/ui/badge';
 import { Tooltip } from '@/components/ui/tooltip';
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 import { useCompany } from '@/lib/session';
 
 import { Logo } from './logo';
@@ -32,7 +32,7 @@ function SidebarLink({ entry, count = 0, isCollapsed, onNavigate }: SidebarLinkP
       href={entry.href}
       onClick={onNavigate}
       aria-current={isCurrent ? 'page' : undefined}
-      className={cn(
+      className={mergeClassNames(
         'relative flex h-10 items-center gap-2.5 rounded-control px-3 font-medium transition-colors',
         isCurrent
           ? 'bg-primary-tint/70 text-primary-text'
@@ -59,9 +59,17 @@ export function Sidebar({ isCollapsed = false, onNavigate, footer }: SidebarProp
   return (
     <nav
       aria-label="Main"
-      className={cn('flex h-full flex-col border-r bg-surface', isCollapsed ? 'w-[67px]' : 'w-58')}
+      className={mergeClassNames(
+        'flex h-full flex-col border-r bg-surface',
+        isCollapsed ? 'w-[67px]' : 'w-58',
+      )}
     >
-      <div className={cn('flex h-17 shrink-0 items-center gap-2.5', isCollapsed ? 'px-4' : 'px-5')}>
+      <div
+        className={mergeClassNames(
+          'flex h-17 shrink-0 items-center gap-2.5',
+          isCollapsed ? 'px-4' : 'px-5',
+        )}
+      >
         <Logo size={34} />
         <div className={isCollapsed ? 'sr-only' : 'min-w-0'}>
           <p className="text-[17px] leading-6 font-semibold">Beatline</p>
@@ -70,7 +78,10 @@ export function Sidebar({ isCollapsed = false, onNavigate, footer }: SidebarProp
       </div>
       <div className="relative flex-1 space-y-3 overflow-y-auto px-3 pt-1">
         {NAVIGATION_GROUPS.map(group => (
-          <div key={group.label} className={cn(isCollapsed && 'not-first:border-t not-first:pt-3')}>
+          <div
+            key={group.label}
+            className={mergeClassNames(isCollapsed && 'not-first:border-t not-first:pt-3')}
+          >
             <p className={isCollapsed ? 'sr-only' : 'px-3 py-1.5 text-xs text-muted'}>
               {group.label}
             </p>

@@ -7,7 +7,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Dialog } from '@/components/ui/dialog';
 import { DropdownMenu, DropdownMenuItem } from '@/components/ui/dropdown-menu';
 import { signOut } from '@/lib/access';
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 import { useCurrentUser } from '@/lib/session';
 
 export function UserMenu({ isCollapsed }: { isCollapsed: boolean }): ReactNode {
@@ -23,7 +23,7 @@ export function UserMenu({ isCollapsed }: { isCollapsed: boolean }): ReactNode {
     <button
       type="button"
       aria-label={`Account of ${user.name}`}
-      className={cn(
+      className={mergeClassNames(
         'flex w-full items-center gap-2.5 rounded-control text-left hover:bg-subtle',
         isCollapsed ? 'p-1' : 'p-2',
       )}

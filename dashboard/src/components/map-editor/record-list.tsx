@@ -8,7 +8,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import type { Tone } from '@/components/ui/tones';
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 import { useUrlParam } from '@/lib/hooks/use-url-params';
 
 const PAGE_SIZE = 100;
@@ -44,7 +44,7 @@ function RecordRow({
         onClick={onClick}
         onPointerEnter={onHighlight}
         onFocus={onHighlight}
-        className={cn(
+        className={mergeClassNames(
           'flex w-full items-center gap-3 border-b px-4 py-2.5 text-left -outline-offset-2',
           isHighlighted ? 'bg-primary-tint/50' : 'hover:bg-subtle',
         )}

@@ -4,7 +4,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Marker, Tooltip } from 'react-leaflet';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { useToLatLng } from './projection';
 
@@ -81,7 +81,7 @@ export function PinMarker({
         <span
           role="img"
           aria-label={label}
-          className={cn(
+          className={mergeClassNames(
             'flex size-full items-center justify-center rounded-full border-2 border-white text-[10px] font-semibold text-white shadow-sm [&>svg]:size-3/5 [&>svg]:stroke-3',
             VARIANT_CLASSES[variant],
             isSelected && 'ring-7 ring-primary/30',

@@ -8,7 +8,7 @@ import { FormError, FormField } from '@/components/ui/form-field';
 import { TextField } from '@/components/ui/form-inputs';
 import { Input } from '@/components/ui/input';
 import { Notice } from '@/components/ui/notice';
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 import { useCompany } from '@/lib/session';
 
 import { EmailSection } from './email-section';
@@ -104,7 +104,7 @@ export function CompanySettingsForm(): ReactNode {
       </SettingsSection>
       <EmailSection />
       <Card
-        className={cn(
+        className={mergeClassNames(
           'grid gap-3 px-5 py-3',
           isDirty && 'sticky bottom-0 border-primary shadow-floating',
         )}

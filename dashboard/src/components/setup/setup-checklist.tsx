@@ -3,7 +3,7 @@ import Link from 'next/link';
 import type { ReactNode } from 'react';
 
 import { TONE_CLASSES } from '@/components/ui/tones';
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { type SetupStep, useSetupSteps } from './use-setup-steps';
 
@@ -14,7 +14,7 @@ function StepLink({ step, index }: { step: SetupStep; index: number }): ReactNod
       className="flex items-center gap-3 border-t px-5 py-3 -outline-offset-2 hover:bg-subtle"
     >
       <span
-        className={cn(
+        className={mergeClassNames(
           'grid size-8 shrink-0 place-items-center rounded-full font-semibold',
           TONE_CLASSES[step.isDone ? 'success' : 'info'],
         )}
@@ -45,7 +45,7 @@ export function SetupChecklist({ className, children }: SetupChecklistProps): Re
   return (
     <section
       aria-label="Set-up checklist"
-      className={cn('mx-auto my-6 max-w-md overflow-y-auto text-left', className)}
+      className={mergeClassNames('mx-auto my-6 max-w-md overflow-y-auto text-left', className)}
     >
       <div className="p-5">
         <h2 className="text-lg font-semibold">Get ready for the first patrol</h2>

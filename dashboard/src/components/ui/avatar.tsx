@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 import { getInitials } from '@/lib/format';
 
 import { type Tone, TONE_CLASSES } from './tones';
@@ -15,7 +15,7 @@ export function Avatar({ name, tone = 'info', className }: AvatarProps): ReactNo
   return (
     <span
       aria-hidden
-      className={cn(
+      className={mergeClassNames(
         'grid size-8.5 shrink-0 place-items-center rounded-full text-xs font-semibold',
         TONE_CLASSES[tone],
         className,
@@ -34,7 +34,7 @@ export function Person({
   className,
 }: AvatarProps & { detail?: ReactNode }): ReactNode {
   return (
-    <span className={cn('flex min-w-0 items-center gap-3 text-left', className)}>
+    <span className={mergeClassNames('flex min-w-0 items-center gap-3 text-left', className)}>
       <Avatar name={name} tone={tone} />
       <span className="min-w-0">
         <span className="block truncate font-medium" title={name}>

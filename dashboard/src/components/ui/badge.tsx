@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { type Tone, TONE_CLASSES } from './tones';
 
@@ -21,7 +21,7 @@ export function Badge({
 }: BadgeProps): ReactNode {
   return (
     <span
-      className={cn(
+      className={mergeClassNames(
         'inline-flex h-6 shrink-0 items-center gap-1 rounded-full px-2.5 text-xs font-semibold whitespace-nowrap',
         TONE_CLASSES[tone],
         className,
@@ -48,7 +48,7 @@ export function CountBadge({ count, tone, isOverlay }: CountBadgeProps): ReactNo
   return (
     <Badge
       tone={tone}
-      className={cn(
+      className={mergeClassNames(
         'min-w-6 justify-center px-2',
         isOverlay && 'absolute -top-1.5 -right-1.5 h-4.5 min-w-4.5 px-1 text-[11px]',
       )}

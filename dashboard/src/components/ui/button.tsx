@@ -3,7 +3,7 @@ import { LoaderCircle } from 'lucide-react';
 import { Slot } from 'radix-ui';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 const getButtonClasses = cva(
   'inline-flex shrink-0 items-center justify-center gap-2 rounded-control font-medium whitespace-nowrap transition-colors active:brightness-95 disabled:pointer-events-none disabled:opacity-55 [&_svg]:size-4 [&_svg]:shrink-0',
@@ -39,7 +39,7 @@ export function Button({
   children,
   ...props
 }: ButtonProps): ReactNode {
-  const classes = cn(
+  const classes = mergeClassNames(
     getButtonClasses({ variant, size }),
     isLoading && '[&>svg+svg]:hidden',
     className,

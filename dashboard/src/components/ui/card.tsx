@@ -1,11 +1,14 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 export function Card({ className, ...props }: ComponentProps<'div'>): ReactNode {
   return (
     <div
-      className={cn('min-w-0 rounded-card border bg-surface p-4 shadow-card', className)}
+      className={mergeClassNames(
+        'min-w-0 rounded-card border bg-surface p-4 shadow-card',
+        className,
+      )}
       {...props}
     />
   );
@@ -21,7 +24,10 @@ interface CardHeaderProps {
 export function CardHeader({ title, description, actions, className }: CardHeaderProps): ReactNode {
   return (
     <div
-      className={cn('mb-3 flex flex-wrap items-center justify-between gap-x-4 gap-y-2', className)}
+      className={mergeClassNames(
+        'mb-3 flex flex-wrap items-center justify-between gap-x-4 gap-y-2',
+        className,
+      )}
     >
       <div className="min-w-0">
         <h2 className="text-base font-semibold wrap-anywhere">{title}</h2>

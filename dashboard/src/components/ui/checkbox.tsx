@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 interface CheckboxProps extends Omit<ComponentProps<'input'>, 'type' | 'onChange'> {
   /** Without it, pass `aria-label`. */
@@ -16,7 +16,7 @@ export function Checkbox({
 }: CheckboxProps): ReactNode {
   return (
     <label
-      className={cn(
+      className={mergeClassNames(
         'flex min-h-6 cursor-pointer items-center gap-2.5 has-disabled:opacity-55',
         className,
       )}

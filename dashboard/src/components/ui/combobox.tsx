@@ -2,7 +2,7 @@ import { Command } from 'cmdk';
 import { ChevronDown, Search } from 'lucide-react';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { Button } from './button';
 import { CONTROL_CLASSES } from './input';
@@ -17,7 +17,7 @@ export function ComboboxTrigger({
     <Button
       variant="secondary"
       role="combobox"
-      className={cn(CONTROL_CLASSES, 'font-normal hover:bg-surface', className)}
+      className={mergeClassNames(CONTROL_CLASSES, 'font-normal hover:bg-surface', className)}
       {...props}
     >
       <span className="flex-1 truncate text-left">{children}</span>

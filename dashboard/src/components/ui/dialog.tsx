@@ -2,7 +2,7 @@ import { X } from 'lucide-react';
 import { Dialog as RadixDialog } from 'radix-ui';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { Button } from './button';
 
@@ -53,7 +53,10 @@ export function Dialog({
             onInput={() => setHasTypedText(true)}
             onEscapeKeyDown={hasTypedText ? event => event.preventDefault() : undefined}
             onCloseAutoFocus={() => opener instanceof HTMLElement && opener.focus()}
-            className={cn('floating-panel relative m-auto w-full min-w-0 p-6', SIZE_CLASSES[size])}
+            className={mergeClassNames(
+              'floating-panel relative m-auto w-full min-w-0 p-6',
+              SIZE_CLASSES[size],
+            )}
           >
             <div className="mb-5">
               <RadixDialog.Title className="pr-8 text-lg font-semibold wrap-anywhere">
@@ -84,5 +87,10 @@ export function Dialog({
 }
 
 export function DialogFooter({ className, ...props }: ComponentProps<'div'>): ReactNode {
-  return <div className={cn('flex flex-wrap justify-end gap-2 pt-2', className)} {...props} />;
+  return (
+    <div
+      className={mergeClassNames('flex flex-wrap justify-end gap-2 pt-2', className)}
+      {...props}
+    />
+  );
 }

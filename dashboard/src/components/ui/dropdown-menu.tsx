@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react';
 import { DropdownMenu as RadixMenu } from 'radix-ui';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 interface DropdownMenuProps {
   trigger: ReactNode;
@@ -40,7 +40,10 @@ export function DropdownMenuItem({
   ...props
 }: DropdownMenuItemProps): ReactNode {
   return (
-    <RadixMenu.Item className={cn('menu-item', isDestructive && 'text-danger-text')} {...props}>
+    <RadixMenu.Item
+      className={mergeClassNames('menu-item', isDestructive && 'text-danger-text')}
+      {...props}
+    >
       {Icon && <Icon />}
       {children}
     </RadixMenu.Item>

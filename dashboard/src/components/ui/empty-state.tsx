@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { IconTile } from './icon-tile';
 import type { Tone } from './tones';
@@ -25,7 +25,10 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   return (
     <div
-      className={cn('flex flex-col items-center justify-center px-6 py-12 text-center', className)}
+      className={mergeClassNames(
+        'flex flex-col items-center justify-center px-6 py-12 text-center',
+        className,
+      )}
       {...props}
     >
       <IconTile icon={icon} tone={tone} className="mb-3 size-11 rounded-card" />

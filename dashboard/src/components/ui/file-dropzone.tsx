@@ -1,7 +1,7 @@
 import { Upload } from 'lucide-react';
 import { type ChangeEvent, type ReactNode, useState } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { IconTile } from './icon-tile';
 
@@ -28,7 +28,7 @@ export function FileDropzone({ label, hint, accept, onSelect }: FileDropzoneProp
 
   return (
     <div
-      className={cn(
+      className={mergeClassNames(
         'relative flex flex-col items-center rounded-card border border-dashed border-border-strong px-6 py-9 text-center outline-primary-text hover:bg-subtle/50 has-focus-visible:outline-2',
         isDraggedOver && 'border-primary bg-primary-tint',
       )}

@@ -1,6 +1,6 @@
 import { type ReactNode, useId } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { Notice } from './notice';
 
@@ -26,7 +26,7 @@ export function FormField({ label, hint, error, className, children }: FormField
   const id = useId();
   const messageId = error || hint ? `${id}-message` : undefined;
   return (
-    <div data-field className={cn('flex min-w-0 flex-col gap-1.5', className)}>
+    <div data-field className={mergeClassNames('flex min-w-0 flex-col gap-1.5', className)}>
       <label htmlFor={id} className="font-medium">
         {label}
       </label>

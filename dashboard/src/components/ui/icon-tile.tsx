@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { type Tone, TONE_CLASSES } from './tones';
 
@@ -14,7 +14,7 @@ interface IconTileProps {
 export function IconTile({ icon: Icon, tone = 'neutral', className }: IconTileProps): ReactNode {
   return (
     <span
-      className={cn(
+      className={mergeClassNames(
         'grid size-8 shrink-0 place-items-center rounded-control',
         TONE_CLASSES[tone],
         className,

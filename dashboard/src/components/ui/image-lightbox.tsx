@@ -2,7 +2,7 @@ import { ImageOff } from 'lucide-react';
 import Image from 'next/image';
 import { type ReactNode, useState } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { Dialog } from './dialog';
 
@@ -26,7 +26,7 @@ export function ImageLightbox({
 }: ImageLightboxProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const [failedUrl, setFailedUrl] = useState<string>();
-  const thumbnailClasses = cn(
+  const thumbnailClasses = mergeClassNames(
     'relative grid size-10 shrink-0 place-items-center overflow-hidden rounded-lg bg-subtle',
     className,
   );
@@ -47,7 +47,7 @@ export function ImageLightbox({
     <>
       <button
         type="button"
-        className={cn(thumbnailClasses, 'hover:opacity-85')}
+        className={mergeClassNames(thumbnailClasses, 'hover:opacity-85')}
         onClick={() => setIsOpen(true)}
       >
         <Image

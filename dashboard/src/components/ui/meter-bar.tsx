@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 interface MeterBarProps {
   percent: number;
@@ -11,9 +11,15 @@ interface MeterBarProps {
 /** Decorative: the figure must stand beside it as text. */
 export function MeterBar({ percent, isWarning, className }: MeterBarProps): ReactNode {
   return (
-    <span aria-hidden className={cn('block h-1.5 shrink-0 rounded-full bg-border', className)}>
+    <span
+      aria-hidden
+      className={mergeClassNames('block h-1.5 shrink-0 rounded-full bg-border', className)}
+    >
       <span
-        className={cn('block h-full rounded-full', isWarning ? 'bg-orange-500' : 'bg-primary')}
+        className={mergeClassNames(
+          'block h-full rounded-full',
+          isWarning ? 'bg-orange-500' : 'bg-primary',
+        )}
         style={{ width: `${percent}%` }}
       />
     </span>

@@ -1,7 +1,7 @@
 import { CircleAlert, Info, type LucideIcon } from 'lucide-react';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { type Tone, TONE_CLASSES } from './tones';
 
@@ -20,7 +20,11 @@ export function Notice({
   const Icon = icon ?? (tone === 'danger' || tone === 'warning' ? CircleAlert : Info);
   return (
     <div
-      className={cn('flex gap-2.5 rounded-control px-3 py-2.5', TONE_CLASSES[tone], className)}
+      className={mergeClassNames(
+        'flex gap-2.5 rounded-control px-3 py-2.5',
+        TONE_CLASSES[tone],
+        className,
+      )}
       {...props}
     >
       <Icon className="mt-0.5 size-4 shrink-0" />

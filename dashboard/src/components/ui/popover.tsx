@@ -1,7 +1,7 @@
 import { Popover as RadixPopover } from 'radix-ui';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 interface PopoverProps extends ComponentProps<typeof RadixPopover.Root> {
   trigger: ReactNode;
@@ -28,7 +28,7 @@ export function Popover({
           align={align}
           sideOffset={4}
           collisionPadding={8}
-          className={cn(
+          className={mergeClassNames(
             'floating-panel max-h-(--radix-popover-content-available-height) max-w-[calc(100vw-1rem)] overflow-y-auto p-4',
             className,
           )}

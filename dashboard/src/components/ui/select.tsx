@@ -2,7 +2,7 @@ import { Check, ChevronDown, type LucideIcon } from 'lucide-react';
 import { Select as RadixSelect } from 'radix-ui';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 import { CONTROL_CLASSES } from './input';
 
@@ -56,7 +56,7 @@ export function Select<Value extends string>({
   return (
     <RadixSelect.Root value={selectedItem?.value ?? ''} onValueChange={handleValueChange}>
       <RadixSelect.Trigger
-        className={cn(
+        className={mergeClassNames(
           CONTROL_CLASSES,
           'flex items-center gap-2 data-placeholder:text-muted',
           className,

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 export function Skeleton({ className }: { className?: string }): ReactNode {
   return (
     <span
       data-skeleton
-      className={cn('block rounded-lg bg-subtle motion-safe:animate-pulse', className)}
+      className={mergeClassNames('block rounded-lg bg-subtle motion-safe:animate-pulse', className)}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { Switch as RadixSwitch } from 'radix-ui';
 import { type ComponentProps, type ReactNode, useId } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 interface SwitchProps extends ComponentProps<typeof RadixSwitch.Root> {
   label: string;
@@ -11,7 +11,7 @@ interface SwitchProps extends ComponentProps<typeof RadixSwitch.Root> {
 export function Switch({ label, hint, className, ...props }: SwitchProps): ReactNode {
   const id = useId();
   return (
-    <div className={cn('flex items-center justify-between gap-4', className)}>
+    <div className={mergeClassNames('flex items-center justify-between gap-4', className)}>
       <div className="min-w-0">
         <label htmlFor={id} className="font-medium">
           {label}

@@ -1,7 +1,7 @@
 import { ArrowDown, ArrowUp } from 'lucide-react';
 import { Fragment, type MouseEvent, type ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 import type { SortOrder, SortValue } from '@/lib/sorting';
 
 export interface Column<Row> {
@@ -39,7 +39,7 @@ function HeaderCell<Row>({
     <th
       scope="col"
       aria-sort={direction}
-      className={cn(
+      className={mergeClassNames(
         'h-9 px-3 font-medium whitespace-nowrap first:pl-4 last:pr-4',
         column.className,
       )}
@@ -54,7 +54,7 @@ function HeaderCell<Row>({
           {direction && <Arrow className="size-3" />}
         </button>
       ) : (
-        <span className={cn(column.isHeaderHidden && 'sr-only')}>{column.header}</span>
+        <span className={mergeClassNames(column.isHeaderHidden && 'sr-only')}>{column.header}</span>
       )}
     </th>
   );
@@ -115,13 +115,16 @@ export function Table<Row>({
                 </tr>
               )}
               <tr
-                className={cn('border-t', onRowClick && 'cursor-pointer hover:bg-subtle/50')}
+                className={mergeClassNames(
+                  'border-t',
+                  onRowClick && 'cursor-pointer hover:bg-subtle/50',
+                )}
                 onClick={event => isPlainRowClick(event) && onRowClick?.(row)}
               >
                 {columns.map(column => (
                   <td
                     key={column.header}
-                    className={cn(
+                    className={mergeClassNames(
                       'h-13 max-w-64 px-3 py-1.5 first:pl-4 last:pr-4',
                       column.className,
                     )}

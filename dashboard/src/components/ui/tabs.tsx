@@ -1,7 +1,7 @@
 import { Tabs as RadixTabs } from 'radix-ui';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 
 export const Tabs = RadixTabs.Root;
 export const TabsContent = RadixTabs.Content;
@@ -12,7 +12,10 @@ export function TabsList({
 }: ComponentProps<typeof RadixTabs.List>): ReactNode {
   return (
     <RadixTabs.List
-      className={cn('inline-flex h-9 shrink-0 rounded-control bg-subtle p-[3px]', className)}
+      className={mergeClassNames(
+        'inline-flex h-9 shrink-0 rounded-control bg-subtle p-[3px]',
+        className,
+      )}
       {...props}
     />
   );
@@ -24,7 +27,7 @@ export function TabsTrigger({
 }: ComponentProps<typeof RadixTabs.Trigger>): ReactNode {
   return (
     <RadixTabs.Trigger
-      className={cn(
+      className={mergeClassNames(
         'flex grow items-center justify-center gap-2 rounded-lg px-3.5 font-medium whitespace-nowrap text-muted hover:text-foreground aria-selected:bg-surface aria-selected:text-foreground aria-selected:shadow-card max-lg:px-2.5 dark:aria-selected:bg-slate-700',
         className,
       )}

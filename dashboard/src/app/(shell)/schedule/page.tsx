@@ -13,7 +13,7 @@ import { ScheduleTable } from '@/components/schedule/schedule-table';
 import { WeekView } from '@/components/schedule/week/week-view';
 import { Button } from '@/components/ui/button';
 import { Tabs, TabsContent, TabsList, TabsTrigger } from '@/components/ui/tabs';
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 import { setUrlParams, useUrlParam } from '@/lib/hooks/use-url-params';
 
 export default function SchedulePage(): ReactNode {
@@ -29,7 +29,7 @@ export default function SchedulePage(): ReactNode {
   return (
     <Page title="Schedule" actions={addButton}>
       <Tabs
-        className={cn(tab === 'week' && 'flex h-full flex-col')}
+        className={mergeClassNames(tab === 'week' && 'flex h-full flex-col')}
         value={tab}
         onValueChange={value => setUrlParams({ tab: value })}
       >

@@ -2,7 +2,7 @@ import type { AssignmentGroup, AssignmentStatus } from '@beatline/api-client';
 import type { ReactNode } from 'react';
 
 import { TONE_CLASSES } from '@/components/ui/tones';
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 import { useTimeZone } from '@/lib/session';
 
 import { formatWindows } from './assignment-groups';
@@ -12,14 +12,19 @@ const MAX_SPACED_SEGMENT_COUNT = 16;
 
 export function StatusSegment({ status }: { status: AssignmentStatus }): ReactNode {
   return (
-    <span className={cn('h-1.5 flex-1 rounded-xs', STATUS_APPEARANCES[status].segmentClasses)} />
+    <span
+      className={mergeClassNames(
+        'h-1.5 flex-1 rounded-xs',
+        STATUS_APPEARANCES[status].segmentClasses,
+      )}
+    />
   );
 }
 
 function StatusBar({ group }: { group: AssignmentGroup }): ReactNode {
   return (
     <span
-      className={cn(
+      className={mergeClassNames(
         'flex h-3.5 items-center',
         group.assignments.length <= MAX_SPACED_SEGMENT_COUNT && 'gap-0.5',
       )}
@@ -45,7 +50,7 @@ export function GroupCard({
   return (
     <button
       type="button"
-      className={cn(
+      className={mergeClassNames(
         'block w-full rounded-lg border bg-surface px-2 py-1.5 text-left text-xs whitespace-nowrap hover:border-border-strong',
         isCancelled ? 'border-dashed' : 'shadow-card',
         status === 'missed' && 'border-danger-text/30 bg-danger-tint/40',
@@ -53,7 +58,10 @@ export function GroupCard({
       onClick={onClick}
     >
       <span
-        className={cn('block truncate font-semibold', isCancelled && 'text-muted line-through')}
+        className={mergeClassNames(
+          'block truncate font-semibold',
+          isCancelled && 'text-muted line-through',
+        )}
       >
         {formatWindows(group.assignments, timeZone)}
       </span>
@@ -62,7 +70,10 @@ export function GroupCard({
       </span>
       {group.assignments.length > 1 && <StatusBar group={group} />}
       <span
-        className={cn(TONE_CLASSES[tone], 'flex items-center gap-1 bg-transparent font-medium')}
+        className={mergeClassNames(
+          TONE_CLASSES[tone],
+          'flex items-center gap-1 bg-transparent font-medium',
+        )}
       >
         <Icon className="size-3 shrink-0" />
         <span className="truncate">{text}</span>

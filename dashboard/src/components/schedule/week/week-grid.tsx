@@ -3,7 +3,7 @@ import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { Person } from '@/components/ui/avatar';
-import { cn } from '@/lib/class-names';
+import { mergeClassNames } from '@/lib/class-names';
 import { addLocalDays } from '@/lib/date-range';
 import { formatLocalDate } from '@/lib/format';
 import { useToday } from '@/lib/hooks/use-today';
@@ -33,7 +33,7 @@ function DayCell({ week, date, today, onAdd, onSelectGroup }: DayCellProps): Rea
   const groups = week.groups.filter(group => group.occurrenceDate === date);
   return (
     <td
-      className={cn(
+      className={mergeClassNames(
         'group relative h-16 border-t border-l p-1.5 align-top',
         date === today && 'bg-primary-tint/25',
       )}
@@ -97,7 +97,7 @@ export function WeekGrid({ weekStart, weeks, ...actions }: WeekGridProps): React
                 key={date}
                 ref={date === today ? scrollToColumn : undefined}
                 scope="col"
-                className={cn(
+                className={mergeClassNames(
                   'border-l px-3.5 font-medium',
                   date === today && 'bg-primary-tint font-semibold text-primary-text',
                 )}
