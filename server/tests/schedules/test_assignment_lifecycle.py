@@ -1,3 +1,5 @@
+from beatline.schedules import configuration_router
+from beatline.schedules.generation import extend_schedules
 from tests.support.builders import get_future_time, get_past_time
 from tests.support.clients import read_json
 from tests.support.privacy import deactivate_user
@@ -44,6 +46,20 @@ def test_route_reactivation_restores_assignments(
     set_route_active(admin_client, route, False)
 
     set_route_active(admin_client, route, True)
+
+    assert list_pending_assignments(admin_client) == original_assignments
+
+
+def test_worker_finishes_an_interrupted_route_reactivation(
+    database, admin_client, route, create_schedule, monkeypatch
+):
+    create_schedule()
+    original_assignments = list_pending_assignments(admin_client)
+    set_route_active(admin_client, route, False)
+    monkeypatch.setattr(configuration_router, "extend_schedules", lambda *_: None)
+    set_route_active(admin_client, route, True)
+
+    extend_schedules(database, admin_client.company.id)
 
     assert list_pending_assignments(admin_client) == original_assignments
 

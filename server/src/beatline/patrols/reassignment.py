@@ -2,24 +2,18 @@
 
 from uuid import UUID
 
-from beatline.accounts.models import User
-from beatline.accounts.users import lock_company
 from beatline.audit.models import AuditAction
 from beatline.audit.service import log_change
 from beatline.core.database import CompanySession
 from beatline.core.errors import ApiError, FieldError
-from beatline.core.records import get_record, lock_record
 from beatline.patrols.assignment_status import load_assignment_response
-from beatline.schedules.assignments import lock_assignable_user
+from beatline.schedules.assignments import lock_assignable_user, lock_assignment
 from beatline.schedules.models import Assignment, AssignmentStatus, CancellationReason
 from beatline.schedules.schemas import Reassignment
 
 
 def lock_pending_assignment(session: CompanySession, assignment_id: UUID) -> Assignment:
-    lock_company(session)
-    assignment = get_record(session, Assignment, assignment_id)
-    # The capture pipeline takes this lock too, so no patrol can start after the status check.
-    lock_record(session, User, assignment.user_id)
+    assignment = lock_assignment(session, assignment_id)
     status = load_assignment_response(session, assignment_id).status
     if status is not AssignmentStatus.PENDING:
         message = f"Assignment {assignment_id} must be pending, got {status}"

@@ -1,7 +1,8 @@
 """Changes to single assignments.
 
 Every change to assignments or schedules locks the company's row first. That serialises it with
-generation, and with changes to a route's or user's state and to the time zone.
+generation, and with changes to a route's or user's state and to the time zone. It then locks the
+assignments' users, because a patrol start locks its user before its assignment and route.
 """
 
 from uuid import UUID
@@ -29,6 +30,13 @@ def lock_assignable_user(session: CompanySession, user_id: UUID) -> User:
     return user
 
 
+def lock_assignment(session: CompanySession, assignment_id: UUID) -> Assignment:
+    """Lock the company, the user and the assignment. No patrol can then start for it."""
+    lock_company(session)
+    lock_record(session, User, get_record(session, Assignment, assignment_id).user_id)
+    return lock_record(session, Assignment, assignment_id)
+
+
 def get_assignable_route(session: CompanySession, route_id: UUID) -> Route:
     route = get_record(session, Route, route_id)
     if not route.active:
@@ -54,8 +62,7 @@ def create_assignment(session: CompanySession, body: AssignmentCreate) -> Assign
 
 
 def cancel_assignment(session: CompanySession, assignment_id: UUID) -> None:
-    lock_company(session)
-    assignment = lock_record(session, Assignment, assignment_id)
+    assignment = lock_assignment(session, assignment_id)
     if assignment.cancellation_reason not in PERMANENT_CANCELLATION_REASONS:
         assignment.cancel(CancellationReason.MANUAL)
         withdraw_alerts(session, [build_record_alert_key(AlertType.MISSED_PATROL, assignment.id)])

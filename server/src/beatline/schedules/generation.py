@@ -1,11 +1,13 @@
 """Keeps a schedule's assignments equal to its recurrence rule, up to the horizon."""
 
-from collections.abc import Sequence
+from collections.abc import Container, Sequence
+from dataclasses import dataclass, field
 from datetime import date, datetime
+from typing import NamedTuple
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import or_, select, update
+from sqlalchemy import and_, insert, or_, select, update
 
 from beatline.accounts.models import Company, User
 from beatline.accounts.users import lock_company
@@ -30,6 +32,29 @@ from beatline.schedules.rules import (
 UNARCHIVED_SCHEDULES = select(Schedule).where(Schedule.archived_at.is_(None))
 
 
+class StoredAssignment(NamedTuple):
+    """The columns that synchronisation reads. A schedule can have thousands of assignments."""
+
+    id: UUID
+    starts_at: datetime
+    ends_at: datetime
+    occurrence_date: date
+    cancellation_reason: CancellationReason | None
+    has_patrol: bool
+    has_current_user_and_route: bool
+
+
+@dataclass(frozen=True)
+class ClassifiedAssignments:
+    # Unopened or cancelled assignments whose window the rule still produces.
+    matching: dict[Window, StoredAssignment] = field(default_factory=dict)
+    # Uncancelled assignments that the rule no longer produces.
+    obsolete: list[StoredAssignment] = field(default_factory=list)
+    # Windows that an admin cancelled or reassigned, or whose patrol started early.
+    excluded_windows: list[Window] = field(default_factory=list)
+    opened_windows: list[Window] = field(default_factory=list)
+
+
 def compute_expected_windows(
     schedule: Schedule, now: datetime, timezone: ZoneInfo
 ) -> dict[Window, date]:
@@ -51,13 +76,41 @@ def compute_expected_windows(
 
 def find_recent_assignments(
     session: CompanySession, schedule: Schedule, now: datetime
-) -> Sequence[Assignment]:
+) -> list[StoredAssignment]:
     """Return the schedule's assignments that can overlap a window that has not ended."""
-    return session.scalars(
-        select(Assignment).where(
+    rows = session.execute(
+        select(
+            Assignment.id,
+            Assignment.starts_at,
+            Assignment.ends_at,
+            Assignment.occurrence_date,
+            Assignment.cancellation_reason,
+            Assignment.has_patrol,
+            and_(Assignment.user_id == schedule.user_id, Assignment.route_id == schedule.route_id),
+        ).where(
             Assignment.schedule_id == schedule.id, Assignment.ends_at > now - MAX_WINDOW_DURATION
         )
-    ).all()
+    )
+    return [StoredAssignment(*row) for row in rows]
+
+
+def classify_assignments(
+    assignments: Sequence[StoredAssignment], expected_windows: Container[Window], now: datetime
+) -> ClassifiedAssignments:
+    classified = ClassifiedAssignments()
+    for assignment in assignments:
+        window = Window(assignment.starts_at, assignment.ends_at)
+        if assignment.cancellation_reason in PERMANENT_CANCELLATION_REASONS:
+            classified.excluded_windows.append(window)
+        elif window.starts_at <= now and assignment.cancellation_reason is None:
+            classified.opened_windows.append(window)
+        elif assignment.has_patrol:
+            classified.excluded_windows.append(window)
+        elif window in expected_windows and assignment.has_current_user_and_route:
+            classified.matching[window] = assignment
+        elif assignment.cancellation_reason is None:
+            classified.obsolete.append(assignment)
+    return classified
 
 
 def is_window_excluded(window: Window, excluded_windows: Sequence[Window]) -> bool:
@@ -72,36 +125,33 @@ def overlaps_opened_window(window: Window, opened_windows: Sequence[Window], now
     )
 
 
-def build_assignment(
+def build_assignment_row(
     schedule: Schedule, occurrence_date: date, window: Window, timezone: ZoneInfo
-) -> Assignment:
+) -> dict[str, object]:
     local_start = window.starts_at.astimezone(timezone)
-    return Assignment(
-        id=uuid4(),
-        user_id=schedule.user_id,
-        route_id=schedule.route_id,
-        schedule_id=schedule.id,
-        occurrence_date=occurrence_date,
-        date=local_start.date(),
-        window_start=local_start.time(),
-        window_end=window.ends_at.astimezone(timezone).time(),
-        starts_at=window.starts_at,
-        ends_at=window.ends_at,
-    )
+    return {
+        "id": uuid4(),
+        "company_id": schedule.company_id,
+        "user_id": schedule.user_id,
+        "route_id": schedule.route_id,
+        "schedule_id": schedule.id,
+        "occurrence_date": occurrence_date,
+        "date": local_start.date(),
+        "window_start": local_start.time(),
+        "window_end": window.ends_at.astimezone(timezone).time(),
+        "starts_at": window.starts_at,
+        "ends_at": window.ends_at,
+    }
 
 
-def update_cancellations(
-    session: CompanySession, assignments: Sequence[Assignment], reason: CancellationReason | None
+def update_assignments(
+    session: CompanySession, assignments: Sequence[StoredAssignment], **values: object
 ) -> None:
-    """Cancel `assignments` in one statement, or restore them if `reason` is None."""
-    changed_ids = [
-        assignment.id for assignment in assignments if assignment.cancellation_reason != reason
-    ]
-    if changed_ids:
+    if assignments:
         session.execute(
             update(Assignment)
-            .where(Assignment.id.in_(changed_ids))
-            .values(cancelled_at=get_current_time() if reason else None, cancellation_reason=reason)
+            .where(Assignment.id.in_([assignment.id for assignment in assignments]))
+            .values(values)
             .execution_options(synchronize_session=False)
         )
 
@@ -113,56 +163,50 @@ def synchronize_assignments(
     lock_record(session, User, schedule.user_id)
     now = get_current_time()
     expected_windows = compute_expected_windows(schedule, now, timezone)
+    recent_assignments = find_recent_assignments(session, schedule, now)
+    stored = classify_assignments(recent_assignments, expected_windows, now)
 
-    matching_assignments: dict[Window, Assignment] = {}
-    # Windows that an admin cancelled or reassigned, or whose patrol started early.
-    excluded_windows: list[Window] = []
-    opened_windows: list[Window] = []
-    obsolete_assignments = []
-    for assignment in find_recent_assignments(session, schedule, now):
-        window = Window(assignment.starts_at, assignment.ends_at)
-        if assignment.cancellation_reason in PERMANENT_CANCELLATION_REASONS:
-            excluded_windows.append(window)
-        elif window.starts_at <= now and assignment.cancelled_at is None:
-            opened_windows.append(window)
-        elif assignment.has_patrol:
-            excluded_windows.append(window)
-        elif (
-            window in expected_windows
-            and assignment.user_id == schedule.user_id
-            and assignment.route_id == schedule.route_id
-        ):
-            matching_assignments[window] = assignment
-        elif assignment.cancelled_at is None:
-            obsolete_assignments.append(assignment)
-
-    kept_assignments = []
+    new_rows = []
+    restored_assignments = []
     for window, occurrence_date in expected_windows.items():
-        if is_window_excluded(window, excluded_windows):
+        if is_window_excluded(window, stored.excluded_windows):
             continue
-        if overlaps_opened_window(window, opened_windows, now):
+        if overlaps_opened_window(window, stored.opened_windows, now):
             continue
-        if window in matching_assignments:
-            kept_assignments.append(matching_assignments[window])
-            matching_assignments[window].occurrence_date = occurrence_date
-        else:
-            session.add(build_assignment(schedule, occurrence_date, window, timezone))
+        assignment = stored.matching.get(window)
+        if assignment is None:
+            new_rows.append(build_assignment_row(schedule, occurrence_date, window, timezone))
+            continue
+        if assignment.cancellation_reason:
+            restored_assignments.append(assignment)
+        if assignment.occurrence_date != occurrence_date:
+            update_assignments(session, [assignment], occurrence_date=occurrence_date)
 
-    update_cancellations(session, obsolete_assignments, CancellationReason.SCHEDULE_CHANGED)
-    update_cancellations(session, kept_assignments, None)
+    if new_rows:
+        session.execute(insert(Assignment), new_rows)
+    update_assignments(session, restored_assignments, cancelled_at=None, cancellation_reason=None)
+    update_assignments(
+        session,
+        stored.obsolete,
+        cancelled_at=now,
+        cancellation_reason=CancellationReason.SCHEDULE_CHANGED,
+    )
     schedule.generated_through = get_horizon_date(now, timezone)
     session.queue_change("assignments")
 
 
 def extend_schedules(database: Database, company_id: UUID) -> None:
-    """Generate assignments for the company's schedules that fall short of the horizon."""
+    """Synchronise the company's schedules that were invalidated or fall short of the horizon."""
     with database.begin_transaction(company_id) as session:
         timezone = session.get_one(Company, company_id).zone_info
+        is_short_of_horizon = and_(
+            Schedule.generated_through < get_horizon_date(get_current_time(), timezone),
+            or_(Schedule.end_date.is_(None), Schedule.end_date > Schedule.generated_through),
+        )
         schedule_ids = session.scalars(
             UNARCHIVED_SCHEDULES.with_only_columns(Schedule.id).where(
                 Schedule.route.has(Route.active),
-                Schedule.generated_through < get_horizon_date(get_current_time(), timezone),
-                or_(Schedule.end_date.is_(None), Schedule.end_date > Schedule.generated_through),
+                or_(Schedule.generated_through.is_(None), is_short_of_horizon),
             )
         ).all()
 

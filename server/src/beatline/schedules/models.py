@@ -45,7 +45,7 @@ class Schedule(UserRecord):
     window_start: Mapped[datetime.time]
     window_end: Mapped[datetime.time]
     repeat_interval_minutes: Mapped[int | None]
-    # The last date for which assignments have been generated.
+    # The last date for which assignments have been generated. Null while they are out of date.
     generated_through: Mapped[datetime.date | None]
     created_at: Mapped[datetime.datetime] = mapped_column(default=get_current_time)
     archived_at: Mapped[datetime.datetime | None]

@@ -12,7 +12,7 @@ from beatline.core.clock import get_current_time
 from beatline.core.database import CompanySession
 from beatline.core.errors import ApiError
 from beatline.core.pagination import Page, fetch_page
-from beatline.core.records import get_record
+from beatline.core.records import get_record, lock_record
 from beatline.core.validation import merge_update
 from beatline.routes.models import Route
 from beatline.schedules.assignments import get_assignable_route, lock_assignable_user
@@ -48,6 +48,8 @@ def update_schedule(session: CompanySession, schedule_id: UUID, update: Schedule
         raise ApiError(409, "archived", f"Schedule {schedule_id} is archived and cannot be changed")
     fields = merge_update(ScheduleFields, schedule, update)
 
+    # A change of `user_id` cancels assignments of the previous user.
+    lock_record(session, User, schedule.user_id)
     schedule.user = lock_assignable_user(session, fields.user_id)
     if fields.route_id != schedule.route_id:
         schedule.route = get_assignable_route(session, fields.route_id)
