@@ -6,8 +6,9 @@ from contextlib import closing
 from threading import BoundedSemaphore, Thread
 
 from celery import Celery
-from celery.beat import Scheduler, Service
+from celery.beat import ScheduleEntry, Scheduler, SchedulingError, Service
 from celery.signals import setup_logging
+from kombu import Producer
 from sqlalchemy.exc import InterfaceError, OperationalError
 
 from beatline.core.clock import get_current_time
@@ -22,6 +23,16 @@ logger = logging.getLogger(__name__)
 # A stalled run leaves its task one more thread, and a slow task takes no other task's threads.
 THREADS_PER_TASK = 2
 REDIS_TIMEOUT_S = 10
+
+
+class InMemoryScheduler(Scheduler):
+    """Logs one line for a task that Redis did not accept, where Celery logs two tracebacks."""
+
+    def apply_entry(self, entry: ScheduleEntry, producer: Producer | None = None) -> None:
+        try:
+            self.apply_async(entry, producer=producer, advance=False)
+        except SchedulingError as error:
+            logger.warning("%s", error)
 
 
 @setup_logging.connect
@@ -70,6 +81,8 @@ def create_celery_app(database: Database, settings: Settings) -> Celery:
         },
         task_default_queue="tasks",
         task_ignore_result=True,
+        # It affects none of these tasks, but while it is off Celery warns at each lost connection.
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
     )
     for task in PERIODIC_TASKS:
@@ -82,7 +95,7 @@ def run_worker(settings: Settings) -> None:
     with closing(Database(settings)) as database:
         app = create_celery_app(database, settings)
         # `--beat` would fork a scheduler that outlives a killed worker.
-        scheduler = Service(app, scheduler_cls=Scheduler)
+        scheduler = Service(app, scheduler_cls=InMemoryScheduler)
         Thread(target=scheduler.start, name="scheduler", daemon=True).start()
         app.worker_main(
             [
