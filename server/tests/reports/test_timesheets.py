@@ -63,6 +63,20 @@ def test_check_out_after_the_maximum_length_counts_but_needs_attention(admin_cli
     assert (row["durationMinutes"], row["needsAttention"]) == (23 * 60, True)
 
 
+@pytest.mark.parametrize(
+    ("duration_hours", "new_max_hours", "expected_status"),
+    [(12, 8, "complete"), (20, 24, "overlong")],
+)
+def test_new_maximum_length_leaves_a_past_shift_unchanged(
+    admin_client, staff_client, duration_hours, new_max_hours, expected_status
+):
+    record_shift(staff_client, build_time(0), build_time(duration_hours))
+
+    admin_client.patch("/company", json={"maxShiftHours": new_max_hours})
+
+    assert get_report(admin_client, "timesheets")["rows"][0]["status"] == expected_status
+
+
 def test_duration_is_the_difference_of_the_times_as_shown(admin_client, staff_client):
     record_shift(staff_client, build_time(8, 0, 50), build_time(16, 0, 10))
 

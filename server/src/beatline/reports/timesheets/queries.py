@@ -24,6 +24,7 @@ class CapturedShift(NamedTuple):
     site_id: UUID
     check_in_at: datetime
     check_out_at: datetime | None
+    auto_end_at: datetime
     status: ShiftStatus
 
 
@@ -56,6 +57,7 @@ def load_uncorrected_shifts(session: CompanySession, scope: ReportScope) -> list
             Shift.site_id,
             Shift.check_in_at,
             Shift.check_out_at,
+            Shift.auto_end_at,
             Shift.status,
         )
         .where(*build_shift_conditions(scope), IS_SHIFT_UNCORRECTED)

@@ -11,7 +11,7 @@ from beatline.reports.scope import ReportQuery
 
 class TimesheetStatus(StrEnum):
     COMPLETE = "complete"
-    # Checked out later than the company's `max_shift_hours`. The hours count.
+    # Checked out after the shift's `auto_end_at`. The hours count.
     OVERLONG = "overlong"
     CORRECTED = "corrected"
     ADDED = "added"

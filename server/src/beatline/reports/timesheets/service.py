@@ -3,7 +3,6 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import timedelta
 from uuid import UUID
 
 from beatline.attendance.models import ShiftStatus
@@ -62,8 +61,7 @@ def get_captured_status(context: TimesheetContext, shift: CapturedShift) -> Time
         return TimesheetStatus.OPEN
     if shift.check_out_at is None:
         return TimesheetStatus.MISSING_CHECK_OUT
-    max_duration = timedelta(hours=context.scope.company.max_shift_hours)
-    if shift.check_out_at - shift.check_in_at > max_duration:
+    if shift.check_out_at > shift.auto_end_at:
         return TimesheetStatus.OVERLONG
     return TimesheetStatus.COMPLETE
 
