@@ -11,8 +11,8 @@ from beatline.core.database import CompanySession
 from beatline.live.schemas import LiveSummaryResponse
 from beatline.patrols.assignment_status import ASSIGNMENT_STATUS
 from beatline.patrols.models import Patrol
-from beatline.routes.models import Route
 from beatline.schedules.models import Assignment, AssignmentStatus
+from beatline.schedules.site_filter import build_assignment_site_conditions
 from beatline.zones.service import build_zone_conditions
 
 
@@ -21,11 +21,10 @@ def count_missed_today(session: CompanySession, timezone: ZoneInfo, site_id: UUI
     day_start = get_day_start(now.astimezone(timezone).date(), timezone)
     return session.scalars(
         select(func.count(Assignment.id))
-        .join(Assignment.route)
         .outerjoin(Patrol, Patrol.assignment_id == Assignment.id)
-        .where(Assignment.starts_at.between(day_start, now))
+        .where(Assignment.starts_at.between(day_start, now), ~Assignment.is_started_in_time)
         .where(ASSIGNMENT_STATUS.in_([AssignmentStatus.MISSED]))
-        .where(*build_zone_conditions(session, Route.site_id, site_id))
+        .where(*build_assignment_site_conditions(session, site_id))
     ).one()
 
 

@@ -16,7 +16,7 @@ from beatline.patrols.models import IS_PATROL_ACTIVE, Patrol
 from beatline.routes.models import Route
 from beatline.schedules.models import Assignment, AssignmentStatus
 from beatline.schedules.schemas import AssignmentQuery, AssignmentResponse
-from beatline.zones.service import build_zone_conditions
+from beatline.schedules.site_filter import build_assignment_site_conditions
 
 IS_STARTED_IN_TIME = Patrol.started_at <= Assignment.ends_at
 
@@ -60,13 +60,9 @@ def list_assignments(
     statement = (
         add_assignment_status(select_readable_records(session, caller, Assignment, query.user_id))
         .where(*build_date_conditions(Assignment.starts_at, query, caller.company.zone_info))
-        .options(selectinload(Assignment.route))
+        .where(*build_assignment_site_conditions(session, query.site_id))
+        .options(selectinload(Assignment.route).selectinload(Route.revisions))
     )
-    if query.site_id:
-        site_conditions = build_zone_conditions(session, Route.site_id, query.site_id)
-        # With a subquery, the database would sort all of the site's assignments for each page.
-        route_ids = session.scalars(select(Route.id).where(*site_conditions)).all()
-        statement = statement.where(Assignment.route_id.in_(route_ids))
     if query.route_id:
         statement = statement.where(Assignment.route == get_record(session, Route, query.route_id))
     if query.status:

@@ -2,17 +2,20 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement
 
+from beatline.core.database import CompanySession
 from beatline.reports.scope import ReportScope
-from beatline.routes.models import Route
 from beatline.schedules.models import Assignment
+from beatline.schedules.site_filter import build_assignment_site_conditions
 
 # More than the largest difference between two time zones.
 TIMEZONE_CHANGE_MARGIN = timedelta(hours=27)
 
 
-def build_assignment_conditions(scope: ReportScope) -> list[ColumnElement[bool]]:
+def build_assignment_conditions(
+    session: CompanySession, scope: ReportScope
+) -> list[ColumnElement[bool]]:
     conditions: list[ColumnElement[bool]] = [
         Assignment.date.between(scope.from_date, scope.to_date),
         # Redundant, but `starts_at` has an index.
@@ -21,8 +24,7 @@ def build_assignment_conditions(scope: ReportScope) -> list[ColumnElement[bool]]
         ),
     ]
     if scope.site:
-        site_route_ids = select(Route.id).where(Route.site_id == scope.site.id)
-        conditions.append(Assignment.route_id.in_(site_route_ids))
+        conditions += build_assignment_site_conditions(session, scope.site.id)
     if scope.user:
         conditions.append(Assignment.user_id == scope.user.id)
     return conditions

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 from beatline.accounts.models import UserRecord
 from beatline.core.clock import get_current_time
 from beatline.core.column_types import TypedJson
+from beatline.core.revisions import get_revision_at
 from beatline.routes.models import Route
 
 
@@ -105,7 +106,8 @@ class Assignment(UserRecord):
 
     @property
     def site_id(self) -> UUID:
-        return self.route.site_id
+        """The route's site when the window opens, so that moving a route changes no history."""
+        return get_revision_at(self.route.revisions, self.starts_at).site_id
 
     def cancel(self, reason: CancellationReason) -> None:
         self.cancelled_at = self.cancelled_at or get_current_time()

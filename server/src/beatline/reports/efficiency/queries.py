@@ -90,7 +90,7 @@ def load_missed_sums(session: CompanySession, scope: ReportScope) -> list[Missed
     rows = session.execute(
         select(Assignment.user_id, Assignment.date, func.count())
         .outerjoin(Patrol, Patrol.assignment_id == Assignment.id)
-        .where(*build_assignment_conditions(scope), ~Assignment.is_started_in_time)
+        .where(*build_assignment_conditions(session, scope), ~Assignment.is_started_in_time)
         .where(ASSIGNMENT_STATUS.in_([AssignmentStatus.MISSED]))
         .group_by(Assignment.user_id, Assignment.date)
     )

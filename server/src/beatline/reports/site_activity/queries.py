@@ -27,10 +27,10 @@ MAX_ROW_COUNT = 15_000
 IS_ASSIGNMENT_PATROL = Patrol.assignment_id == Assignment.id
 
 
-def build_due_conditions(scope: ReportScope) -> list[ColumnElement[bool]]:
+def build_due_conditions(session: CompanySession, scope: ReportScope) -> list[ColumnElement[bool]]:
     """Requires an outer join to Patrol. A cancelled assignment is listed if it has a patrol."""
     is_due = Assignment.cancelled_at.is_(None) & (Assignment.starts_at <= CURRENT_TIME)
-    return [*build_assignment_conditions(scope), or_(Patrol.id.is_not(None), is_due)]
+    return [*build_assignment_conditions(session, scope), or_(Patrol.id.is_not(None), is_due)]
 
 
 def load_visit_times(
@@ -41,7 +41,9 @@ def load_visit_times(
         select(CheckpointVisit.patrol_id, CheckpointVisit.checkpoint_id, CheckpointVisit.at)
         .join_from(Assignment, Patrol, IS_ASSIGNMENT_PATROL)
         .join(Patrol.visits)
-        .where(*build_assignment_conditions(scope), CheckpointVisit.invalid_reason.is_(None))
+        .where(
+            *build_assignment_conditions(session, scope), CheckpointVisit.invalid_reason.is_(None)
+        )
         .execution_options(yield_per=1000)
     )
     visit_times: defaultdict[UUID, dict[UUID, datetime]] = defaultdict(dict)
@@ -67,7 +69,7 @@ def load_assigned_patrols(
             Patrol.checkpoint_ids,
         )
         .join_from(Assignment, Patrol, IS_ASSIGNMENT_PATROL)
-        .where(*build_assignment_conditions(scope))
+        .where(*build_assignment_conditions(session, scope))
     )
     patrols = {}
     for row in rows:
@@ -94,7 +96,7 @@ def load_assigned_rows(
             ASSIGNMENT_STATUS.label("status"),
         )
         .outerjoin(Patrol, IS_ASSIGNMENT_PATROL)
-        .where(*build_due_conditions(scope))
+        .where(*build_due_conditions(session, scope))
         .order_by(Assignment.id)
         .limit(MAX_ROW_COUNT + 1)
     ).all()
