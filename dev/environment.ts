@@ -25,6 +25,8 @@ export function loadSettings(): void {
   process.env.NEXT_TELEMETRY_DISABLED = '1';
   // Makes the beatline_dev package importable in child processes.
   process.env.PYTHONPATH = import.meta.dirname;
+  // Container images often set this. Each Python process then compiles all its imports again.
+  delete process.env.PYTHONDONTWRITEBYTECODE;
 }
 
 export function getLoopbackUrl(portSettingName: string): string {
