@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromiumPath } from './support/chromium';
+import { buildLaunchOptions } from './support/chromium';
 import { COMPANY_TIMEZONE } from './support/time';
 
 export default defineConfig({
@@ -9,8 +9,6 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
-  // Covers a crash of Chromium's renderer. A test that passes on its retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 60_000,
   expect: { timeout: 10_000 },
@@ -21,14 +19,6 @@ export default defineConfig({
     timezoneId: COMPANY_TIMEZONE,
     viewport: { width: 1440, height: 900 },
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromiumPath(),
-      args: [
-        '--disable-background-networking',
-        '--disable-gpu',
-        '--no-proxy-server',
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-      ],
-    },
+    launchOptions: buildLaunchOptions(),
   },
 });
