@@ -33,7 +33,7 @@ export function useDuty(): DutyState {
   return useStore(useSession().duty.store);
 }
 
-/** Includes acknowledged items, until the snapshot and the queries on screen reflect them. */
+/** Includes acknowledged items, until the snapshot and the cached queries reflect them. */
 export function useOutboxItems(): OutboxItem[] {
   return useStore(useSession().outbox.store, state => state.items);
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { OutboxItem } from '../services/outbox/items';
 
 export interface OutboxState {
-  /** Oldest first. Includes the acknowledged items that no snapshot reflects yet. */
+  /** Oldest first. Includes the acknowledged items that the cache does not reflect yet. */
   items: OutboxItem[];
 }
 

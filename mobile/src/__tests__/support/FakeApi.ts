@@ -80,8 +80,8 @@ export class FakeApi {
     return response;
   };
 
-  listRequests(path: string): ApiRequest[] {
-    return this.requests.filter(request => request.path === path);
+  listRequests(method: 'GET' | 'POST', path: string): ApiRequest[] {
+    return this.requests.filter(request => request.method === method && request.path === path);
   }
 
   /** Returns the bodies stored by `POST path`. */

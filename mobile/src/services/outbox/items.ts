@@ -40,7 +40,7 @@ export interface QueueEntry {
 }
 
 export interface DeliveryState {
-  /** An `acknowledged` item is on the server, and is kept only until a snapshot reflects it. */
+  /** An `acknowledged` item is on the server, and is kept only until the cache reflects it. */
   status: 'pending' | 'rejected' | 'acknowledged';
   attempts: number;
   /** The API's error code, while `status` is `rejected`. */

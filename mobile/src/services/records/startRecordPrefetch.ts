@@ -1,54 +1,11 @@
 import type { Unsubscribe } from '../../device/system';
-import { filterByStatus, type OutboxItem } from '../outbox/items';
 import { ignoreFailure } from '../scheduling/ignoreFailure';
 import type { UserSession } from '../session/UserSession';
 import { isUnresolved } from './incidents';
-import {
-  buildAccountRequestsQuery,
-  buildIncidentsQuery,
-  buildPatrolsQuery,
-  buildShiftsQuery,
-  buildWeekSummaryQuery,
-  type ListQuery,
-} from './queries';
+import { listOfflineQueries } from './offlineQueries';
 
 /** Bounds the use of mobile data, since a photo can take 2 MB. */
 const MAX_PREFETCHED_PHOTO_COUNT = 3;
-
-interface PrefetchTarget {
-  /** The captures that change the query's result. */
-  captureKinds: OutboxItem['kind'][];
-  fetchData(): Promise<unknown>;
-}
-
-function listTargets(session: UserSession): PrefetchTarget[] {
-  function fetchFirstPage<Item>(query: ListQuery<Item>): Promise<unknown> {
-    return session.queryClient.fetchInfiniteQuery({ ...query, pages: 1 });
-  }
-
-  return [
-    {
-      captureKinds: ['checkIn', 'checkOut'],
-      fetchData: () => fetchFirstPage(buildShiftsQuery(session)),
-    },
-    {
-      captureKinds: ['patrolStart', 'patrolEnd', 'checkOut'],
-      fetchData: () => fetchFirstPage(buildPatrolsQuery(session)),
-    },
-    {
-      captureKinds: ['incident', 'sos', 'issueResolution'],
-      fetchData: () => fetchFirstPage(buildIncidentsQuery(session)),
-    },
-    {
-      captureKinds: ['accountRequest'],
-      fetchData: () => fetchFirstPage(buildAccountRequestsQuery(session)),
-    },
-    {
-      captureKinds: ['patrolStart', 'patrolEnd', 'checkOut'],
-      fetchData: () => session.queryClient.fetchQuery(buildWeekSummaryQuery(session)),
-    },
-  ];
-}
 
 function prefetchIssuePhotos({ snapshot, images }: UserSession): void {
   (snapshot.current?.assignedIssues ?? [])
@@ -59,36 +16,19 @@ function prefetchIssuePhotos({ snapshot, images }: UserSession): void {
 }
 
 /**
- * Downloads the user's latest records before a screen asks for them. Otherwise a capture that has
- * left the outbox would be missing from a history that is first opened offline.
+ * Downloads the user's latest records, so that a screen that is first opened offline has them. A
+ * failed download is repeated after the next snapshot.
  */
 export function startRecordPrefetch(session: UserSession): Unsubscribe {
-  const targets = listTargets(session);
-  const failedTargets = new Set<PrefetchTarget>();
+  const unfetchedQueries = listOfflineQueries(session);
 
-  function prefetchTarget(target: PrefetchTarget): void {
-    failedTargets.delete(target);
-    target.fetchData().catch(() => failedTargets.add(target));
+  function prefetchRecords(): void {
+    for (const query of unfetchedQueries.splice(0)) {
+      query.fetchData().catch(() => unfetchedQueries.push(query));
+    }
+    prefetchIssuePhotos(session);
   }
 
-  const subscriptions = [
-    session.outbox.store.subscribe((state, previousState) => {
-      if (state.items.length >= previousState.items.length) {
-        return;
-      }
-      const sentKinds = filterByStatus(previousState.items, 'acknowledged').map(item => item.kind);
-      targets
-        .filter(target => target.captureKinds.some(kind => sentKinds.includes(kind)))
-        .forEach(prefetchTarget);
-    }),
-    session.snapshot.store.subscribe(({ error }) => {
-      if (error === null) {
-        [...failedTargets].forEach(prefetchTarget);
-        prefetchIssuePhotos(session);
-      }
-    }),
-  ];
-  targets.forEach(prefetchTarget);
-  prefetchIssuePhotos(session);
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  prefetchRecords();
+  return session.snapshot.store.subscribe(({ error }) => error === null && prefetchRecords());
 }

@@ -9,6 +9,7 @@ import { startNotifications } from '../notifications/startNotifications';
 import type { Outbox } from '../outbox/Outbox';
 import { ImageCache } from '../photos/ImageCache';
 import type { PhotoFiles } from '../photos/PhotoFiles';
+import { refetchAffectedQueries } from '../records/offlineQueries';
 import { ignoreFailure } from '../scheduling/ignoreFailure';
 import type { ServiceContext } from '../ServiceContext';
 import { RefreshScheduler } from '../snapshot/RefreshScheduler';
@@ -59,7 +60,9 @@ export class UserSession {
     this.images = new ImageCache(context.adapters.imageFiles, account);
     this.sos = new SosService(context, account, this.cache);
     this.tracking = new TrackingService(context, this.duty, this.outbox, this.trail);
-    this.refreshScheduler = new RefreshScheduler(account, this.snapshot, this.queryClient);
+    this.refreshScheduler = new RefreshScheduler(account, this.snapshot, items =>
+      refetchAffectedQueries(this, items),
+    );
   }
 
   /** Restores the cache and starts the services. Does not wait for the network. */

@@ -1,7 +1,5 @@
-import type { QueryClient } from '@tanstack/react-query';
-
 import type { Unsubscribe } from '../../device/system';
-import { filterByStatus } from '../outbox/items';
+import { filterByStatus, type OutboxItem } from '../outbox/items';
 import { coalesceCalls } from '../scheduling/coalesceCalls';
 import { ignoreFailure } from '../scheduling/ignoreFailure';
 import type { Account } from '../session/Account';
@@ -17,7 +15,8 @@ export class RefreshScheduler {
   constructor(
     private readonly account: Account,
     private readonly snapshot: SnapshotService,
-    private readonly queryClient: QueryClient,
+    /** Must reject unless the cached queries reflect the items, which then stay in the outbox. */
+    private readonly refetchQueries: (acknowledgedItems: OutboxItem[]) => Promise<void>,
   ) {}
 
   /** Never rejects. The snapshot's store holds the failure. */
@@ -54,7 +53,7 @@ export class RefreshScheduler {
     const acknowledgedItems = filterByStatus(outbox.items, 'acknowledged');
     await this.snapshot.refreshSnapshot();
     if (acknowledgedItems.length > 0) {
-      await this.queryClient.invalidateQueries({ predicate: query => !query.meta?.isTransient });
+      await this.refetchQueries(acknowledgedItems);
       await outbox.removeItems(acknowledgedItems);
     }
   }

@@ -99,7 +99,7 @@ test('Permissions explains battery optimisation while it is enabled', async () =
 test('a temporary password is replaced before Permissions', async () => {
   const phone = await submitNewPassword('chosen-password');
 
-  expect(phone.api.listRequests('/auth/change-password')).toMatchObject([
+  expect(phone.api.listRequests('POST', '/auth/change-password')).toMatchObject([
     { body: { currentPassword: PASSWORD, newPassword: 'chosen-password' } },
   ]);
   expect(screen.getByRole('heading', { name: 'Permissions' })).toBeVisible();

@@ -13,6 +13,7 @@ import {
   formatInstant,
   HOUR_MS,
   MINUTE_MS,
+  runAction,
   SECOND_MS,
   startPatrol,
   visitCheckpoint,
@@ -96,6 +97,40 @@ test('a history that was never opened is available after an offline restart', as
   expect(getButton(/North fence/)).toBeVisible();
 });
 
+test('an uploaded record stays listed when the signal drops before its list is downloaded', async () => {
+  const phone = await createSignedInPhone();
+  await renderApp(phone);
+  phone.api.onRequest = ({ path }) => (path === '/shifts' ? { status: 504 } : undefined);
+  await checkIn(phone);
+  await phone.setOnline(false);
+
+  await pressButton('History');
+
+  expect(getButton(/Checked in/)).toBeVisible();
+});
+
+test('a list that was requested before an upload does not hide its record', async () => {
+  const phone = await createSignedInPhone();
+  let deliverStaleList = () => {};
+  phone.api.onRequest = request =>
+    request.path === '/shifts'
+      ? new Promise(resolve => {
+          deliverStaleList = () => resolve(phone.api.buildDefaultResponse(request));
+        })
+      : undefined;
+  await renderApp(phone);
+  const currentList = { items: [buildShift('shift-1', 0)], nextCursor: null };
+  phone.api.onRequest = ({ path }) =>
+    path === '/shifts' ? { status: 200, data: currentList } : undefined;
+  await checkIn(phone);
+
+  await runAction(() => deliverStaleList());
+  await phone.setOnline(false);
+  await pressButton('History');
+
+  expect(getButton(/Checked in/)).toBeVisible();
+});
+
 test('Show older requests the next page', async () => {
   const patrols = Array.from({ length: 30 }, (_, index) =>
     buildPatrol(`patrol-${index}`, -(index + 1) * HOUR_MS),
@@ -104,7 +139,7 @@ test('Show older requests the next page', async () => {
 
   await pressButton('Show older');
 
-  expect(phone.api.listRequests('/patrols').at(-1)?.query.get('cursor')).toBe('25');
+  expect(phone.api.listRequests('GET', '/patrols').at(-1)?.query.get('cursor')).toBe('25');
 });
 
 test('a patrol walked offline is one waiting row', async () => {

@@ -43,7 +43,9 @@ test('an unreadable stored snapshot is downloaded again', async () => {
   await phone.restart();
 
   expect(phone.session.snapshot.current?.zones).toEqual([SITE]);
-  expect(phone.api.listRequests('/sync/snapshot')[1].headers['If-None-Match']).toBeUndefined();
+  expect(
+    phone.api.listRequests('GET', '/sync/snapshot')[1].headers['If-None-Match'],
+  ).toBeUndefined();
 });
 
 test('an unchanged snapshot takes the new snapshotAt without being stored again', async () => {
@@ -63,7 +65,7 @@ test('a refresh after a restart sends the stored ETag', async () => {
 
   await phone.restart();
 
-  const [, request] = phone.api.listRequests('/sync/snapshot');
+  const [, request] = phone.api.listRequests('GET', '/sync/snapshot');
   expect(phone.api.buildDefaultResponse(request).status).toBe(304);
 });
 
@@ -93,7 +95,7 @@ test.each([
 
     await advanceTime(3 * MINUTE_MS);
 
-    expect(phone.api.listRequests('/sync/snapshot')).toHaveLength(expectedCount);
+    expect(phone.api.listRequests('GET', '/sync/snapshot')).toHaveLength(expectedCount);
   },
 );
 

@@ -46,7 +46,7 @@ test('an unsent SOS is retried every 5 seconds', async () => {
 
   await advanceTime(MINUTE_MS);
 
-  expect(phone.api.listRequests('/incidents')).toHaveLength(13);
+  expect(phone.api.listRequests('POST', '/incidents')).toHaveLength(13);
 });
 
 test('sending again within a minute of an unsent SOS creates no second one', async () => {

@@ -62,7 +62,7 @@ test('a capture whose response is lost is sent again unchanged', async () => {
   phone.api.fault = 'none';
   await advanceTime(2 * SECOND_MS);
 
-  const [firstRequest, secondRequest] = phone.api.listRequests('/incidents');
+  const [firstRequest, secondRequest] = phone.api.listRequests('POST', '/incidents');
   expect(secondRequest.body).toEqual(firstRequest.body);
   expect(phone.session.outbox.items).toEqual([]);
 });
@@ -75,8 +75,8 @@ test('a retry does not upload an acknowledged photo again', async () => {
 
   await advanceTime(2 * SECOND_MS);
 
-  expect(phone.api.listRequests('/attendance')).toHaveLength(2);
-  expect(phone.api.listRequests('/media')).toHaveLength(1);
+  expect(phone.api.listRequests('POST', '/attendance')).toHaveLength(2);
+  expect(phone.api.listRequests('POST', '/media')).toHaveLength(1);
 });
 
 test('reconnecting during a one-hour delay sends 104 items at once, each one time', async () => {
@@ -84,12 +84,12 @@ test('reconnecting during a one-hour delay sends 104 items at once, each one tim
   const phone = await createOfflinePhone();
   await enqueueIncidents(phone, titles);
   await advanceTime(1.5 * HOUR_MS);
-  const failedRequestCount = phone.api.listRequests('/incidents').length;
+  const failedRequestCount = phone.api.listRequests('POST', '/incidents').length;
 
   await phone.setOnline(true);
 
   expect(listIncidentTitles(phone)).toEqual(titles);
-  expect(phone.api.listRequests('/incidents')).toHaveLength(failedRequestCount + 104);
+  expect(phone.api.listRequests('POST', '/incidents')).toHaveLength(failedRequestCount + 104);
 });
 
 test('reconnecting abandons a request that hangs on the previous connection', async () => {
