@@ -68,9 +68,11 @@ export class UserSession {
   /** Restores the cache and starts the services. Does not wait for the network. */
   async start(): Promise<void> {
     // An unreadable cache must not stop the app, because its outbox may hold captures.
-    await Promise.all([this.snapshot.loadSnapshot(), this.trail.loadFixes()].map(ignoreFailure));
+    await Promise.all(
+      [this.snapshot.loadSnapshot(), this.trail.loadFixes(), this.sos.loadSos()].map(ignoreFailure),
+    );
     await ignoreFailure(this.incidentDraft.loadDraft());
-    await this.sos.start();
+    this.sos.start();
     this.subscriptions.push(await persistQueryCache(this.queryClient, this.cache));
     await ignoreFailure(this.images.evictImages(this.listSitePlanUrls()));
 

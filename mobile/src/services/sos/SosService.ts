@@ -37,8 +37,11 @@ export class SosService {
     return this.store.getState().sos;
   }
 
-  async start(): Promise<void> {
+  async loadSos(): Promise<void> {
     this.store.setState({ sos: await this.cache.readValue<Sos>(STORAGE_KEY) });
+  }
+
+  start(): void {
     this.unsubscribe = this.account.outbox.store.subscribe(() => this.applyOutboxState());
     this.applyOutboxState();
     this.schedulePoll();

@@ -72,6 +72,17 @@ test('a later SOS keeps its own position while an earlier one is unsent', async 
   expect(phone.api.listRecords('/incidents')).toMatchObject([{ lat: null }, SITE_CENTER]);
 });
 
+test('an unsent SOS is delivered after a restart when its cached stage is unreadable', async () => {
+  const phone = await createOfflinePhone();
+  await sendSos(phone);
+  await phone.adapters.keyValueStorage.setItem(`users/${phone.session.user.id}/cache/sos`, '{');
+  phone.api.fault = 'none';
+
+  await phone.restart();
+
+  expect(listIncidentTitles(phone)).toEqual(['SOS']);
+});
+
 test('an SOS is sent while storage is full', async () => {
   const phone = await createSignedInPhone();
   phone.adapters.keyValueStorage.isFull = true;
