@@ -1,4 +1,8 @@
-import { format, isThisYear, isToday, isTomorrow, isYesterday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isTomorrow } from 'date-fns/isTomorrow';
+import { isYesterday } from 'date-fns/isYesterday';
 
 /** An ISO 8601 string, or milliseconds since the Unix epoch. Shown in the device's time zone. */
 type Instant = string | number;

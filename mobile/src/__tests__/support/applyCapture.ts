@@ -1,5 +1,5 @@
 import type { Snapshot } from '@beatline/api-client';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 
 import type { ApiRequest } from './FakeApi';
 import { ROUTE, SITE } from './records';

@@ -1,4 +1,4 @@
-import { startOfDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { formatRelativeDate } from '../../formatting/time';
 import type { TimedRecord } from '../../services/records/records';

@@ -4,7 +4,7 @@ import type {
   ShiftSummary,
   ZoneResponse,
 } from '@beatline/api-client';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { v4 as createUuid } from 'uuid';
 
 import type { UserSession } from '../session/UserSession';

@@ -1,5 +1,5 @@
 import type { FixFields, Snapshot } from '@beatline/api-client';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 
 import type { DeviceFix } from '../../device/location';
 import type { StoredPhoto } from '../photos/PhotoFiles';

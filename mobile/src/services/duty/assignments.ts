@@ -1,5 +1,11 @@
 import type { ShiftSummary } from '@beatline/api-client';
-import { addHours, endOfDay, isAfter, isBefore, max, min, startOfDay } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { endOfDay } from 'date-fns/endOfDay';
+import { isAfter } from 'date-fns/isAfter';
+import { isBefore } from 'date-fns/isBefore';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Assignment } from '../../stores/dutyStore';
 

@@ -1,5 +1,6 @@
 import type { ShiftSummary, Snapshot, VisitCreate } from '@beatline/api-client';
-import { isAfter, isBefore } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
+import { isBefore } from 'date-fns/isBefore';
 
 import type { ActivePatrol, Assignment, DutyState } from '../../stores/dutyStore';
 import type { OutboxItem } from '../outbox/items';

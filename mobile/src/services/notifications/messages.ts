@@ -1,5 +1,6 @@
 import type { ShiftSummary, Snapshot, SnapshotAssignment } from '@beatline/api-client';
-import { addDays, isAfter } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { isAfter } from 'date-fns/isAfter';
 
 import type { LocalNotification, ScheduledNotification } from '../../device/notifications';
 import { formatCount } from '../../formatting/quantities';

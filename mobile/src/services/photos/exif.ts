@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import piexif from 'piexifjs';
 
 import type { Position } from '../../device/location';
