@@ -40,6 +40,9 @@ body {
 
 .phone-app * {
   scrollbar-width: none;
+
+  /* A pinch goes to the app instead of zooming the page. */
+  touch-action: pan-x pan-y;
 }
 
 /* React Navigation names a different system font stack in browsers. */

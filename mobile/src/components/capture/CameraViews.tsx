@@ -1,11 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PhotoCameraProps, QrScannerProps } from '../../device/images';
 import { useServices } from '../../hooks/useServices';
-import { cameraColors, radii, sizes, spacing } from '../../theme';
-import { AppText, Button, Icon } from '../common';
+import { cameraColors, radii } from '../../theme';
+import { CameraNotice } from './CameraNotice';
+import { CameraOverlay } from './CameraOverlay';
 import type { CameraState } from './useCamera';
 
 interface CameraViewProps {
@@ -18,7 +18,7 @@ export function PhotoView({
 }: CameraViewProps & Pick<PhotoCameraProps, 'facing'>): ReactElement {
   const { PhotoCamera } = useServices().adapters.camera;
   return (
-    <CameraGate camera={camera}>
+    <CameraBoundary camera={camera}>
       <PhotoCamera
         ref={camera.handleRef}
         facing={facing}
@@ -30,7 +30,7 @@ export function PhotoView({
           <View style={styles.faceGuide} />
         </CameraOverlay>
       )}
-    </CameraGate>
+    </CameraBoundary>
   );
 }
 
@@ -40,57 +40,41 @@ export function ScannerView({
 }: CameraViewProps & Omit<QrScannerProps, 'onError'>): ReactElement {
   const { QrScanner } = useServices().adapters.camera;
   return (
-    <CameraGate camera={camera}>
+    <CameraBoundary camera={camera}>
       <QrScanner {...scannerProps} onError={() => camera.setStatus('failed')} />
       <CameraOverlay>
         <View style={styles.codeGuide} />
       </CameraOverlay>
-    </CameraGate>
+    </CameraBoundary>
   );
 }
 
-function CameraGate({ camera, children }: CameraViewProps & { children: ReactNode }): ReactNode {
-  if (camera.status !== 'denied' && camera.status !== 'failed') {
-    return children;
-  }
-  const isDenied = camera.status === 'denied';
-  return (
-    <CameraOverlay>
-      <Icon name="no-photography" size={36} color="onFill" />
-      <AppText variant="bodyStrong" color="onFill" align="center" maxFontSizeMultiplier={1.5}>
-        {isDenied ? 'Camera access is off' : "The camera didn't start"}
-      </AppText>
-      {isDenied ? (
-        <AppText variant="caption" color="onHeaderMuted" align="center" maxFontSizeMultiplier={1.5}>
-          Photos and QR codes need it.
-        </AppText>
-      ) : (
-        <Button
-          variant="secondary"
-          label="Retry"
-          onPress={() => camera.setStatus('starting')}
-          style={styles.retry}
+/** Renders `children` only while the camera is permitted and has not failed. */
+function CameraBoundary({ camera, children }: PropsWithChildren<CameraViewProps>): ReactNode {
+  switch (camera.status) {
+    case 'denied':
+      return (
+        <CameraNotice
+          icon="no-photography"
+          title="Camera access is off"
+          message="Photos and QR codes need it."
         />
-      )}
-    </CameraOverlay>
-  );
-}
-
-/** Centres `children` in the part of the viewfinder between the header and the panel. */
-function CameraOverlay({ children }: { children: ReactNode }): ReactElement {
-  const paddingTop = useSafeAreaInsets().top + sizes.touchTarget + spacing.lg;
-  return <View style={[styles.overlay, { paddingTop }]}>{children}</View>;
+      );
+    case 'failed':
+      return (
+        <CameraNotice
+          icon="no-photography"
+          title="The camera didn't start"
+          message="Another app may be using it."
+          onRetry={() => camera.setStatus('starting')}
+        />
+      );
+    default:
+      return children;
+  }
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingBottom: radii.sheet + spacing.sm,
-    paddingHorizontal: spacing.xl,
-  },
   faceGuide: {
     flex: 1,
     maxHeight: 320,
@@ -108,5 +92,4 @@ const styles = StyleSheet.create({
     borderColor: cameraColors.guide,
     borderRadius: radii.sheet,
   },
-  retry: { paddingHorizontal: spacing.xl },
 });

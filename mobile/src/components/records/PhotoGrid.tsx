@@ -17,7 +17,7 @@ export function PhotoGrid({ photos, hasCaptions = false }: PhotoGridProps): Reac
     <View style={styles.grid}>
       {photos.map((photo, index) => (
         <Touchable
-          key={photo.label}
+          key={photo.url}
           aria-label={`View ${photo.label}`}
           onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
           style={styles.cell}

@@ -3,9 +3,10 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CameraLayout } from '../../components/capture/CameraLayout';
-import { AppText, IconButton, ProtectedImage } from '../../components/common';
+import { AppText, IconButton } from '../../components/common';
 import type { LabelledPhoto, RootScreenProps } from '../../navigation/routes';
-import { cameraColors, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): ReactElement {
   const { photos, initialIndex } = route.params;
@@ -14,11 +15,17 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
   const listRef = useRef<FlatList<LabelledPhoto>>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [height, setHeight] = useState(0);
+  const [isZoomed, setIsZoomed] = useState(false);
+  // As a key, it remounts the photos at their initial scale.
+  const [resetCount, setResetCount] = useState(0);
 
   function showAdjacentPhoto(offset: 1 | -1): void {
     const index = (currentIndex + offset + photos.length) % photos.length;
     listRef.current?.scrollToIndex({ index, animated: false });
     setCurrentIndex(index);
+    if (isZoomed) {
+      setResetCount(resetCount + 1);
+    }
   }
 
   return (
@@ -30,16 +37,18 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
           data={photos}
           horizontal
           pagingEnabled
+          scrollEnabled={!isZoomed}
           showsHorizontalScrollIndicator={false}
           initialScrollIndex={initialIndex}
           getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
           onLayout={event => setHeight(event.nativeEvent.layout.height)}
           onScroll={event => setCurrentIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
           renderItem={({ item }) => (
-            <ProtectedImage
-              {...item}
-              resizeMode="contain"
-              style={[styles.photo, { width, height }]}
+            <ZoomablePhoto
+              key={resetCount}
+              photo={item}
+              frame={{ width, height }}
+              onZoomChange={setIsZoomed}
             />
           )}
         />
@@ -71,7 +80,6 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
 }
 
 const styles = StyleSheet.create({
-  photo: { borderRadius: 0, backgroundColor: cameraColors.background },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
