@@ -40,7 +40,7 @@ describe('resolveServerUrl', () => {
 });
 
 describe('compiling index.js for release', () => {
-  function compileEntryPoint(serverUrl) {
+  function compileEntryPoint(serverUrl: string) {
     const script = `require('@babel/core').transformFileSync('index.js', { envName: 'production' }).code`;
     return spawnSync(process.execPath, ['--print', script], {
       cwd: path.resolve(__dirname, '..'),

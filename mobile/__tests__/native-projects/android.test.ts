@@ -9,25 +9,27 @@ const ANDROID_DIRECTORY = path.resolve(__dirname, '../../android');
 const MANIFEST_PATH = 'app/src/main/AndroidManifest.xml';
 const RESOURCE_DIRECTORY = 'app/src/main/res';
 
-function readText(relativePath) {
+type XmlElement = Record<string, string>;
+
+function readText(relativePath: string) {
   return readFileSync(path.join(ANDROID_DIRECTORY, relativePath), 'utf8');
 }
 
-function parseXml(relativePath) {
+function parseXml(relativePath: string) {
   const parser = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' });
   return parser.parse(readText(relativePath));
 }
 
-function findByName(elements, name) {
+function findByName(elements: XmlElement | XmlElement[], name: string) {
   return [elements].flat().find(element => element['android:name'].endsWith(name));
 }
 
-function findMatches(text, pattern) {
+function findMatches(text: string, pattern: RegExp) {
   return [...text.matchAll(pattern)].map(match => match[1]);
 }
 
 /** Names that start with abc_ belong to AppCompat. */
-function isAppResource(reference) {
+function isAppResource(reference: string) {
   return !reference.includes('/abc_');
 }
 
@@ -36,7 +38,8 @@ describe('manifest', () => {
   const { application } = manifest;
 
   test('requests exactly the permissions that the app uses', () => {
-    const permissions = manifest['uses-permission']
+    const declarations: XmlElement[] = manifest['uses-permission'];
+    const permissions = declarations
       .filter(permission => permission['tools:node'] !== 'remove')
       .map(permission => permission['android:name'].replace('android.permission.', ''));
 
@@ -64,13 +67,13 @@ describe('manifest', () => {
   test('removes the metrics transport of ML Kit', () => {
     const service = findByName(application.service, '.TransportBackendDiscovery');
 
-    expect(service['tools:node']).toBe('remove');
+    expect(service?.['tools:node']).toBe('remove');
   });
 
   test('takes the Maps key from a placeholder', () => {
     const metadata = findByName(application['meta-data'], 'com.google.android.geo.API_KEY');
 
-    expect(metadata['android:value']).toBe('${mapsApiKey}');
+    expect(metadata?.['android:value']).toBe('${mapsApiKey}');
   });
 
   test('leaves cleartext traffic to the build type', () => {
@@ -91,12 +94,13 @@ describe('manifest', () => {
 
 describe('resources', () => {
   const resourcePaths = readdirSync(path.join(ANDROID_DIRECTORY, RESOURCE_DIRECTORY), {
+    encoding: 'utf8',
     recursive: true,
   }).map(name => path.join(RESOURCE_DIRECTORY, name));
   const xmlPaths = [MANIFEST_PATH, ...resourcePaths.filter(name => name.endsWith('.xml'))];
   const allXml = xmlPaths.map(readText).join('\n');
 
-  function isResourceDefined(reference) {
+  function isResourceDefined(reference: string) {
     const [type, name] = reference.split('/');
     const filePattern = new RegExp(`${type}[-\\w]*[/\\\\]${name}\\.`);
     return (
@@ -126,7 +130,8 @@ describe('resources', () => {
   test.each(['cloud-backup', 'device-transfer'])('exclude app data from %s', section => {
     const rules = parseXml(`${RESOURCE_DIRECTORY}/xml/data_extraction_rules.xml`);
 
-    const domains = rules['data-extraction-rules'][section].exclude.map(rule => rule.domain);
+    const exclusions: XmlElement[] = rules['data-extraction-rules'][section].exclude;
+    const domains = exclusions.map(exclusion => exclusion.domain);
 
     expect(domains).toEqual(expect.arrayContaining(['root', 'file', 'database', 'sharedpref']));
   });

@@ -10,7 +10,7 @@ import reactNativeConfig from '../../react-native.config';
 const IOS_DIRECTORY = path.resolve(__dirname, '../../ios');
 const PACKAGE_DIRECTORY = '../../node_modules';
 
-function readText(relativePath) {
+function readText(relativePath: string) {
   return readFileSync(path.join(IOS_DIRECTORY, relativePath), 'utf8');
 }
 
@@ -22,7 +22,7 @@ describe('Info.plist', () => {
   });
 
   test('keeps App Transport Security on', () => {
-    expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+    expect(info.NSAppTransportSecurity).toMatchObject({ NSAllowsArbitraryLoads: false });
   });
 
   test('locks the app to portrait', () => {
@@ -37,11 +37,10 @@ describe('Info.plist', () => {
 });
 
 describe('permissions', () => {
-  const handlerNames = readText('Podfile')
-    .match(/setup_permissions\(\[(.*?)\]\)/s)[1]
-    .match(/\w+/g);
+  const handlerList = readText('Podfile').match(/setup_permissions\(\[(.*?)\]\)/s)?.[1];
+  const handlerNames: string[] = handlerList?.match(/\w+/g) ?? [];
 
-  function getUsageKeys(handlerName) {
+  function getUsageKeys(handlerName: string): string[] {
     const source = readText(
       `${PACKAGE_DIRECTORY}/react-native-permissions/ios/${handlerName}/RNPermissionHandler${handlerName}.mm`,
     );
@@ -96,7 +95,9 @@ describe('privacy', () => {
 describe('assets', () => {
   test.each(['AppIcon.appiconset', 'LaunchLogo.imageset'])('%s has its image files', name => {
     const directory = `Beatline/Images.xcassets/${name}`;
-    const { images } = JSON.parse(readText(`${directory}/Contents.json`));
+    const { images }: { images: { filename: string }[] } = JSON.parse(
+      readText(`${directory}/Contents.json`),
+    );
 
     const missingImages = images.filter(
       ({ filename }) => !existsSync(path.join(IOS_DIRECTORY, directory, filename)),

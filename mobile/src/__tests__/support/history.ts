@@ -74,6 +74,7 @@ export function buildPatrol(id: string, startOffsetMs: number): PatrolDetailResp
     checkpoints: CHECKPOINTS,
     checkpointCount: CHECKPOINTS.length,
     visits: [],
+    visitFlags: [],
     visitedCount: 0,
     startLoc: SITE_CENTER,
     endLoc: SITE_CENTER,

@@ -1,34 +1,36 @@
+import { FakeKeyValueStorage } from '@beatline/dev/adapters/FakeKeyValueStorage';
+
 import { createBatchedStorage } from '../storage/batchedStorage';
 
 const SQLITE_PARAMETER_LIMIT = 999;
 const KEYS = Array.from({ length: 2001 }, (_, index) => `item-${index}`);
 
-function enforceParameterLimit(keys) {
+function enforceParameterLimit(keys: string[]) {
   if (keys.length > SQLITE_PARAMETER_LIMIT) {
     throw new Error('too many SQL variables');
   }
 }
 
-class FakeSqliteStorage {
-  values = new Map(KEYS.map(key => [key, `value of ${key}`]));
-
-  async getAllKeys() {
-    return [...this.values.keys()];
+class FakeSqliteStorage extends FakeKeyValueStorage {
+  async getMany(keys: string[]) {
+    enforceParameterLimit(keys);
+    return super.getMany(keys);
   }
 
-  async getMany(keys) {
+  async removeMany(keys: string[]) {
     enforceParameterLimit(keys);
-    return Object.fromEntries(keys.map(key => [key, this.values.get(key)]));
-  }
-
-  async removeMany(keys) {
-    enforceParameterLimit(keys);
-    keys.forEach(key => this.values.delete(key));
+    return super.removeMany(keys);
   }
 }
 
-test('getMany reads more keys than one statement allows', async () => {
+async function createFilledStorage() {
   const storage = createBatchedStorage(new FakeSqliteStorage());
+  await Promise.all(KEYS.map(key => storage.setItem(key, `value of ${key}`)));
+  return storage;
+}
+
+test('getMany reads more keys than one statement allows', async () => {
+  const storage = await createFilledStorage();
 
   const values = await storage.getMany(KEYS);
 
@@ -36,7 +38,7 @@ test('getMany reads more keys than one statement allows', async () => {
 });
 
 test('removeMany removes more keys than one statement allows', async () => {
-  const storage = createBatchedStorage(new FakeSqliteStorage());
+  const storage = await createFilledStorage();
 
   await storage.removeMany(KEYS.slice(1));
 

@@ -1,36 +1,61 @@
+import type {
+  GeolocationError,
+  GeolocationOptions,
+  GeolocationResponse,
+} from '@react-native-community/geolocation';
+
 import { buildGeolocationConfiguration } from '../location/geolocationOptions';
 import { convertPosition } from '../location/geolocationResults';
 import { RESTART_DELAY_MS, startPositionWatch } from '../location/positionWatch';
 
 const ERROR_CODES = { PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3 };
 
-function buildPosition(coords = {}) {
+interface NativeWatch {
+  onPosition(position: GeolocationResponse): void;
+  onError?(error: GeolocationError): void;
+  options?: GeolocationOptions;
+}
+
+function buildPosition(coords: Partial<GeolocationResponse['coords']> = {}): GeolocationResponse {
   return {
-    coords: { latitude: 53.63, longitude: -0.18, accuracy: 8, speed: 1.4, ...coords },
+    coords: {
+      latitude: 53.63,
+      longitude: -0.18,
+      accuracy: 8,
+      speed: 1.4,
+      altitude: null,
+      altitudeAccuracy: null,
+      heading: null,
+      ...coords,
+    },
     timestamp: 1_800_000_000_000.4,
   };
 }
 
 class FakeGeolocation {
-  watches = new Map();
+  watches = new Map<number, NativeWatch>();
   startCount = 0;
 
-  watchPosition(onPosition, onError, options) {
+  watchPosition(
+    onPosition: NativeWatch['onPosition'],
+    onError?: NativeWatch['onError'],
+    options?: GeolocationOptions,
+  ) {
     this.startCount += 1;
     this.watches.set(this.startCount, { onPosition, onError, options });
     return this.startCount;
   }
 
-  clearWatch(watchId) {
+  clearWatch(watchId: number) {
     this.watches.delete(watchId);
   }
 
-  emitPosition(position) {
+  emitPosition(position: GeolocationResponse) {
     this.watches.forEach(watch => watch.onPosition(position));
   }
 
-  emitError(code) {
-    this.watches.forEach(watch => watch.onError({ ...ERROR_CODES, code }));
+  emitError(code: number) {
+    this.watches.forEach(watch => watch.onError?.({ ...ERROR_CODES, code, message: '' }));
   }
 }
 
@@ -70,7 +95,7 @@ describe('convertPosition', () => {
   });
 
   test('keeps the mocked flag', () => {
-    expect(convertPosition({ ...buildPosition(), mocked: true }).mocked).toBe(true);
+    expect(convertPosition({ ...buildPosition(), mocked: true })?.mocked).toBe(true);
   });
 
   test.each([
@@ -78,7 +103,7 @@ describe('convertPosition', () => {
     [null, null],
     [0, 0],
   ])('converts speed %p to %p', (speed, expected) => {
-    expect(convertPosition(buildPosition({ speed })).speed).toBe(expected);
+    expect(convertPosition(buildPosition({ speed }))?.speed).toBe(expected);
   });
 });
 
@@ -89,7 +114,7 @@ describe('startPositionWatch', () => {
   test('requests fresh, accurate fixes from a stationary phone', () => {
     const { geolocation } = startWatch();
 
-    expect(geolocation.watches.get(1).options).toMatchObject({
+    expect(geolocation.watches.get(1)?.options).toMatchObject({
       enableHighAccuracy: true,
       distanceFilter: 0,
       maximumAge: 0,
@@ -108,7 +133,7 @@ describe('startPositionWatch', () => {
     ['PERMISSION_DENIED', 'permissionDenied'],
     ['POSITION_UNAVAILABLE', 'unavailable'],
     ['TIMEOUT', 'unavailable'],
-  ])('reports %s as %s', (nativeName, expectedCode) => {
+  ] as const)('reports %s as %s', (nativeName, expectedCode) => {
     const { geolocation, onError } = startWatch();
 
     geolocation.emitError(ERROR_CODES[nativeName]);

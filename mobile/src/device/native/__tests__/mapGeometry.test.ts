@@ -1,6 +1,7 @@
 import { convertToOverlayBounds, convertToRegion, isDrawable } from '../map/mapGeometry';
 
 const BOUNDS = { north: 54, south: 53, east: 1, west: -3 };
+const SHAPE_STYLE = { strokeColor: '#000000', strokeWidth: 1 };
 
 test('a region is centred on its bounds', () => {
   expect(convertToRegion(BOUNDS)).toEqual({
@@ -29,8 +30,8 @@ test.each([
   ['polyline', 2, true],
   ['polygon', 2, false],
   ['polygon', 3, true],
-])('isDrawable for a %s with %d vertices is %p', (type, vertexCount, expected) => {
+] as const)('isDrawable for a %s with %d vertices is %p', (type, vertexCount, expected) => {
   const positions = Array.from({ length: vertexCount }, (_, index) => ({ lat: index, lng: 0 }));
 
-  expect(isDrawable({ type, positions })).toBe(expected);
+  expect(isDrawable({ id: 'shape', type, positions, style: SHAPE_STYLE })).toBe(expected);
 });

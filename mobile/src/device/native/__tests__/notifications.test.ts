@@ -7,7 +7,7 @@ import {
 
 const NOW_MS = 1_800_000_000_000;
 
-function buildNotification(offsetMinutes) {
+function buildNotification(offsetMinutes: number) {
   return {
     id: `assignment-${offsetMinutes}`,
     title: 'Round due',

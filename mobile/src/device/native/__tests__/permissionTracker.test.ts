@@ -1,11 +1,23 @@
+import type { PermissionStatus as NativeStatus } from 'react-native-permissions';
+
 import { createPermissionTracker } from '../permissions/permissionTracker';
 
-function createTracker(nativeStatuses) {
+interface NativeStatuses {
+  check: NativeStatus;
+  request: NativeStatus;
+}
+
+function createTracker(nativeStatuses: NativeStatuses) {
+  const handler = {
+    check: async () => nativeStatuses.check,
+    request: async () => nativeStatuses.request,
+  };
   return createPermissionTracker({
-    camera: {
-      check: async () => nativeStatuses.check,
-      request: async () => nativeStatuses.request,
-    },
+    location: handler,
+    backgroundLocation: handler,
+    camera: handler,
+    photos: handler,
+    notifications: handler,
   });
 }
 
@@ -15,8 +27,8 @@ test.each([
   ['denied', 'requestable'],
   ['blocked', 'blocked'],
   ['unavailable', 'blocked'],
-])('native status %s is reported as %s', async (nativeStatus, expected) => {
-  const tracker = createTracker({ check: nativeStatus });
+] as const)('native status %s is reported as %s', async (nativeStatus, expected) => {
+  const tracker = createTracker({ check: nativeStatus, request: nativeStatus });
 
   expect(await tracker.checkPermission('camera')).toBe(expected);
 });
@@ -30,7 +42,7 @@ test('a permission stays blocked when later checks report denied', async () => {
 });
 
 test('a blocked permission becomes granted after a change in system settings', async () => {
-  const nativeStatuses = { check: 'denied', request: 'blocked' };
+  const nativeStatuses: NativeStatuses = { check: 'denied', request: 'blocked' };
   const tracker = createTracker(nativeStatuses);
   await tracker.requestPermission('camera');
 

@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import { screen } from '@testing-library/react-native';
 
 import {
@@ -131,7 +133,8 @@ describe('Active patrol', () => {
   });
 
   test('says so when the server counts the patrol as abandoned', async () => {
-    Object.assign(phone.api.snapshot.activePatrol, { status: 'abandoned' });
+    assert(phone.api.snapshot.activePatrol);
+    phone.api.snapshot.activePatrol.status = 'abandoned';
 
     await phone.refreshData();
 

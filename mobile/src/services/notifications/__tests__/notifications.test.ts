@@ -1,6 +1,7 @@
 import {
   advanceTime,
   buildAssignment,
+  buildIssue,
   checkIn,
   checkOut,
   createSignedInPhone,
@@ -69,9 +70,7 @@ test('an assignment that only enters the 14-day horizon is not announced', async
 
 test('a newly assigned issue is announced', async () => {
   const phone = await createSignedInPhone();
-  phone.api.snapshot.assignedIssues = [
-    { id: 'issue-1', title: 'Floodlight out', status: 'assigned' },
-  ];
+  phone.api.snapshot.assignedIssues = [buildIssue({ title: 'Floodlight out' })];
 
   await phone.refreshData();
 

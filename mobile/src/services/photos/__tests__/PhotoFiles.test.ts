@@ -37,7 +37,9 @@ function buildJpegOfSize(sizeBytes: number) {
 }
 
 test('a selfie is stamped with its position', async () => {
-  const { GPS } = piexif.load(readBytes(await photos.saveSelfie(SOURCE_URI, TAKEN_AT, POSITION)));
+  const { GPS = {} } = piexif.load(
+    readBytes(await photos.saveSelfie(SOURCE_URI, TAKEN_AT, POSITION)),
+  );
 
   expect(
     GPSHelper.dmsRationalToDeg(GPS[GPSIFD.GPSLatitude], GPS[GPSIFD.GPSLatitudeRef]),
@@ -61,7 +63,7 @@ test("a selfie keeps none of the source's EXIF", async () => {
 
   const exif = piexif.load(readBytes(await photos.saveSelfie(SOURCE_URI, TAKEN_AT, POSITION)));
 
-  expect(exif['0th'][ImageIFD.Orientation]).toBeUndefined();
+  expect(exif['0th']?.[ImageIFD.Orientation]).toBeUndefined();
 });
 
 test('an incident photo has no EXIF', async () => {

@@ -1,8 +1,35 @@
-import vectors from '../../../../../test-vectors/rules.json';
-import { evaluateGeofence } from '../geofence';
+import { readFileSync } from 'node:fs';
+
+import type { InvalidReason, SnapshotCheckpoint, ZoneResponse } from '@beatline/api-client';
+
+import type { Position } from '../../../device/location';
+import type { Fix } from '../fixes';
+import { evaluateGeofence, type GeofenceResult } from '../geofence';
 import { computePathDistanceM } from '../pathDistance';
 import { computeDistanceM } from '../positions';
-import { findInvalidReason } from '../visits';
+import { findInvalidReason, type VisitEvidence } from '../visits';
+
+interface VisitVector
+  extends VisitEvidence, Pick<SnapshotCheckpoint, 'verificationMode' | 'selfieRequired'> {
+  expectedInvalidReason: InvalidReason | null;
+}
+
+interface RuleVectors {
+  toleranceM: number;
+  zones: Record<string, ZoneResponse>;
+  checkpoint: SnapshotCheckpoint;
+  pointDistances: { start: Position; end: Position; expectedDistanceM: number }[];
+  geofences: { zone: string; fix: Fix; expected: GeofenceResult }[];
+  paths: {
+    fixes: [offsetS: number, lat: number, lng: number, accuracyM: number][];
+    expectedDistanceM: number;
+  }[];
+  visits: VisitVector[];
+}
+
+const vectors: RuleVectors = JSON.parse(
+  readFileSync(require.resolve('../../../../../test-vectors/rules.json'), 'utf8'),
+);
 
 function expectDistance(actualM: number, expectedM: number) {
   expect(Math.abs(actualM - expectedM)).toBeLessThanOrEqual(vectors.toleranceM);

@@ -1,0 +1,3 @@
+declare module 'plist' {
+  export function parse(xml: string): Record<string, unknown>;
+}
