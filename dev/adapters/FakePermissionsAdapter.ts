@@ -24,7 +24,7 @@ export class FakePermissionsAdapter implements PermissionsAdapter {
   promptResult: PermissionStatus = 'granted';
   isBatteryOptimized = false;
   appSettingsOpenCount = 0;
-  onAppSettingsOpen: (() => void) | null = null;
+  onSettingsOpen: (() => void) | null = null;
 
   async checkPermission(name: PermissionName): Promise<PermissionStatus> {
     return this.store.getState()[name];
@@ -39,7 +39,7 @@ export class FakePermissionsAdapter implements PermissionsAdapter {
 
   async openAppSettings(): Promise<void> {
     this.appSettingsOpenCount += 1;
-    this.onAppSettingsOpen?.();
+    this.onSettingsOpen?.();
   }
 
   async isBatteryOptimizationEnabled(): Promise<boolean> {
@@ -47,7 +47,7 @@ export class FakePermissionsAdapter implements PermissionsAdapter {
   }
 
   async openBatteryOptimizationSettings(): Promise<void> {
-    this.isBatteryOptimized = false;
+    this.onSettingsOpen?.();
   }
 
   setStatus(name: PermissionName, status: PermissionStatus): void {

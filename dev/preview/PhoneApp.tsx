@@ -13,10 +13,11 @@ import type { PreviewDevice } from './device/startDevice';
 
 function createAdapters(device: PreviewDevice): DeviceAdapters {
   const isStorageFull = (): boolean => device.panelStore.getState().isStorageFull;
+  const isCameraInUse = (): boolean => device.panelStore.getState().isCameraInUse;
   return {
     ...device.adapters,
     battery: new FakeBatteryAdapter(),
-    camera: new FakeBrowserCameraAdapter(device.qrCodeStore),
+    camera: new FakeBrowserCameraAdapter(device.qrCodeStore, isCameraInUse),
     imageFiles: new FakeBrowserImageFilesAdapter('beatline-files', isStorageFull),
     keyValueStorage: new FakeBrowserKeyValueStorage('beatline-storage', isStorageFull),
     map: new FakeBrowserMapAdapter(),
@@ -32,9 +33,14 @@ export default function PhoneApp({ device }: { device: PreviewDevice }): ReactEl
   // react-native-web reports this DOM event as that return to the foreground.
   useEffect(
     () =>
-      device.adapters.permissions.store.subscribe(() =>
-        document.dispatchEvent(new Event('visibilitychange')),
-      ),
+      device.panelStore.subscribe((state, previous) => {
+        if (
+          state.permissions !== previous.permissions ||
+          state.isBatteryOptimized !== previous.isBatteryOptimized
+        ) {
+          document.dispatchEvent(new Event('visibilitychange'));
+        }
+      }),
     [device],
   );
 

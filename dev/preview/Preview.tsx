@@ -12,7 +12,7 @@ export function Preview({ device }: { device: PreviewDevice }): ReactElement {
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
 
   useEffect(() => {
-    device.adapters.permissions.onAppSettingsOpen = () => {
+    device.adapters.permissions.onSettingsOpen = () => {
       setIsDrawerOpen(true);
       requestAnimationFrame(() => document.getElementById(PERMISSIONS_SECTION_ID)?.focus());
     };

@@ -61,12 +61,27 @@ function FakeQrScanner(props: QrScannerProps & { qrCodeStore: QrCodeStore }): Re
   );
 }
 
+function FakeUnavailableCamera({ onError }: Pick<PhotoCameraProps, 'onError'>): null {
+  const reportError = useEffectEvent(onError);
+  useEffect(() => {
+    reportError(new Error('The camera is in use by another process'));
+  }, []);
+  return null;
+}
+
 /** Shows a drawn portrait, a drawn site scene, or a wall with the code in `qrCodeStore`. */
 export class FakeBrowserCameraAdapter implements CameraAdapter {
-  readonly PhotoCamera = FakePhotoCamera;
+  readonly PhotoCamera: CameraAdapter['PhotoCamera'];
   readonly QrScanner: CameraAdapter['QrScanner'];
 
-  constructor(qrCodeStore: QrCodeStore) {
-    this.QrScanner = props => <FakeQrScanner {...props} qrCodeStore={qrCodeStore} />;
+  constructor(qrCodeStore: QrCodeStore, isInUse: () => boolean) {
+    this.PhotoCamera = props =>
+      isInUse() ? <FakeUnavailableCamera {...props} /> : <FakePhotoCamera {...props} />;
+    this.QrScanner = props =>
+      isInUse() ? (
+        <FakeUnavailableCamera {...props} />
+      ) : (
+        <FakeQrScanner {...props} qrCodeStore={qrCodeStore} />
+      );
   }
 }

@@ -39,6 +39,8 @@ export interface PanelState {
   isAirplaneMode: boolean;
   faults: Faults;
   isStorageFull: boolean;
+  isCameraInUse: boolean;
+  isBatteryOptimized: boolean;
   screenSize: 'small' | 'medium' | 'large';
   colorScheme: 'light dark' | 'light' | 'dark';
   /** Session with which the panel reads QR tokens. Null signs in as the demo admin. */
@@ -64,6 +66,8 @@ const INITIAL_STATE: PanelState = {
   isAirplaneMode: false,
   faults: NO_FAULTS,
   isStorageFull: false,
+  isCameraInUse: false,
+  isBatteryOptimized: false,
   screenSize: 'medium',
   colorScheme: 'light dark',
   adminToken: null,

@@ -39,6 +39,7 @@ export async function startDevice(): Promise<PreviewDevice> {
 
   function applyPanelState(state: PanelState): void {
     adapters.permissions.promptResult = state.isPromptDenied ? 'blocked' : 'granted';
+    adapters.permissions.isBatteryOptimized = state.isBatteryOptimized;
     qrCodeStore.setState({ qrCode: getQrCodeInView(state) });
   }
 

@@ -27,7 +27,7 @@ export function PermissionsSection({
 }: {
   permissions: FakePermissionsAdapter;
 }): ReactElement {
-  const { permissions: statuses, isPromptDenied } = usePanelStore();
+  const { permissions: statuses, isPromptDenied, isBatteryOptimized } = usePanelStore();
   return (
     <Section id={PERMISSIONS_SECTION_ID} icon={ShieldCheck} title="System permissions">
       {PERMISSIONS.map(({ name, label }) => (
@@ -43,6 +43,11 @@ export function PermissionsSection({
         label="Deny when the app asks"
         isOn={isPromptDenied}
         onChange={isOn => updatePanel({ isPromptDenied: isOn })}
+      />
+      <Switch
+        label="Battery optimisation"
+        isOn={isBatteryOptimized}
+        onChange={isOn => updatePanel({ isBatteryOptimized: isOn })}
       />
     </Section>
   );

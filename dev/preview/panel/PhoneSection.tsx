@@ -24,7 +24,7 @@ function confirmReset(): void {
 }
 
 export function PhoneSection(): ReactElement {
-  const { screenSize, colorScheme, isStorageFull } = usePanelStore();
+  const { screenSize, colorScheme, isStorageFull, isCameraInUse } = usePanelStore();
   return (
     <Section icon={Smartphone} title="Device">
       <div className="wide-only fields">
@@ -45,6 +45,11 @@ export function PhoneSection(): ReactElement {
         label="Storage full"
         isOn={isStorageFull}
         onChange={isOn => updatePanel({ isStorageFull: isOn })}
+      />
+      <Switch
+        label="Camera in use by another app"
+        isOn={isCameraInUse}
+        onChange={isOn => updatePanel({ isCameraInUse: isOn })}
       />
       <div className="buttons">
         <button onClick={() => window.location.reload()}>Restart app</button>

@@ -30,6 +30,10 @@ test('phone long text', async ({ assignment, company, phone, site }) => {
   await phone.getButton('Check out').click();
   await capturePhone(phone, 'attendance-long-text', 'You can check out here');
   await phone.getButton('Close').click();
+  await phone.getButton('Start patrol').click();
+  await capturePhone(phone, 'patrol-start-long-text', 'Which round');
+
+  await phone.getButton('Back').click();
   await phone.startPatrol(ROUTE_NAME);
   await capturePhone(phone, 'patrol-long-text', 'Next checkpoint');
   await phone.getButton('Check in at checkpoint').click();
@@ -46,4 +50,17 @@ test('phone long text', async ({ assignment, company, phone, site }) => {
   await capturePhone(phone, 'history-long-text', 'Checked in');
   await phone.getButton(/^Outer perimeter/).click();
   await capturePhone(phone, 'replay-long-text', 'walked');
+
+  await phone.getButton('Back').click();
+  await phone.openTab('Home');
+  await phone.panel.setAirplaneMode(true);
+  await phone.getButton('Report incident').click();
+  await phone.screen.getByRole('radio', { name: 'Security' }).click();
+  await phone.screen.getByLabel('Title').fill(CHECKPOINT_NAME);
+  await phone.screen.getByLabel('Description').fill(PARAGRAPH);
+  await capturePhone(phone, 'incident-long-text', SITE_NAME);
+
+  await phone.getButton('Submit report').click();
+  await phone.getButton('1 item waiting to sync').click();
+  await capturePhone(phone, 'sync-long-text', 'Incident report');
 });

@@ -1,7 +1,7 @@
 import { capturePhone, captureSkeleton, suspendRequests, test } from './support';
 
 const TABS = ['Home', 'Issues', 'History'] as const;
-const DATA_URL_PATTERN = /\/(snapshot|week-summary|attendance|patrols|incidents)(\?|$)/;
+const DATA_URL_PATTERN = /\/(snapshot|week-summary|shifts|patrols|incidents)(\?|$)/;
 
 test('phone tabs while loading and after an error', async ({ company, phone }) => {
   const resumeRequests = await suspendRequests(phone, DATA_URL_PATTERN);

@@ -33,6 +33,21 @@ test('phone incident report', async ({ company, phone, site }) => {
   await capturePhone(phone, 'history-offline', 'Cut in the east fence');
   await phone.getButton(/Cut in the east fence/).click();
   await capturePhone(phone, 'issue-detail-offline', 'Your report');
+
+  await phone.getButton('Back').click();
+  await phone.openTab('Issues');
+  await capturePhone(phone, 'issues-offline', '1 item waiting to sync');
+
+  await phone.panel.setAirplaneMode(false);
+  await phone.screen.getByRole('radio', { name: 'Reported by me' }).click();
+  await capturePhone(phone, 'issues-reported-full', /^Open$/);
+
+  await phone.panel.setFaultMode('outage');
+  await phone.getButton(/Cut in the east fence/).click();
+  await capturePhone(phone, 'issue-detail-error', 'Comments may be missing');
+
+  await phone.getButton('View Photo 1').click();
+  await capturePhone(phone, 'photo-viewer-error', "Couldn't load this photo");
 });
 
 test('phone issues', async ({ company, phone }) => {
@@ -53,6 +68,8 @@ test('phone records of the demo guard', async ({ phone }) => {
   const { code: companyCode, staff } = demo.company;
   const resumeRequests = await suspendRequests(phone, /\/location-points/);
   await phone.signIn({ companyCode, employeeId: staff.employeeId, password: demo.password });
+  await capturePhone(phone, 'home-full', "Today's routes");
+
   await phone.openTab('Issues');
   await capturePhone(phone, 'issues-full', 'Assigned to me');
   await phone

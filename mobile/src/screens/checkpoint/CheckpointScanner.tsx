@@ -23,6 +23,13 @@ interface CheckpointScannerProps {
   onVerify(): void;
 }
 
+function getPrompt(isScanning: boolean, isVerifyOffered: boolean): string {
+  if (isVerifyOffered) {
+    return isScanning ? 'Scan its QR code, or verify by GPS.' : 'You can still verify by GPS.';
+  }
+  return isScanning ? 'Point the camera at its QR code.' : 'You need the camera for its QR code.';
+}
+
 export function CheckpointScanner({
   checkpoint,
   fix,
@@ -35,6 +42,7 @@ export function CheckpointScanner({
   const isLocationGranted = usePermission('location') === 'granted';
   const [isTorchOn, setIsTorchOn] = useState(false);
   const lastScanRef = useRef({ content: '', timestampMs: 0 });
+  const isScanning = camera.status !== 'denied' && camera.status !== 'failed';
   const isVerifyOffered = checkpoint.verificationMode === 'qrOrGps' && isLocationGranted;
 
   function handleScan(content: string): void {
@@ -60,7 +68,7 @@ export function CheckpointScanner({
               />
             )}
             <ButtonRow>
-              {camera.status !== 'denied' && (
+              {isScanning && (
                 <Button
                   variant="secondary"
                   icon={isTorchOn ? 'flashlight-off' : 'flashlight-on'}
@@ -81,11 +89,7 @@ export function CheckpointScanner({
         <CheckpointSummary
           checkpoint={checkpoint}
           fix={fix}
-          prompt={
-            isVerifyOffered
-              ? 'Scan its QR code, or verify by GPS.'
-              : 'Point the camera at its QR code.'
-          }
+          prompt={getPrompt(isScanning, isVerifyOffered)}
         />
       </BottomPanel>
     </CameraLayout>
