@@ -5,9 +5,9 @@ import { findNextCheckpoint } from '../../services/duty/patrolCheckpoints';
 /** The returned function asks for a reason first if checkpoints are left. */
 export function useOpenEndPatrol(): () => void {
   const navigation = useRootNavigation();
-  const hasCheckpointsLeft = findNextCheckpoint(useRouteCheckpoints()) !== null;
+  const hasUnvisitedCheckpoints = findNextCheckpoint(useRouteCheckpoints()) !== null;
   return () =>
-    hasCheckpointsLeft
+    hasUnvisitedCheckpoints
       ? navigation.navigate('EndPatrol')
       : navigation.navigate('EndPatrolSelfie', { reason: null });
 }

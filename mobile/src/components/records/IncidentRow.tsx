@@ -11,7 +11,7 @@ import { IncidentStatusBadge } from './IncidentStatusBadge';
 /** One of the user's own reports, in a list that is grouped by day. */
 export function IncidentRow({
   record,
-  ...position
+  ...rowPosition
 }: RowPosition & { record: IncidentRecord }): ReactElement {
   const navigation = useRootNavigation();
   const severity = SEVERITY_APPEARANCES[record.severity];
@@ -21,7 +21,7 @@ export function IncidentRow({
   }
   return (
     <ListRow
-      {...position}
+      {...rowPosition}
       icon={record.isSos ? 'crisis-alert' : CATEGORY_APPEARANCES[record.category].icon}
       tone={severity.tone}
       title={record.title}

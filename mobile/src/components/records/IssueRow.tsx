@@ -12,7 +12,7 @@ import { isUnresolved } from '../../services/records/incidents';
 import type { Issue } from '../../services/records/issues';
 import { Badge, ListRow, type RowPosition } from '../common';
 
-export function IssueRow({ issue, ...position }: RowPosition & { issue: Issue }): ReactElement {
+export function IssueRow({ issue, ...rowPosition }: RowPosition & { issue: Issue }): ReactElement {
   const navigation = useRootNavigation();
   const category = CATEGORY_APPEARANCES[issue.category];
   const badge = isUnresolved(issue)
@@ -23,7 +23,7 @@ export function IssueRow({ issue, ...position }: RowPosition & { issue: Issue })
     commentCount > 0 ? formatCount(commentCount, 'comment') : formatRelativeDate(issue.at);
   return (
     <ListRow
-      {...position}
+      {...rowPosition}
       icon={category.icon}
       tone={badge.tone}
       title={issue.title}

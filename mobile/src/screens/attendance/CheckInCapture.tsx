@@ -13,7 +13,7 @@ import { recordCheckIn } from '../../services/captures/attendance';
 import { isCheckInBlockedByClock } from '../../services/rules/clockSkew';
 import { isAccurate } from '../../services/rules/fixes';
 import { findClosestSite } from '../../services/rules/geofence';
-import { describeCheckInLocation } from './attendanceStatus';
+import { describeCheckInLocation } from './locationDescriptions';
 
 interface CheckInCaptureProps {
   snapshot: Snapshot;

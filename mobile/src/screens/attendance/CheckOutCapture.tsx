@@ -9,7 +9,7 @@ import { useSession } from '../../hooks/useServices';
 import { useRootNavigation } from '../../navigation/routes';
 import { recordCheckOut } from '../../services/captures/attendance';
 import { isAccurate } from '../../services/rules/fixes';
-import { describeCheckOutLocation } from './attendanceStatus';
+import { describeCheckOutLocation } from './locationDescriptions';
 
 interface CheckOutCaptureProps {
   shift: ShiftSummary;

@@ -48,7 +48,7 @@ const PERMISSION_TEXTS: Record<PermissionName, PermissionText> = {
 
 export function PermissionRow({
   name,
-  ...position
+  ...rowPosition
 }: { name: PermissionName } & RowPosition): ReactElement {
   const { device } = useServices();
   const status = usePermission(name);
@@ -60,7 +60,7 @@ export function PermissionRow({
 
   return (
     <ListRow
-      {...position}
+      {...rowPosition}
       icon={icon}
       tone={isBlocked ? 'warning' : 'info'}
       title={title}

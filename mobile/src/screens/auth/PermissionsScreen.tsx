@@ -22,7 +22,7 @@ export function PermissionsScreen({
 }): ReactElement {
   const { adapters, auth, device } = useServices();
   const isBatteryOptimized = useStore(device.store, state => state.isBatteryOptimized);
-  const finish = useAsyncAction(() =>
+  const completeOnboarding = useAsyncAction(() =>
     device.requestAllPermissions().finally(() => auth.completeOnboarding()),
   );
 
@@ -30,7 +30,11 @@ export function PermissionsScreen({
     <Screen
       footer={
         isOnboarding && (
-          <Button label="Continue" isLoading={finish.isRunning} onPress={finish.run} />
+          <Button
+            label="Continue"
+            isLoading={completeOnboarding.isRunning}
+            onPress={completeOnboarding.run}
+          />
         )
       }
     >

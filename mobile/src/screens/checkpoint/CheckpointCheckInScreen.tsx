@@ -21,7 +21,7 @@ export function CheckpointCheckInScreen({
   const { snapshotAt } = useLoadedSnapshot();
   const checkpoints = useRouteCheckpoints();
   const fix = useCurrentFix();
-  const { problem, acceptedAttempt, submitAttempt, completeVisit } = useVisitSubmission();
+  const { notice, acceptedAttempt, submitAttempt, completeVisit } = useVisitSubmission();
 
   const target =
     acceptedAttempt?.checkpoint ??
@@ -76,7 +76,7 @@ export function CheckpointCheckInScreen({
     <CheckpointScanner
       checkpoint={target}
       fix={fix}
-      problem={problem}
+      notice={notice}
       error={submitAttempt.error}
       onScan={handleScan}
       onVerify={() => attemptVisit(target, 'gps', null)}

@@ -13,7 +13,7 @@ import { useDuty } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { RouteCheckpoint } from '../../services/duty/patrolCheckpoints';
 import { spacing } from '../../theme';
-import { Instructions } from './Instructions';
+import { InstructionsBanner } from './InstructionsBanner';
 
 const METHOD_LABELS: Record<VerificationMode, string> = {
   qrOrGps: 'QR code or GPS',
@@ -68,7 +68,7 @@ export function CheckpointListScreen({
                 : () => navigation.navigate('CheckpointCheckIn', { checkpointId: item.id })
             }
           >
-            {item.instructions ? <Instructions text={item.instructions} /> : null}
+            {item.instructions ? <InstructionsBanner text={item.instructions} /> : null}
           </ListRow>
         )}
       />

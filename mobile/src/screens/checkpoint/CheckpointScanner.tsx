@@ -9,7 +9,7 @@ import { usePermission } from '../../hooks/useStores';
 import type { RouteCheckpoint } from '../../services/duty/patrolCheckpoints';
 import type { Fix } from '../../services/rules/fixes';
 import { CheckpointSummary } from './CheckpointSummary';
-import type { VisitProblem } from './visitProblems';
+import type { VisitNotice } from './visitNotices';
 
 /** The camera reports a code on every frame. */
 const RESCAN_INTERVAL_MS = 1000;
@@ -17,7 +17,7 @@ const RESCAN_INTERVAL_MS = 1000;
 interface CheckpointScannerProps {
   checkpoint: RouteCheckpoint;
   fix: Fix | null;
-  problem: VisitProblem | null;
+  notice: VisitNotice | null;
   error: unknown;
   onScan(content: string): void;
   onVerify(): void;
@@ -33,7 +33,7 @@ function getPrompt(isScanning: boolean, isVerifyOffered: boolean): string {
 export function CheckpointScanner({
   checkpoint,
   fix,
-  problem,
+  notice,
   error,
   onScan,
   onVerify,
@@ -84,7 +84,7 @@ export function CheckpointScanner({
         {error ? (
           <ErrorBanner error={error} />
         ) : (
-          problem && <Banner icon="error-outline" {...problem} />
+          notice && <Banner icon="error-outline" {...notice} />
         )}
         <CheckpointSummary
           checkpoint={checkpoint}

@@ -7,7 +7,7 @@ import { DistanceBadge } from '../../components/patrol/DistanceBadge';
 import type { RouteCheckpoint } from '../../services/duty/patrolCheckpoints';
 import type { Fix } from '../../services/rules/fixes';
 import { spacing } from '../../theme';
-import { Instructions } from './Instructions';
+import { InstructionsBanner } from './InstructionsBanner';
 
 interface CheckpointSummaryProps {
   checkpoint: RouteCheckpoint;
@@ -37,7 +37,7 @@ export function CheckpointSummary({
           <AccuracyBadge fix={fix} />
         </View>
       )}
-      <Instructions text={checkpoint.instructions} />
+      <InstructionsBanner text={checkpoint.instructions} />
     </>
   );
 }

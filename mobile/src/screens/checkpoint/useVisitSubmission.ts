@@ -7,10 +7,10 @@ import { useRootNavigation } from '../../navigation/routes';
 import { recordVisit, type VisitAttempt } from '../../services/captures/visits';
 import type { StoredPhoto } from '../../services/photos/PhotoFiles';
 import { findInvalidReason } from '../../services/rules/visits';
-import { describeInvalidAttempt, describeRepeatedVisit, type VisitProblem } from './visitProblems';
+import { describeInvalidAttempt, describeRepeatedVisit, type VisitNotice } from './visitNotices';
 
 interface VisitSubmission {
-  problem: VisitProblem | null;
+  notice: VisitNotice | null;
   /** The attempt that proved presence. It has been recorded unless it still needs a selfie. */
   acceptedAttempt: VisitAttempt | null;
   submitAttempt: AsyncAction<[VisitAttempt]>;
@@ -20,7 +20,7 @@ interface VisitSubmission {
 export function useVisitSubmission(): VisitSubmission {
   const session = useSession();
   const navigation = useRootNavigation();
-  const [problem, setProblem] = useState<VisitProblem | null>(null);
+  const [notice, setNotice] = useState<VisitNotice | null>(null);
   const [acceptedAttempt, setAcceptedAttempt] = useState<VisitAttempt | null>(null);
   // The scanner reports a code for as long as it is in view, but admins need each failure once.
   const recordedFailuresRef = useRef(new Set<string>());
@@ -42,7 +42,7 @@ export function useVisitSubmission(): VisitSubmission {
       return;
     }
     if (checkpoint.visit) {
-      setProblem(describeRepeatedVisit(checkpoint.name));
+      setNotice(describeRepeatedVisit(checkpoint.name));
       return;
     }
     const reason = findInvalidReason(checkpoint, { ...attempt, hasSelfie: false });
@@ -50,11 +50,11 @@ export function useVisitSubmission(): VisitSubmission {
       await completeVisit(attempt, null);
     }
     if (reason === null || reason === 'selfie_required') {
-      setProblem(null);
+      setNotice(null);
       setAcceptedAttempt(attempt);
       return;
     }
-    setProblem(describeInvalidAttempt(attempt, reason));
+    setNotice(describeInvalidAttempt(attempt, reason));
     const failureKey = `${checkpoint.id}/${reason}`;
     if (reason !== 'poor_accuracy' && !recordedFailuresRef.current.has(failureKey)) {
       recordedFailuresRef.current.add(failureKey);
@@ -62,5 +62,5 @@ export function useVisitSubmission(): VisitSubmission {
     }
   });
 
-  return { problem, acceptedAttempt, submitAttempt, completeVisit };
+  return { notice, acceptedAttempt, submitAttempt, completeVisit };
 }

@@ -14,7 +14,7 @@ export type HistoryRecord = AttendanceRecord | PatrolRecord | IncidentRecord;
 
 function HistoryRowView({
   record,
-  ...position
+  ...rowPosition
 }: RowPosition & { record: HistoryRecord }): ReactElement {
   const navigation = useRootNavigation();
   const badge = record.deliveryStatus !== 'acknowledged' && (
@@ -22,11 +22,11 @@ function HistoryRowView({
   );
   switch (record.kind) {
     case 'incident':
-      return <IncidentRow {...position} record={record} />;
+      return <IncidentRow {...rowPosition} record={record} />;
     case 'attendance':
       return (
         <ListRow
-          {...position}
+          {...rowPosition}
           {...ATTENDANCE_APPEARANCES[record.type]}
           subtitle={describeAttendance(record)}
           trailing={badge}
@@ -36,7 +36,7 @@ function HistoryRowView({
     case 'patrol':
       return (
         <ListRow
-          {...position}
+          {...rowPosition}
           icon="route"
           tone={record.status === 'abandoned' ? 'warning' : 'info'}
           title={formatPatrolName(record)}

@@ -36,13 +36,13 @@ export function WeekSummaryCard(): ReactElement {
   const nowMs = useNowMs(60_000);
   // An offline phone may still hold the figures of an earlier week.
   const summary = data && nowMs < Date.parse(data.endsAt) ? data : null;
-  const hasUnsentWork = useOutboxItems().some(
+  const hasPendingCaptures = useOutboxItems().some(
     item => item.status === 'pending' && COUNTED_KINDS.includes(item.kind),
   );
   return (
     <Card style={styles.card}>
       {isPending ? <Skeleton height={46} /> : <StatRow stats={buildStats(summary)} />}
-      {hasUnsentWork && (
+      {hasPendingCaptures && (
         <AppText variant="caption" color="muted" align="center">
           Waiting items count once they sync.
         </AppText>

@@ -6,7 +6,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSession } from '../../hooks/useServices';
 import { sizes } from '../../theme';
 
-/** Stands in for Home's content until the first snapshot has been downloaded. */
+/** Replaces Home's content until the first snapshot has been downloaded. */
 export function SnapshotPlaceholder(): ReactElement {
   const session = useSession();
   const error = useStore(session.snapshot.store, state => state.error);

@@ -28,7 +28,7 @@ export function ActivePatrolScreen(): ReactElement {
     <Screen>
       <PatrolMap patrolId={patrol.id} />
       <PatrolTopBar title={formatPatrolName(patrol)} />
-      <BottomPanel footer={<PatrolActions hasCheckpointsLeft={nextCheckpoint !== null} />}>
+      <BottomPanel footer={<PatrolActions hasUnvisitedCheckpoints={nextCheckpoint !== null} />}>
         <SosBanner />
         <TrackingBanners />
         <AbandonedBanner patrolId={patrol.id} />

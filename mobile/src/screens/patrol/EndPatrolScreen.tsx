@@ -22,7 +22,7 @@ import { useDuty } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../navigation/routes';
 
 const MAX_REASON_LENGTH = 5000;
-const COMMON_REASONS = ['Access blocked', 'Called away', 'Not safe', 'Out of time'].map(reason => ({
+const PRESET_REASONS = ['Access blocked', 'Called away', 'Not safe', 'Out of time'].map(reason => ({
   value: reason,
   label: reason,
 }));
@@ -56,7 +56,7 @@ export function EndPatrolScreen({ navigation }: RootScreenProps<'EndPatrol'>): R
         />
         <ChipGroup
           label="Quick answers"
-          options={COMMON_REASONS}
+          options={PRESET_REASONS}
           value={reason}
           onChange={value => setValue('reason', value, { shouldValidate: true })}
         />

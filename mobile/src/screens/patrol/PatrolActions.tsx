@@ -6,15 +6,15 @@ import { ReportIncidentButton } from '../../components/records/ReportIncidentBut
 import { useRootNavigation } from '../../navigation/routes';
 
 export function PatrolActions({
-  hasCheckpointsLeft,
+  hasUnvisitedCheckpoints,
 }: {
-  hasCheckpointsLeft: boolean;
+  hasUnvisitedCheckpoints: boolean;
 }): ReactElement {
   const navigation = useRootNavigation();
   const openEndPatrol = useOpenEndPatrol();
   return (
     <>
-      {hasCheckpointsLeft && (
+      {hasUnvisitedCheckpoints && (
         <Button
           icon="qr-code-scanner"
           label="Check in at checkpoint"
@@ -24,7 +24,7 @@ export function PatrolActions({
       <ButtonRow>
         <ReportIncidentButton />
         <Button
-          variant={hasCheckpointsLeft ? 'secondary' : 'primary'}
+          variant={hasUnvisitedCheckpoints ? 'secondary' : 'primary'}
           icon="outlined-flag"
           label="End patrol"
           onPress={openEndPatrol}

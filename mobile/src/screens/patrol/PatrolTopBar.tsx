@@ -12,14 +12,14 @@ import { useRootNavigation } from '../../navigation/routes';
 import { isAccurate } from '../../services/rules/fixes';
 import { createStyleHook, radii, shadows, sizes, spacing } from '../../theme';
 
-function useTrackingStatus(): { text: string; isHealthy: boolean } {
+function useTrackingStatus(): { text: string; hasAccurateFix: boolean } {
   const fix = useCurrentFix();
   if (usePermission('location') !== 'granted') {
-    return { text: 'Not tracking', isHealthy: false };
+    return { text: 'Not tracking', hasAccurateFix: false };
   }
   return fix && isAccurate(fix)
-    ? { text: `Tracking · GPS ${formatAccuracy(fix.accuracyM)}`, isHealthy: true }
-    : { text: WAITING_FOR_GPS.title, isHealthy: false };
+    ? { text: `Tracking · GPS ${formatAccuracy(fix.accuracyM)}`, hasAccurateFix: true }
+    : { text: WAITING_FOR_GPS.title, hasAccurateFix: false };
 }
 
 export function PatrolTopBar({ title }: { title: string }): ReactElement {
@@ -44,7 +44,7 @@ export function PatrolTopBar({ title }: { title: string }): ReactElement {
           </AppText>
           <AppText
             variant="caption"
-            color={status.isHealthy ? 'muted' : 'warning'}
+            color={status.hasAccurateFix ? 'muted' : 'warning'}
             align="center"
             numberOfLines={1}
             maxFontSizeMultiplier={1.1}

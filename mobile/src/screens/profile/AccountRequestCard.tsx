@@ -26,7 +26,7 @@ export function AccountRequestCard({ type, latestRequest }: AccountRequestCardPr
   const { outbox } = useSession();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { name, action, icon, consequence } = REQUEST_TEXTS[type];
-  const isUndecided = latestRequest?.status === 'pending';
+  const isPending = latestRequest?.status === 'pending';
 
   const submit = useAsyncAction(async () => {
     await recordAccountRequest(outbox, type);
@@ -43,7 +43,7 @@ export function AccountRequestCard({ type, latestRequest }: AccountRequestCardPr
       trailing={latestRequest && <Badge {...describeRequestStatus(latestRequest)} />}
     >
       <AppText color="muted">{consequence}</AppText>
-      {!isUndecided && (
+      {!isPending && (
         <Button variant="secondary" label={action} onPress={() => setIsSheetVisible(true)} />
       )}
       <ConfirmSheet
@@ -52,7 +52,7 @@ export function AccountRequestCard({ type, latestRequest }: AccountRequestCardPr
         message={consequence}
         confirmLabel="Send request"
         isDestructive
-        isLoading={submit.isRunning || isUndecided}
+        isLoading={submit.isRunning || isPending}
         onConfirm={submit.run}
         onCancel={() => setIsSheetVisible(false)}
       >

@@ -14,14 +14,14 @@ interface CheckpointResultRowProps extends RowPosition {
 export function CheckpointResultRow({
   checkpoint,
   isPatrolActive,
-  ...position
+  ...rowPosition
 }: CheckpointResultRowProps): ReactElement {
   const { name, number, visit } = checkpoint;
   if (visit) {
     const result = `${METHOD_LABELS[visit.method]} · ${formatTime(visit.at)}`;
     return (
       <ListRow
-        {...position}
+        {...rowPosition}
         title={name}
         icon="check"
         tone="success"
@@ -31,7 +31,7 @@ export function CheckpointResultRow({
   }
   return isPatrolActive ? (
     <ListRow
-      {...position}
+      {...rowPosition}
       title={name}
       icon={number}
       tone="neutral"
@@ -39,7 +39,7 @@ export function CheckpointResultRow({
     />
   ) : (
     <ListRow
-      {...position}
+      {...rowPosition}
       title={name}
       icon="close"
       tone="danger"

@@ -21,7 +21,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import type { PatrolRecord } from '../../services/records/patrols';
 import { PATROL_STATUS_APPEARANCES } from '../history/recordDescriptions';
 import { CheckpointResultRow } from './CheckpointResultRow';
-import { PatrolFigures } from './PatrolFigures';
+import { PatrolStatsCard } from './PatrolStatsCard';
 import { PatrolReplay } from './PatrolReplay';
 import { PatrolSelfies } from './PatrolSelfies';
 
@@ -43,7 +43,7 @@ export function PatrolDetailScreen({ route }: RootScreenProps<'PatrolDetail'>): 
           title="Some details may be missing"
           request={isPathPartial ? pathRequest : detailRequest}
         />
-        <PatrolFigures patrol={patrol} path={path} />
+        <PatrolStatsCard patrol={patrol} path={path} />
         {patrol.endReason ? (
           <Banner
             tone="warning"

@@ -14,14 +14,14 @@ interface QueueItemRowProps extends RowPosition {
   isHeld: boolean;
 }
 
-export function QueueItemRow({ item, isHeld, ...position }: QueueItemRowProps): ReactElement {
+export function QueueItemRow({ item, isHeld, ...rowPosition }: QueueItemRowProps): ReactElement {
   const { outbox } = useSession();
   const { icon, title, subject } = describeItem(item);
   const details = [formatDateTime(item.createdAt), subject];
   if (item.kind === 'incident' && item.photos.length > 0) {
     details.push(formatCount(item.photos.length, 'photo'));
   }
-  const rowProps = { ...position, icon, title, subtitle: details.join(' · ') };
+  const rowProps = { ...rowPosition, icon, title, subtitle: details.join(' · ') };
 
   if (item.status !== 'rejected') {
     return (

@@ -1,7 +1,7 @@
 import type { DeviceFix } from '../../device/location';
 import { computeDistanceM } from './positions';
 
-export const MAX_ACCURACY_M = 50;
+const MAX_ACCURACY_M = 50;
 export const MAX_FIX_AGE_MS = 30_000;
 
 const SAMPLE_INTERVAL_MS = 30_000;

@@ -21,13 +21,13 @@ export class AccountRegistry {
   private readonly accountsByUserId = new Map<string, Account>();
   private readonly dataByUserId = new Map<string, UserData>();
   /** The ids of the users who may have data or a token, because secure storage cannot be listed. */
-  private readonly index: JsonStorage;
+  private readonly userIdStorage: JsonStorage;
 
   constructor(
     private readonly context: ServiceContext,
     private readonly onApiError: (account: Account, error: ApiError) => void,
   ) {
-    this.index = context.storage.createNamespace('accounts');
+    this.userIdStorage = context.storage.createNamespace('accounts');
   }
 
   get accounts(): Account[] {
@@ -36,7 +36,7 @@ export class AccountRegistry {
 
   /** Returns the account of `signedInUserId`, or null when the phone holds no token for it. */
   async restoreAccounts(signedInUserId: string | undefined): Promise<Account | null> {
-    for (const userId of await this.index.readAllValues<string>()) {
+    for (const userId of await this.userIdStorage.readAllValues<string>()) {
       const isSignedOut = userId !== signedInUserId;
       const restoration = this.restoreAccount(userId, isSignedOut);
       // An earlier user's unreadable token must not stop the app for everyone else.
@@ -47,7 +47,7 @@ export class AccountRegistry {
 
   /** Replaces and revokes the token from the user's previous sign-in, if it is still in use. */
   async addAccount(userId: string, token: string): Promise<Account> {
-    await this.index.writeValue(userId, userId);
+    await this.userIdStorage.writeValue(userId, userId);
     const previousAccount = this.accountsByUserId.get(userId);
     const account = await this.openAccount(userId, token);
     await cancelRetentionPeriod(account);
@@ -60,7 +60,7 @@ export class AccountRegistry {
 
   /** Bounds what the phone keeps for the users who no longer have a token on it. */
   async deleteExpiredData(serverTimeMs: number): Promise<void> {
-    const userIds = await this.index.readAllValues<string>();
+    const userIds = await this.userIdStorage.readAllValues<string>();
     for (const userId of userIds.filter(id => !this.accountsByUserId.has(id))) {
       const data = await this.getUserData(userId);
       if (await hasRetentionEnded(data, serverTimeMs)) {
@@ -82,7 +82,7 @@ export class AccountRegistry {
     this.dataByUserId.delete(userId);
     await photos.deleteAllFiles();
     await storage.removeAllValues();
-    await this.index.removeValues([userId]);
+    await this.userIdStorage.removeValues([userId]);
   }
 
   private async restoreAccount(userId: string, isSignedOut: boolean): Promise<void> {

@@ -8,12 +8,12 @@ import { getReplayRange } from '../../services/replay/timeline';
 import type { TimedFix } from '../../services/rules/fixes';
 import { computePathDistanceM } from '../../services/rules/pathDistance';
 
-interface PatrolFiguresProps {
+interface PatrolStatsCardProps {
   patrol: PatrolRecord;
   path: TimedFix[];
 }
 
-export function PatrolFigures({ patrol, path }: PatrolFiguresProps): ReactElement {
+export function PatrolStatsCard({ patrol, path }: PatrolStatsCardProps): ReactElement {
   const { expectedMinutes, visitedCount, checkpointCount } = patrol;
   const { startMs, endMs } = getReplayRange(patrol, path);
   const distanceM = useMemo(

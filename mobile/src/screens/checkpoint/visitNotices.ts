@@ -5,13 +5,13 @@ import { formatDistance } from '../../formatting/quantities';
 import type { VisitAttempt } from '../../services/captures/visits';
 import { computeDistanceM } from '../../services/rules/positions';
 
-export interface VisitProblem {
+export interface VisitNotice {
   tone: 'warning' | 'danger';
   title: string;
   message: string;
 }
 
-export function describeRepeatedVisit(checkpointName: string): VisitProblem {
+export function describeRepeatedVisit(checkpointName: string): VisitNotice {
   return {
     tone: 'warning',
     title: `You've already visited ${checkpointName}`,
@@ -22,7 +22,7 @@ export function describeRepeatedVisit(checkpointName: string): VisitProblem {
 export function describeInvalidAttempt(
   { checkpoint, fix }: VisitAttempt,
   reason: InvalidReason,
-): VisitProblem {
+): VisitNotice {
   if (reason === 'poor_accuracy') {
     return { tone: 'warning', title: WAITING_FOR_GPS.title, message: WAITING_FOR_GPS.message };
   }
