@@ -35,10 +35,6 @@ export class FakeKeyValueStorage implements KeyValueStorage {
     this.values.set(key, value);
   }
 
-  async removeItem(key: string): Promise<void> {
-    this.values.delete(key);
-  }
-
   async removeMany(keys: string[]): Promise<void> {
     keys.forEach(key => this.values.delete(key));
   }

@@ -19,6 +19,6 @@ export class FakeSecureStorage implements SecureStorage {
   }
 
   removeSecret(key: string): Promise<void> {
-    return this.storage.removeItem(key);
+    return this.storage.removeMany([key]);
   }
 }

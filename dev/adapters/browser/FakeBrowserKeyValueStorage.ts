@@ -31,10 +31,6 @@ export class FakeBrowserKeyValueStorage implements KeyValueStorage {
     await indexedDb.set(key, value, this.store);
   }
 
-  removeItem(key: string): Promise<void> {
-    return indexedDb.del(key, this.store);
-  }
-
   removeMany(keys: string[]): Promise<void> {
     return indexedDb.delMany(keys, this.store);
   }

@@ -2,6 +2,7 @@ import type { Snapshot, UserResponse } from '@beatline/api-client';
 import { useStore } from 'zustand';
 
 import type { PermissionName, PermissionStatus } from '../device/permissions';
+import { hasUserInput } from '../services/incidents/draftRules';
 import { filterByStatus, type OutboxItem } from '../services/outbox/items';
 import type { DutyState } from '../stores/dutyStore';
 import { useServices, useSession } from './useServices';
@@ -41,6 +42,14 @@ export function useOutboxItems(): OutboxItem[] {
 /** Counts captures only. Location points are counted by `session.outbox.points.store`. */
 export function useOutboxCount(status: OutboxItem['status']): number {
   return useStore(useSession().outbox.store, state => filterByStatus(state.items, status).length);
+}
+
+export function useHasSyncFailed(): boolean {
+  return useStore(useSession().sync.store, state => state.error !== null);
+}
+
+export function useHasIncidentDraft(): boolean {
+  return useStore(useSession().incidentDraft.store, state => hasUserInput(state.draft));
 }
 
 export function useIsOnline(): boolean {

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
-import { useSession } from '../../hooks/useServices';
-import { useIsOnline } from '../../hooks/useStores';
+import { useHasSyncFailed, useIsOnline } from '../../hooks/useStores';
 import { Banner } from '../common';
 
 export function ConnectionBanner({ consequence }: { consequence: string }): ReactElement | null {
   const isOnline = useIsOnline();
-  const hasSyncFailed = useStore(useSession().sync.store, state => state.error !== null);
+  const hasSyncFailed = useHasSyncFailed();
   if (isOnline && !hasSyncFailed) {
     return null;
   }

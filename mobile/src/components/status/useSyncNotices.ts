@@ -3,7 +3,12 @@ import { useStore } from 'zustand';
 import { formatCount } from '../../formatting/quantities';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useSession } from '../../hooks/useServices';
-import { useIsOnline, useOutboxCount, useOutboxItems } from '../../hooks/useStores';
+import {
+  useHasSyncFailed,
+  useIsOnline,
+  useOutboxCount,
+  useOutboxItems,
+} from '../../hooks/useStores';
 import { filterByStatus } from '../../services/outbox/items';
 import type { Tone } from '../../theme';
 import type { IconName } from '../common';
@@ -20,9 +25,9 @@ interface SyncNotice {
 
 /** Returns what the user should know about the outbox, most serious first. */
 export function useSyncNotices(): SyncNotice[] {
-  const { outbox, sync } = useSession();
+  const { outbox } = useSession();
   const isOnline = useIsOnline();
-  const hasSyncFailed = useStore(sync.store, state => state.error !== null);
+  const hasSyncFailed = useHasSyncFailed();
   const hasRejectedPoints = useStore(outbox.points.store, state => state.rejectedCount > 0);
   const rejectedCount = useOutboxCount('rejected');
   const pendingItems = filterByStatus(useOutboxItems(), 'pending');

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { Banner } from '../../components/common';
-import { useSession } from '../../hooks/useServices';
+import { useHasIncidentDraft } from '../../hooks/useStores';
 import { useRootNavigation } from '../../navigation/routes';
-import { hasUserInput } from '../../services/incidents/draftRules';
 
 export function DraftBanner(): ReactElement | null {
   const navigation = useRootNavigation();
-  const hasDraft = useStore(useSession().incidentDraft.store, state => hasUserInput(state.draft));
+  const hasDraft = useHasIncidentDraft();
   return hasDraft ? (
     <Banner
       tone="info"

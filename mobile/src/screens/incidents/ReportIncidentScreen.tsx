@@ -12,11 +12,11 @@ import {
 } from '../../components/common';
 import { ConnectionBanner } from '../../components/status/ConnectionBanner';
 import { useSession } from '../../hooks/useServices';
+import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../services/rules/textLimits';
 import { CategoryField } from './CategoryField';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { LocationField } from './LocationField';
 import { PhotosField } from './PhotosField';
-import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from './schema';
 import { SeverityField } from './SeverityField';
 import { useIncidentForm } from './useIncidentForm';
 
@@ -68,7 +68,7 @@ function ReportForm(): ReactElement {
           label="Description"
           placeholder="What you saw and did (optional)"
           multiline
-          maxLength={MAX_DESCRIPTION_LENGTH}
+          maxLength={MAX_TEXT_LENGTH}
         />
         <PhotosField />
         <LocationField />

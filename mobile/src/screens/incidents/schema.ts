@@ -11,8 +11,6 @@ export const CATEGORIES: IncidentCategory[] = [
   'environment',
   'other',
 ];
-export const MAX_TITLE_LENGTH = 200;
-export const MAX_DESCRIPTION_LENGTH = 5000;
 
 export const incidentSchema: ObjectSchema<IncidentFields> = object({
   category: string().oneOf(CATEGORIES).required('Choose a category'),

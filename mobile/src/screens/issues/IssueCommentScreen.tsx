@@ -14,9 +14,8 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSession } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
 import { recordComment, recordIssueResolution } from '../../services/captures/incidents';
+import { MAX_TEXT_LENGTH } from '../../services/rules/textLimits';
 import { useCommentDraft } from './useCommentDraft';
-
-const MAX_COMMENT_LENGTH = 5000;
 
 const COMMENT_TEXTS = {
   title: 'Add a comment',
@@ -82,7 +81,7 @@ export function IssueCommentScreen({
           label={texts.fieldLabel}
           multiline
           autoFocus={!isResolution}
-          maxLength={MAX_COMMENT_LENGTH}
+          maxLength={MAX_TEXT_LENGTH}
           value={text}
           onChangeText={setText}
           errorMessage={wasSubmittedEmpty && comment === '' ? 'Enter a comment' : undefined}

@@ -20,8 +20,8 @@ import { formatCount } from '../../formatting/quantities';
 import { useRouteCheckpoints } from '../../hooks/useRouteCheckpoints';
 import { useDuty } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../navigation/routes';
+import { MAX_TEXT_LENGTH } from '../../services/rules/textLimits';
 
-const MAX_REASON_LENGTH = 5000;
 const PRESET_REASONS = ['Access blocked', 'Called away', 'Not safe', 'Out of time'].map(reason => ({
   value: reason,
   label: reason,
@@ -66,7 +66,7 @@ export function EndPatrolScreen({ navigation }: RootScreenProps<'EndPatrol'>): R
           label="Reason"
           placeholder="Choose one above, or type your own"
           multiline
-          maxLength={MAX_REASON_LENGTH}
+          maxLength={MAX_TEXT_LENGTH}
         />
         <View>
           <SectionHeader title="Will count as missed" />

@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { Banner, Button, ConfirmSheet } from '../../components/common';
 import { formatCount } from '../../formatting/quantities';
-import { useServices, useSession } from '../../hooks/useServices';
-import { useDuty, useOutboxCount } from '../../hooks/useStores';
-import { hasUserInput } from '../../services/incidents/draftRules';
+import { useServices } from '../../hooks/useServices';
+import { useDuty, useHasIncidentDraft, useOutboxCount } from '../../hooks/useStores';
 
 export function SignOutButton(): ReactElement {
   const { auth } = useServices();
@@ -38,7 +36,7 @@ function SignOutWarnings(): ReactElement {
   const { shift } = useDuty();
   const pendingCount = useOutboxCount('pending');
   const rejectedCount = useOutboxCount('rejected');
-  const hasDraft = useStore(useSession().incidentDraft.store, state => hasUserInput(state.draft));
+  const hasDraft = useHasIncidentDraft();
   return (
     <>
       {shift && (

@@ -1,5 +1,6 @@
 import type { LatLng, MapOverlayProps, Region } from 'react-native-maps';
 
+import { normalizeLongitude } from '../../../services/rules/positions';
 import type { Position } from '../../location';
 import type { MapBounds, MapShape } from '../../map';
 
@@ -14,10 +15,9 @@ export function convertToPosition({ latitude, longitude }: LatLng): Position {
 /** Bounds that cross the antimeridian may have `east` below `west` or above 180. */
 export function convertToRegion({ north, south, east, west }: MapBounds): Region {
   const longitudeDelta = east >= west ? east - west : east - west + 360;
-  const unwrappedLongitude = west + longitudeDelta / 2;
   return {
     latitude: (north + south) / 2,
-    longitude: ((unwrappedLongitude + 540) % 360) - 180,
+    longitude: normalizeLongitude(west + longitudeDelta / 2),
     latitudeDelta: north - south,
     longitudeDelta,
   };

@@ -17,7 +17,6 @@ export function createBatchedStorage(storage: KeyValueStorage): KeyValueStorage 
     getItem: key => storage.getItem(key),
     getAllKeys: () => storage.getAllKeys(),
     setItem: (key, value) => storage.setItem(key, value),
-    removeItem: key => storage.removeItem(key),
 
     async getMany(keys) {
       const values: Record<string, string | null> = {};
