@@ -64,17 +64,23 @@ test('a captive portal is reported as a connection problem', async () => {
   expect(screen.getByText(/Can't reach the server/)).toBeVisible();
 });
 
-test('sign-in leads through Permissions, which requests them, to Home', async () => {
+test('sign-in leads through Permissions to Home', async () => {
+  await submitCredentials(new TestPhone());
+
+  await pressButton('Continue');
+
+  expect(getButton('Check in')).toBeVisible();
+});
+
+test('Continue requests every permission', async () => {
   const phone = new TestPhone();
   phone.adapters.permissions.setAllStatuses('requestable');
   await submitCredentials(phone);
 
   await pressButton('Continue');
 
-  expect(new Set(Object.values(phone.adapters.permissions.store.getState()))).toEqual(
-    new Set(['granted']),
-  );
-  expect(getButton('Check in')).toBeVisible();
+  const statuses = Object.values(phone.adapters.permissions.store.getState());
+  expect(new Set(statuses)).toEqual(new Set(['granted']));
 });
 
 test('Permissions links a blocked permission to system settings', async () => {

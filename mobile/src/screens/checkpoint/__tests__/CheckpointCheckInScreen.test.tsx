@@ -131,3 +131,9 @@ test('the torch can be switched on', async () => {
 
   expect(screen.getByTestId('torch')).toBeOnTheScreen();
 });
+
+test('without the camera, the prompt offers only GPS', async () => {
+  await phone.setPermission('camera', 'blocked');
+
+  expect(screen.getByText('You can still verify by GPS.')).toBeVisible();
+});

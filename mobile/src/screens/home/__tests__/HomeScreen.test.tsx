@@ -118,15 +118,25 @@ test('the background location banner clears on return from settings', async () =
   expect(screen.queryByText(/only while Beatline is open/)).toBeNull();
 });
 
-test('tracking continues while the app is unmounted, and is not doubled by a new mount', async () => {
-  const phone = await createSignedInPhone();
-  await checkIn(phone);
-  await renderApp(phone);
+describe('after the app is unmounted on duty', () => {
+  let phone: TestPhone;
 
-  screen.unmount();
-  await phone.emitFix(SITE_CENTER);
-  await renderApp(phone);
+  beforeEach(async () => {
+    phone = await createSignedInPhone();
+    await checkIn(phone);
+    await renderApp(phone);
+    screen.unmount();
+  });
 
-  expect(phone.api.listPoints()).toHaveLength(1);
-  expect(phone.adapters.location.watchCount).toBe(1);
+  test('tracking continues', async () => {
+    await phone.emitFix(SITE_CENTER);
+
+    expect(phone.api.listPoints()).toHaveLength(1);
+  });
+
+  test('a new mount starts no second watch', async () => {
+    await renderApp(phone);
+
+    expect(phone.adapters.location.watchCount).toBe(1);
+  });
 });

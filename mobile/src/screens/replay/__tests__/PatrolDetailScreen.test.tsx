@@ -67,10 +67,15 @@ test('location points are left out of the persisted cache', async () => {
   expect(cache).not.toContain('patrolFixes');
 });
 
-test('missed checkpoints and the end reason are shown', async () => {
+test('unvisited checkpoints are shown as missed', async () => {
   await openPatrol(await createPhoneWithPatrol());
 
   expect(screen.getAllByText('Missed')).toHaveLength(3);
+});
+
+test('the end reason is shown', async () => {
+  await openPatrol(await createPhoneWithPatrol());
+
   expect(screen.getByText('Access blocked')).toBeVisible();
 });
 

@@ -71,14 +71,22 @@ test("an admin's acknowledgement is shown", async () => {
   expect(screen.getByText('SOS acknowledged')).toBeVisible();
 });
 
-test('a rejected SOS says so and can be sent again', async () => {
-  phone.api.onRequest = () => buildErrorResponse(422, 'validation_error');
-  await holdSosButton();
-  expect(screen.getByText('SOS not accepted')).toBeVisible();
+describe('a rejected SOS', () => {
+  beforeEach(async () => {
+    phone.api.onRequest = () => buildErrorResponse(422, 'validation_error');
+    await holdSosButton();
+    phone.api.onRequest = () => undefined;
+  });
 
-  phone.api.onRequest = () => undefined;
-  await pressButton('Send again');
-  expect(screen.getByText('SOS delivered')).toBeVisible();
+  test('is shown as not accepted', () => {
+    expect(screen.getByText('SOS not accepted')).toBeVisible();
+  });
+
+  test('can be sent again', async () => {
+    await pressButton('Send again');
+
+    expect(screen.getByText('SOS delivered')).toBeVisible();
+  });
 });
 
 test("the company's emergency number can be called while offline", async () => {

@@ -75,13 +75,20 @@ test('a submission that cannot be stored keeps the draft', async () => {
   expect(phone.session.incidentDraft.draft).toEqual(expectedDraft);
 });
 
-test('a discarded draft leaves no file and is not restored', async () => {
+test('a discarded draft leaves no file', async () => {
   const phone = await createPhoneWithDraft();
 
   await phone.session.incidentDraft.discardDraft();
 
   expect(phone.adapters.imageFiles.files.size).toBe(0);
+});
+
+test('a discarded draft is not restored', async () => {
+  const phone = await createPhoneWithDraft();
+  await phone.session.incidentDraft.discardDraft();
+
   await phone.restart();
+
   expect(phone.session.incidentDraft.draft.fields.title).toBe('');
 });
 

@@ -6,6 +6,7 @@ import {
   createSignedInPhone,
   enqueueIncidents,
   enqueuePoints,
+  HOUR_MS,
   listIncidentTitles,
   TestPhone,
 } from '../../../__tests__/support';
@@ -26,7 +27,7 @@ test('captures keep their order across a restart', async () => {
 test('captures keep their order when the clock is set back', async () => {
   const phone = await createOfflinePhone();
   await enqueueIncidents(phone, ['A']);
-  jest.setSystemTime(Date.now() - 3_600_000);
+  jest.setSystemTime(Date.now() - HOUR_MS);
   await enqueueIncidents(phone, ['B']);
   await phone.restart();
 
