@@ -29,6 +29,7 @@ def test_points_are_listed_oldest_first(staff_client, check_in_at):
     "fields",
     [
         {"lat": 48.10012345678901, "lng": -1.2345678901234567e-05, "accuracyM": 3.9000000953674316},
+        {"lat": 5e-324, "accuracyM": 1.7976931348623157e308, "speed": 1e16},
         {"speed": 1.25, "battery": 82, "mocked": True},
         {"speed": None, "battery": None, "mocked": False},
     ],

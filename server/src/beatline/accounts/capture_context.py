@@ -1,5 +1,6 @@
 """What the domain rules know about the request that delivered a capture."""
 
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -16,6 +17,11 @@ MAX_CLOCK_SKEW = timedelta(minutes=5)
 MAX_FUTURE_OFFSET = timedelta(hours=24)
 
 USER_LOCK_QUERY = select(User.status).where(User.id == bindparam("user_id")).with_for_update()
+AVAILABLE_USERS_LOCK_QUERY = (
+    select(User.id)
+    .where(User.id.in_(bindparam("user_ids")), User.status == UserStatus.ACTIVE)
+    .with_for_update(skip_locked=True)
+)
 
 
 @dataclass(frozen=True)
@@ -59,3 +65,8 @@ def lock_uploader(session: CompanySession, caller: Caller) -> datetime | None:
     if login_session is None:
         raise UnauthenticatedError
     return login_session.deactivated_at
+
+
+def lock_available_uploaders(session: CompanySession, user_ids: Iterable[UUID]) -> Sequence[UUID]:
+    """Lock, without waiting, the users who are active and not locked yet. Return their ids."""
+    return session.scalars(AVAILABLE_USERS_LOCK_QUERY, {"user_ids": list(user_ids)}).all()

@@ -16,9 +16,10 @@ from beatline.accounts.caller import (
     require_undeleted_account,
 )
 from beatline.accounts.origins import require_same_origin
-from beatline.accounts.sessions import load_caller
-from beatline.accounts.tokens import decode_session_id
-from beatline.core.dependencies import get_database, get_settings
+from beatline.accounts.sessions import is_renewal_due, renew_session
+from beatline.accounts.tokens import UnauthenticatedError, decode_session_id
+from beatline.core.coalescing import Coalescer
+from beatline.core.dependencies import get_settings
 from beatline.core.settings import Settings
 
 SESSION_COOKIE_NAME = "beatline_session"
@@ -35,7 +36,13 @@ def read_session_id(connection: HTTPConnection, settings: Settings) -> UUID:
 
 async def authenticate_caller(connection: HTTPConnection) -> Caller:
     session_id = read_session_id(connection, await get_settings(connection))
-    return await run_in_threadpool(load_caller, await get_database(connection), session_id)
+    caller_coalescer: Coalescer[UUID, Caller | None] = connection.state.caller_coalescer
+    caller = await caller_coalescer.process_item(session_id)
+    if caller is None:
+        raise UnauthenticatedError
+    if is_renewal_due(caller.login_session):
+        await run_in_threadpool(renew_session, caller)
+    return caller
 
 
 AuthenticatedCaller = Annotated[Caller, Depends(authenticate_caller)]

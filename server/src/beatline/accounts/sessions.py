@@ -1,5 +1,6 @@
 """Sign-in, session look-up, revocation and password change."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -10,7 +11,6 @@ from beatline.accounts.models import Company, LoginSession, User, UserStatus
 from beatline.accounts.passwords import hash_password
 from beatline.accounts.schemas import LoginRequest, PasswordChange
 from beatline.accounts.throttling import PasswordVerifier
-from beatline.accounts.tokens import UnauthenticatedError
 from beatline.core.clock import get_current_time
 from beatline.core.database import CompanySession, Database
 from beatline.core.errors import ApiError, FieldError
@@ -22,11 +22,11 @@ RESTRICTED_SESSION_LIFETIME = timedelta(days=30)
 # Bounds how often a request writes to its session row.
 SESSION_RENEWAL_INTERVAL = timedelta(minutes=10)
 
-CALLER_QUERY = (
+CALLERS_QUERY = (
     select(LoginSession, User, Company)
     .join(User, User.id == LoginSession.user_id)
     .join(Company, Company.id == LoginSession.company_id)
-    .where(LoginSession.id == bindparam("session_id"), LoginSession.expires_at > CURRENT_TIME)
+    .where(LoginSession.id.in_(bindparam("session_ids")), LoginSession.expires_at > CURRENT_TIME)
 )
 
 
@@ -73,24 +73,32 @@ def create_login_session(database: Database, verified_user: User) -> LoginSessio
         return login_session
 
 
-def load_caller(database: Database, session_id: UUID) -> Caller:
-    now = get_current_time()
+def find_callers(database: Database, session_ids: Sequence[UUID]) -> list[Caller | None]:
+    """Return the caller of each session, or None if the session is revoked or has expired."""
     with database.begin_unscoped_transaction() as session:
-        row = session.execute(CALLER_QUERY, {"session_id": session_id}).one_or_none()
-        if row is None:
-            raise UnauthenticatedError
-        login_session, user, company = row
+        rows = session.execute(CALLERS_QUERY, {"session_ids": session_ids})
+        callers_by_session_id = {
+            login_session.id: Caller(user, company, login_session, database)
+            for login_session, user, company in rows
+        }
+    return [callers_by_session_id.get(session_id) for session_id in session_ids]
 
-        renewed_expiry = now + SESSION_IDLE_TIMEOUT
-        is_renewal_due = renewed_expiry - login_session.expires_at > SESSION_RENEWAL_INTERVAL
-        if is_renewal_due and login_session.deactivated_at is None:
-            # Matches no row if the session was revoked or restricted since it was read.
-            session.execute(
-                update(LoginSession)
-                .where(LoginSession.id == session_id, LoginSession.deactivated_at.is_(None))
-                .values(expires_at=renewed_expiry)
-            )
-    return Caller(user, company, login_session, database)
+
+def is_renewal_due(login_session: LoginSession) -> bool:
+    renewed_at = login_session.expires_at - SESSION_IDLE_TIMEOUT
+    is_stale = get_current_time() - renewed_at > SESSION_RENEWAL_INTERVAL
+    return is_stale and login_session.deactivated_at is None
+
+
+def renew_session(caller: Caller) -> None:
+    with caller.begin_transaction() as session:
+        # Matches no row if the session was revoked or restricted since it was read.
+        session.execute(
+            update(LoginSession)
+            .where(LoginSession.id == caller.login_session.id)
+            .where(LoginSession.deactivated_at.is_(None))
+            .values(expires_at=get_current_time() + SESSION_IDLE_TIMEOUT)
+        )
 
 
 def revoke_session(session: CompanySession, session_id: UUID) -> None:

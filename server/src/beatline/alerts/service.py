@@ -1,8 +1,8 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import load_only, selectinload
 
 from beatline.accounts.caller import Caller
 from beatline.accounts.models import User
@@ -15,6 +15,12 @@ from beatline.core.filters import build_date_conditions
 from beatline.core.pagination import Page, fetch_page
 from beatline.core.records import get_record, lock_record
 
+STORED_ALERTS_QUERY = (
+    select(Alert)
+    .where(Alert.deduplication_key.in_(bindparam("keys")))
+    .options(load_only(Alert.deduplication_key, Alert.withdrawn_at))
+)
+
 
 def raise_alerts(session: CompanySession, alerts: Sequence[Alert]) -> None:
     """Add each alert to the feed once, or restore it if it was withdrawn.
@@ -24,8 +30,7 @@ def raise_alerts(session: CompanySession, alerts: Sequence[Alert]) -> None:
     if not alerts:
         return
     new_alerts_by_key = {alert.deduplication_key: alert for alert in alerts}
-    statement = select(Alert).where(Alert.deduplication_key.in_(new_alerts_by_key))
-    for stored_alert in session.scalars(statement):
+    for stored_alert in session.scalars(STORED_ALERTS_QUERY, {"keys": list(new_alerts_by_key)}):
         del new_alerts_by_key[stored_alert.deduplication_key]
         if stored_alert.withdrawn_at is not None:
             stored_alert.withdrawn_at = None
@@ -45,13 +50,10 @@ def withdraw_alerts(session: CompanySession, deduplication_keys: Collection[str]
     """Hide alerts that later data has disproved."""
     if not deduplication_keys:
         return
-    for alert in session.scalars(
-        select(Alert).where(
-            Alert.deduplication_key.in_(deduplication_keys), Alert.withdrawn_at.is_(None)
-        )
-    ):
-        alert.withdrawn_at = get_current_time()
-        session.queue_change("alerts")
+    for alert in session.scalars(STORED_ALERTS_QUERY, {"keys": list(deduplication_keys)}):
+        if alert.withdrawn_at is None:
+            alert.withdrawn_at = get_current_time()
+            session.queue_change("alerts")
 
 
 def acknowledge_alert(session: CompanySession, alert_id: UUID, admin_id: UUID) -> Alert:

@@ -3,16 +3,20 @@
 import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, closing
+from functools import partial
 
 import anyio
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from beatline.accounts.sessions import find_callers
 from beatline.app.api import create_api
 from beatline.app.batch_limit import BatchLimitMiddleware
 from beatline.app.body_limit import BodyLimitMiddleware
 from beatline.app.dashboard import mount_dashboard
 from beatline.app.security_headers import SecurityHeadersMiddleware
+from beatline.captures.location_writer import LocationWriter
+from beatline.core.coalescing import Coalescer
 from beatline.core.database import Database
 from beatline.core.settings import Settings
 from beatline.live.broadcaster import Broadcaster
@@ -25,7 +29,13 @@ async def open_resources(settings: Settings) -> AsyncIterator[dict[str, object]]
     with closing(Database(settings)) as database:
         async with anyio.create_task_group() as task_group:
             task_group.start_soon(broadcaster.run_subscription)
-            yield {"settings": settings, "database": database, "broadcaster": broadcaster}
+            yield {
+                "settings": settings,
+                "database": database,
+                "broadcaster": broadcaster,
+                "caller_coalescer": Coalescer(partial(find_callers, database)),
+                "location_writer": LocationWriter(),
+            }
             task_group.cancel_scope.cancel()
 
 
@@ -43,4 +53,6 @@ def create_app_from_environment() -> FastAPI:
     app = create_app(Settings())
     # Keeps full garbage collections, which pause every request, off the objects loaded so far.
     gc.freeze()
+    # With the default of 700 allocations, one location batch starts several collections.
+    gc.set_threshold(20_000)
     return app

@@ -65,6 +65,7 @@ class Shift(UserRecord):
         UniqueConstraint("user_id", "check_in_at"),
         Index(None, "company_id", "check_in_at"),
         Index(None, "company_id", "check_out_at", "auto_end_at"),
+        Index(None, "user_id", "check_out_at", "auto_end_at"),
     )
 
     site_id: Mapped[UUID] = mapped_column(ForeignKey("zones.id"))

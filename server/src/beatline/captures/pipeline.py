@@ -16,6 +16,7 @@ from beatline.accounts.dependencies import UploadCaller
 from beatline.accounts.ownership import UserRecordT, find_replayed_user_record
 from beatline.captures.timeline import ingest_capture_fix
 from beatline.core.clock import get_current_time
+from beatline.core.database import CompanySession
 from beatline.core.errors import ApiError
 from beatline.core.schemas import FixFields, Instant
 from beatline.core.validation import SchemaT
@@ -55,20 +56,25 @@ class Capture(Generic[UserRecordT]):
     is_future_time_allowed: bool = False
 
 
+def build_context(
+    session: CompanySession, upload: Upload, deactivated_at: datetime | None
+) -> CaptureContext:
+    return CaptureContext(
+        session=session,
+        company=upload.caller.company,
+        user_id=upload.caller.user.id,
+        received_at=upload.received_at,
+        device_time=upload.device_time,
+        deactivated_at=deactivated_at,
+    )
+
+
 @contextmanager
 def begin_capture(upload: Upload) -> Iterator[CaptureContext]:
     """Lock the user's row. When the block ends, commit and then publish."""
-    caller = upload.caller
-    with caller.begin_transaction() as session:
-        deactivated_at = lock_uploader(session, caller)
-        yield CaptureContext(
-            session=session,
-            company=caller.company,
-            user_id=caller.user.id,
-            received_at=upload.received_at,
-            device_time=upload.device_time,
-            deactivated_at=deactivated_at,
-        )
+    with upload.caller.begin_transaction() as session:
+        deactivated_at = lock_uploader(session, upload.caller)
+        yield build_context(session, upload, deactivated_at)
 
 
 def find_stored_record(

@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from beatline.attendance.models import Attendance
 from beatline.attendance.schemas import AttendanceCreate, AttendanceResponse
-from beatline.captures.pipeline import AuthorizedUpload, Capture, begin_capture, process_capture
+from beatline.captures.location_writer import LocationUpload, LocationWriter
+from beatline.captures.pipeline import AuthorizedUpload, Capture, process_capture
 from beatline.captures.shifts import record_attendance
-from beatline.captures.timeline import ingest_points
 from beatline.patrols import service as patrol_service
 from beatline.patrols.models import CheckpointVisit, Patrol
 from beatline.patrols.schemas import (
@@ -75,6 +75,8 @@ def create_checkpoint_visit(body: VisitCreate, upload: AuthorizedUpload) -> Visi
 
 
 @router.post("/location-points")
-def create_location_points(body: LocationBatch, upload: AuthorizedUpload) -> LocationBatchResponse:
-    with begin_capture(upload) as context:
-        return ingest_points(context, body.points)
+async def create_location_points(
+    body: LocationBatch, upload: AuthorizedUpload, request: Request
+) -> LocationBatchResponse:
+    location_writer: LocationWriter = request.state.location_writer
+    return await location_writer.store_upload(LocationUpload(upload, body.points))

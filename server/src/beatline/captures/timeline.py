@@ -2,88 +2,113 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from itertools import groupby
 from uuid import uuid4
 
 from beatline.accounts.capture_context import CaptureContext
 from beatline.attendance.models import Shift
+from beatline.captures.timeline_query import ShiftTimeline, find_timelines
+from beatline.core.clock import MAX_INSTANT, MIN_INSTANT
 from beatline.core.database import CompanySession
 from beatline.core.schemas import FixFields
+from beatline.core.time_series import slice_by_time
 from beatline.geo.positions import Fix
-from beatline.patrols.timeline import update_patrols, update_timeline_ends
+from beatline.patrols.timeline import update_patrol, update_timeline_ends
+from beatline.tracking.bulk_inserts import UserPoints, insert_points
 from beatline.tracking.models import ShiftTrack
-from beatline.tracking.points import find_stored_instants, insert_points
+from beatline.tracking.points import find_stored_instants
 from beatline.tracking.schemas import LocationBatchResponse, LocationPointCreate
 from beatline.tracking.signal_alerts import (
     can_disprove_signal_alert,
     withdraw_disproved_signal_alerts,
 )
-from beatline.tracking.tracks import find_tracks, truncate_track, update_live_position, update_track
+from beatline.tracking.tracks import truncate_track, update_live_position, update_track
 
 
-def select_shift_points(
-    shifts: Sequence[Shift], points: Sequence[LocationPointCreate]
+def select_accepted_points(
+    batch: UserPoints, tracks: Sequence[ShiftTrack]
 ) -> list[LocationPointCreate]:
-    """Return the points that lie within one of `shifts`, both ends included."""
-    shift_instants = set()
-    for shift in shifts:
-        first_at, last_at = shift.check_in_at, shift.ends_at
-        shift_instants |= {point.at for point in points if first_at <= point.at <= last_at}
-    return [point for point in points if point.at in shift_instants]
+    """Return, in time order, the points that lie within a shift and the user's time limit."""
+    points = sorted(batch.points, key=lambda point: point.at)
+    accepted_points: list[LocationPointCreate] = []
+    for track in tracks:
+        first_at = track.shift.check_in_at
+        if accepted_points and accepted_points[-1].at >= first_at:
+            # Adjacent shifts share the instant at which one ends and the next starts.
+            first_at = accepted_points[-1].at + datetime.resolution
+        last_at = min(track.shift.ends_at, batch.context.latest_allowed_at)
+        accepted_points += slice_by_time(points, first_at, last_at)
+    return accepted_points
 
 
 def remove_duplicate_points(
     context: CaptureContext, tracks: Sequence[ShiftTrack], points: Sequence[LocationPointCreate]
 ) -> list[LocationPointCreate]:
     """Keep the first point of each instant that has none stored. `points` are in time order."""
-    seen_instants = set()
+    unique_points = [next(group) for _, group in groupby(points, key=lambda point: point.at)]
     if points and any(points[0].at <= track.last_point_at for track in tracks):
-        seen_instants = find_stored_instants(context, [point.at for point in points])
-
-    new_points = []
-    for point in points:
-        if point.at not in seen_instants:
-            seen_instants.add(point.at)
-            new_points.append(point)
-    return new_points
+        stored_instants = find_stored_instants(context, [point.at for point in unique_points])
+        return [point for point in unique_points if point.at not in stored_instants]
+    return unique_points
 
 
-def derive_shift_state(
-    context: CaptureContext, track: ShiftTrack, new_points: Sequence[LocationPointCreate]
-) -> None:
-    fixes = [Fix(point.at, point.lat, point.lng, point.accuracy_m) for point in new_points]
-    if can_disprove_signal_alert(track, new_points[0].at):
-        withdraw_disproved_signal_alerts(context.session, track)
-    update_track(context.session, track, fixes)
-    update_live_position(context, track, new_points[-1])
-    update_patrols(context.session, track.shift, fixes)
+def update_timeline(timeline: ShiftTimeline, batch: UserPoints) -> None:
+    """Apply those of the newly stored points of `batch` that lie within the timeline's shift."""
+    session, track = batch.context.session, timeline.track
+    points = slice_by_time(batch.points, track.shift.check_in_at, track.shift.ends_at)
+    if not points:
+        return
+    fixes = [Fix(point.at, point.lat, point.lng, point.accuracy_m) for point in points]
+    if can_disprove_signal_alert(track, points[0].at):
+        withdraw_disproved_signal_alerts(session, track)
+    update_live_position(batch.context, track, points[-1])
+    for patrol in timeline.patrols:
+        update_patrol(session, patrol, fixes)
+    update_track(session, track, fixes, timeline.geofences)
+
+
+def ingest_points_of_users(
+    session: CompanySession, batches: Sequence[UserPoints]
+) -> list[LocationBatchResponse]:
+    """Store the accepted points of each batch, and discard the others.
+
+    Each batch must belong to a different user, whose row the caller has locked.
+    """
+    instants = [point.at for batch in batches for point in batch.points]
+    timelines_by_user_id = find_timelines(
+        session,
+        [batch.context.user_id for batch in batches],
+        first_at=min(instants, default=MAX_INSTANT),
+        last_at=max(instants, default=MIN_INSTANT),
+    )
+
+    new_batches = []
+    responses = []
+    for batch in batches:
+        tracks = [timeline.track for timeline in timelines_by_user_id[batch.context.user_id]]
+        accepted_points = select_accepted_points(batch, tracks)
+        new_points = remove_duplicate_points(batch.context, tracks, accepted_points)
+        new_batches.append(UserPoints(batch.context, new_points))
+        responses.append(
+            LocationBatchResponse(
+                stored_count=len(new_points),
+                duplicate_count=len(accepted_points) - len(new_points),
+                discarded_count=len(batch.points) - len(accepted_points),
+            )
+        )
+
+    insert_points(session, new_batches)
+    for batch in new_batches:
+        for timeline in timelines_by_user_id[batch.context.user_id]:
+            update_timeline(timeline, batch)
+    return responses
 
 
 def ingest_points(
     context: CaptureContext, points: Sequence[LocationPointCreate]
 ) -> LocationBatchResponse:
-    """Store the points that lie within the user's shifts and time limit. Discard the others."""
-    latest_allowed_at = context.latest_allowed_at
-    allowed_points = sorted(
-        (point for point in points if point.at <= latest_allowed_at), key=lambda point: point.at
-    )
-    if not allowed_points:
-        return LocationBatchResponse(stored_count=0, duplicate_count=0, discarded_count=len(points))
-
-    tracks = find_tracks(
-        context.session, context.user_id, allowed_points[0].at, allowed_points[-1].at
-    )
-    accepted_points = select_shift_points([track.shift for track in tracks], allowed_points)
-    new_points = remove_duplicate_points(context, tracks, accepted_points)
-    insert_points(context, new_points)
-    for track in tracks:
-        if shift_points := select_shift_points([track.shift], new_points):
-            derive_shift_state(context, track, shift_points)
-
-    return LocationBatchResponse(
-        stored_count=len(new_points),
-        duplicate_count=len(accepted_points) - len(new_points),
-        discarded_count=len(points) - len(accepted_points),
-    )
+    [response] = ingest_points_of_users(context.session, [UserPoints(context, points)])
+    return response
 
 
 def ingest_capture_fix(context: CaptureContext, at: datetime, fix: FixFields) -> None:

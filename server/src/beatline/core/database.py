@@ -27,6 +27,8 @@ def create_database_engine(database_url: str, query_timeout_s: int | None = None
         pool_size=10,
         max_overflow=10,
         pool_pre_ping=True,
+        # `Connection.close` rolls back an open transaction, so a second ROLLBACK is redundant.
+        pool_reset_on_return=None,
         hide_parameters=True,
         connect_args={
             "charset": "utf8mb4",

@@ -101,7 +101,7 @@ class Polygon:
             return list(shapely.intersects_xy(self._padded_polygon, points).tolist())
 
     def compute_boundary_distance_m(self, position: Coordinates) -> float:
-        return float(self._ring.distance(shapely.Point(self._project_position(position))))
+        return float(shapely.distance(self._ring, shapely.points(self._project_position(position))))
 
     def _project_position(self, position: Coordinates) -> tuple[float, float]:
         return (

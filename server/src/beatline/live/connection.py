@@ -5,12 +5,10 @@ from contextlib import suppress
 
 import anyio
 from fastapi import WebSocket, WebSocketDisconnect, status
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.exc import OperationalError
 
 from beatline.accounts.caller import Caller
-from beatline.accounts.dependencies import authorize_admin
-from beatline.accounts.sessions import load_caller
+from beatline.accounts.dependencies import authenticate_caller, authorize_admin
 from beatline.core.errors import ApiError
 from beatline.core.publishing import ChangeMessage
 from beatline.live.broadcaster import Broadcaster
@@ -26,24 +24,21 @@ class MessagesMissedError(Exception):
     """The client must reconnect and reload its data."""
 
 
-async def reauthorize_admin(caller: Caller) -> None:
-    current_caller = await run_in_threadpool(load_caller, caller.database, caller.login_session.id)
-    await authorize_admin(current_caller)
+async def reauthorize_admin(websocket: WebSocket) -> None:
+    await authorize_admin(await authenticate_caller(websocket))
 
 
-async def forward_messages(
-    websocket: WebSocket, caller: Caller, payloads: AsyncIterable[str]
-) -> None:
+async def forward_messages(websocket: WebSocket, payloads: AsyncIterable[str]) -> None:
     async for payload in payloads:
         if payload == USERS_CHANGED_PAYLOAD:
-            await reauthorize_admin(caller)
+            await reauthorize_admin(websocket)
         await websocket.send_text(payload)
     raise MessagesMissedError
 
 
-async def send_heartbeats(websocket: WebSocket, caller: Caller) -> None:
+async def send_heartbeats(websocket: WebSocket) -> None:
     while True:
-        await reauthorize_admin(caller)
+        await reauthorize_admin(websocket)
         await websocket.send_text(HEARTBEAT_PAYLOAD)
         await anyio.sleep(HEARTBEAT_INTERVAL_S)
 
@@ -70,8 +65,8 @@ async def serve_socket(websocket: WebSocket, caller: Caller, broadcaster: Broadc
         await websocket.accept()
         try:
             async with anyio.create_task_group() as task_group:
-                task_group.start_soon(forward_messages, websocket, caller, payloads)
-                task_group.start_soon(send_heartbeats, websocket, caller)
+                task_group.start_soon(forward_messages, websocket, payloads)
+                task_group.start_soon(send_heartbeats, websocket)
                 task_group.start_soon(wait_for_disconnect, websocket)
         except* WebSocketDisconnect:
             pass

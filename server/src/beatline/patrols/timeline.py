@@ -2,13 +2,13 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import bindparam, select
-from sqlalchemy.orm import load_only
+from sqlalchemy import select
 
 from beatline.attendance.models import Shift
 from beatline.checkpoints.rules import InvalidReason
 from beatline.core.clock import MAX_INSTANT, get_current_time
 from beatline.core.database import CompanySession
+from beatline.core.time_series import slice_by_time
 from beatline.geo.positions import Fix
 from beatline.patrols.alerts import (
     withdraw_disproved_missed_alert,
@@ -17,23 +17,6 @@ from beatline.patrols.alerts import (
 from beatline.patrols.models import Patrol
 from beatline.patrols.rules.progress import PatrolProgress, advance_progress, create_progress
 from beatline.tracking.points import load_fixes
-
-OVERLAPPING_PATROLS_QUERY = (
-    select(Patrol)
-    .where(Patrol.shift_id == bindparam("shift_id"))
-    .where(Patrol.started_at <= bindparam("last_at"))
-    .where(Patrol.timeline_end_at >= bindparam("first_at"))
-    .options(
-        load_only(
-            Patrol.user_id,
-            Patrol.started_at,
-            Patrol.ended_at,
-            Patrol.timeline_end_at,
-            Patrol.abandon_at,
-            Patrol.progress,
-        )
-    )
-)
 
 
 def queue_patrol_change(session: CompanySession) -> None:
@@ -76,7 +59,11 @@ def rebuild_patrol(session: CompanySession, patrol: Patrol) -> None:
     queue_patrol_change(session)
 
 
-def update_patrol(session: CompanySession, patrol: Patrol, new_fixes: Sequence[Fix]) -> None:
+def update_patrol(session: CompanySession, patrol: Patrol, shift_fixes: Sequence[Fix]) -> None:
+    """Apply those of the newly stored `shift_fixes`, in time order, that lie within the patrol."""
+    new_fixes = slice_by_time(shift_fixes, patrol.started_at, patrol.timeline_end_at)
+    if not new_fixes:
+        return
     if patrol.progress is None or new_fixes[0].at < patrol.progress.last_activity_at:
         rebuild_patrol(session, patrol)
         return
@@ -85,16 +72,6 @@ def update_patrol(session: CompanySession, patrol: Patrol, new_fixes: Sequence[F
     is_restored = previous_abandon_at <= get_current_time() < patrol.abandon_at
     if is_restored:
         queue_patrol_change(session)
-
-
-def update_patrols(session: CompanySession, shift: Shift, new_fixes: Sequence[Fix]) -> None:
-    """Apply the shift's stored `new_fixes`, in time order, to the patrols that contain them."""
-    parameters = {"shift_id": shift.id, "first_at": new_fixes[0].at, "last_at": new_fixes[-1].at}
-    for patrol in session.scalars(OVERLAPPING_PATROLS_QUERY, parameters).all():
-        first_at, last_at = patrol.started_at, patrol.timeline_end_at
-        patrol_fixes = [fix for fix in new_fixes if first_at <= fix.at <= last_at]
-        if patrol_fixes:
-            update_patrol(session, patrol, patrol_fixes)
 
 
 def update_timeline_ends(session: CompanySession, shift: Shift) -> None:

@@ -32,7 +32,7 @@ OUTSIDE = Presence(is_inside=False)
 INSIDE = Presence(is_inside=True)
 
 
-@dataclass(frozen=True)
+@dataclass(slots=True)
 class ZoneState:
     last_fix_at: datetime | None = None
     # Revisions that are absent have the presence OUTSIDE.
@@ -84,17 +84,21 @@ def advance_zone_state(
     presence_by_revision_id = {}
     transitions = []
     for revision_id in containing_ids.union(state.presence_by_revision_id):
+        is_contained = revision_id in containing_ids
+        previous_presence = state.presence_by_revision_id.get(revision_id, OUTSIDE)
         geofence = geofences.by_revision_id[revision_id]
+        if is_contained and previous_presence == INSIDE and fix.at < geofence.valid_until:
+            presence_by_revision_id[revision_id] = INSIDE
+            continue
+
         tracking_start = get_tracking_start(geofence, shift_synced_at)
         if not tracking_start <= fix.at < geofence.valid_until:
             continue
 
-        is_contained = revision_id in containing_ids
         if state.last_fix_at is None or state.last_fix_at < tracking_start:
             is_shift_start = state.last_fix_at is None
             presence = get_initial_presence(geofence, fix, is_contained, is_shift_start)
         else:
-            previous_presence = state.presence_by_revision_id.get(revision_id, OUTSIDE)
             presence, transition = advance_presence(previous_presence, geofence, fix, is_contained)
             if transition:
                 transitions.append(transition)

@@ -2,16 +2,11 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID
-
-from sqlalchemy import Select, bindparam, func, select
-from sqlalchemy.orm import aliased, contains_eager
 
 from beatline.accounts.capture_context import CaptureContext
 from beatline.attendance.models import Shift
 from beatline.attendance.service import find_next_check_in_time
 from beatline.core.clock import MIN_INSTANT
-from beatline.core.column_types import BinaryUuid, UtcDateTime
 from beatline.core.database import CompanySession
 from beatline.core.schemas import FixFields
 from beatline.geo.positions import Fix
@@ -21,32 +16,7 @@ from beatline.tracking.rules import ZoneState, derive_zone_events
 from beatline.tracking.schemas import LivePosition, LocationPointCreate, PositionMessage
 from beatline.tracking.zone_events import add_zone_events, replace_zone_events
 from beatline.zones.cache import get_geofences
-
-
-def build_tracks_query() -> Select[ShiftTrack]:
-    user_id = bindparam("user_id", type_=BinaryUuid())
-    first_at = bindparam("first_at", type_=UtcDateTime())
-    earlier_shift = aliased(Shift)
-    preceding_check_in_at = (
-        select(earlier_shift.check_in_at)
-        .where(earlier_shift.user_id == user_id, earlier_shift.check_in_at < first_at)
-        .order_by(earlier_shift.check_in_at.desc())
-        .limit(1)
-        .scalar_subquery()
-    )
-    return (
-        select(ShiftTrack)
-        .join(ShiftTrack.shift)
-        .where(Shift.user_id == user_id)
-        .where(Shift.check_in_at >= func.coalesce(preceding_check_in_at, first_at))
-        .where(Shift.check_in_at <= bindparam("last_at"))
-        .order_by(Shift.check_in_at)
-        .options(contains_eager(ShiftTrack.shift))
-    )
-
-
-# Statements on the ingest path are built once, because building one costs more than running it.
-TRACKS_QUERY = build_tracks_query()
+from beatline.zones.rules import GeofenceIndex
 
 
 def create_track(session: CompanySession, shift: Shift, check_in_fix: FixFields) -> None:
@@ -65,36 +35,31 @@ def create_track(session: CompanySession, shift: Shift, check_in_fix: FixFields)
         rebuild_track(session, track)
 
 
-def find_tracks(
-    session: CompanySession, user_id: UUID, first_at: datetime, last_at: datetime
-) -> Sequence[ShiftTrack]:
-    """Return the tracks of all shifts that can contain an instant from `first_at` to `last_at`."""
-    parameters = {"user_id": user_id, "first_at": first_at, "last_at": last_at}
-    return session.scalars(TRACKS_QUERY, parameters).all()
-
-
 def rebuild_track(session: CompanySession, track: ShiftTrack) -> list[Fix]:
     """Derive the zone events again from all of the shift's fixes, and return those fixes."""
     shift = track.shift
     fixes = load_fixes(session, shift.user_id, shift.check_in_at, shift.ends_at)
+    geofences = get_geofences(session)
     track.zone_state, transitions = derive_zone_events(
-        ZoneState(), fixes, get_geofences(session), shift.synced_at
+        ZoneState(), fixes, geofences, shift.synced_at
     )
     track.last_point_at = fixes[-1].at
-    replace_zone_events(session, shift, transitions)
+    replace_zone_events(session, shift, transitions, geofences)
     return fixes
 
 
-def update_track(session: CompanySession, track: ShiftTrack, new_fixes: Sequence[Fix]) -> None:
+def update_track(
+    session: CompanySession, track: ShiftTrack, new_fixes: Sequence[Fix], geofences: GeofenceIndex
+) -> None:
     """Apply stored `new_fixes`, in time order. Out-of-order fixes cause a rebuild."""
     if new_fixes[0].at <= track.last_point_at:
         rebuild_track(session, track)
         return
     track.zone_state, transitions = derive_zone_events(
-        track.zone_state, new_fixes, get_geofences(session), track.shift.synced_at
+        track.zone_state, new_fixes, geofences, track.shift.synced_at
     )
     track.last_point_at = new_fixes[-1].at
-    add_zone_events(session, track.shift, transitions)
+    add_zone_events(session, track.shift, transitions, geofences)
 
 
 def truncate_track(session: CompanySession, shift: Shift) -> None:

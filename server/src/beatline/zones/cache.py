@@ -32,7 +32,10 @@ def build_geofences(zones: Sequence[Zone]) -> GeofenceIndex:
         Geofence(
             revision_id=revision.id,
             zone_id=zone.id,
+            zone_name=zone.name,
             zone_created_at=zone.created_at,
+            alert_on_enter=zone.alert_on_enter,
+            alert_on_exit=zone.alert_on_exit,
             kind=revision.kind,
             shape=revision.build_shape(),
             valid_from=revision.valid_from,
@@ -43,8 +46,8 @@ def build_geofences(zones: Sequence[Zone]) -> GeofenceIndex:
     )
 
 
-def get_cache_entry(session: CompanySession) -> CacheEntry:
-    version = session.scalar(VERSION_QUERY)
+def get_cache_entry(session: CompanySession, version: int | None) -> CacheEntry:
+    """`version` is the result of `VERSION_QUERY` in the current transaction."""
     entry = _cache_by_company_id.get(session.company_id)
     if entry is None or entry.version != version:
         zones = session.scalars(ZONES_QUERY, execution_options={"populate_existing": True}).all()
@@ -55,8 +58,8 @@ def get_cache_entry(session: CompanySession) -> CacheEntry:
 
 
 def get_geofences(session: CompanySession) -> GeofenceIndex:
-    return get_cache_entry(session).geofences
+    return get_cache_entry(session, session.scalar(VERSION_QUERY)).geofences
 
 
 def get_current_zones(session: CompanySession) -> list[ZoneResponse]:
-    return get_cache_entry(session).current_zones
+    return get_cache_entry(session, session.scalar(VERSION_QUERY)).current_zones

@@ -25,11 +25,14 @@ class ZoneKind(StrEnum):
 
 @dataclass(frozen=True, slots=True)
 class Geofence:
-    """The area of one zone revision, and the interval in which it is in force."""
+    """One zone revision, with the zone's current name and alert settings."""
 
     revision_id: int
     zone_id: UUID
+    zone_name: str
     zone_created_at: datetime
+    alert_on_enter: bool
+    alert_on_exit: bool
     kind: ZoneKind
     shape: Shape
     valid_from: datetime
@@ -44,7 +47,13 @@ class GeofenceIndex:
 
     def __init__(self, geofences: Iterable[Geofence]) -> None:
         self.by_revision_id = {geofence.revision_id: geofence for geofence in geofences}
+        self._by_zone_id: dict[UUID, list[Geofence]] = defaultdict(list)
+        for geofence in self.by_revision_id.values():
+            self._by_zone_id[geofence.zone_id].append(geofence)
         self._find_cell_bounds = lru_cache(MAX_CACHED_CELLS)(self._scan_cell_bounds)
+
+    def get_geofence(self, zone_id: UUID, at: datetime) -> Geofence:
+        return next(geofence for geofence in self._by_zone_id[zone_id] if geofence.is_in_force(at))
 
     def find_containing_ids(self, positions: Sequence[Coordinates]) -> list[set[int]]:
         """Return the ids of the revisions that contain each position, testing each shape once."""
