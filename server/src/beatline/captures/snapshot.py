@@ -1,17 +1,15 @@
 """Everything that one user's phone needs to work offline."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from hashlib import sha256
 from uuid import UUID
-
-from sqlalchemy import select
 
 from beatline.accounts.caller import Caller
 from beatline.accounts.models import Company
 from beatline.accounts.schemas import UserResponse
-from beatline.attendance.models import IS_SHIFT_OPEN, Shift, ShiftStatus
 from beatline.attendance.schemas import ShiftSummary
+from beatline.captures import snapshot_queries as queries
 from beatline.captures.schemas import (
     Snapshot,
     SnapshotAssignment,
@@ -20,60 +18,12 @@ from beatline.captures.schemas import (
     SnapshotRoute,
     SnapshotSettings,
 )
-from beatline.captures.snapshot_incidents import load_assigned_issues
-from beatline.checkpoints.service import build_checkpoint_fields, get_checkpoints
-from beatline.core.clock import get_current_time
+from beatline.checkpoints.service import build_checkpoint_fields
 from beatline.core.database import CompanySession
-from beatline.patrols.assignment_status import ASSIGNMENT_STATUS, add_assignment_status
+from beatline.incidents.schemas import IncidentDetailResponse
 from beatline.patrols.models import Patrol
 from beatline.routes.models import Route
-from beatline.routes.service import ROUTES_WITH_REVISIONS
-from beatline.schedules.models import Assignment, AssignmentStatus
-from beatline.schedules.rules import ASSIGNMENT_HORIZON, MAX_WINDOW_DURATION
-from beatline.zones.cache import get_current_zones
-from beatline.zones.models import SitePlan
-from beatline.zones.schemas import SitePlanResponse
-
-
-def find_assignments(
-    session: CompanySession, caller: Caller, now: datetime
-) -> Sequence[Assignment]:
-    earliest_end_at = now - timedelta(hours=caller.company.max_shift_hours)
-    earliest_start_at = earliest_end_at - MAX_WINDOW_DURATION
-    return session.scalars(
-        add_assignment_status(select(Assignment))
-        .where(Assignment.user_id == caller.user.id, Assignment.ends_at >= earliest_end_at)
-        .where(Assignment.starts_at.between(earliest_start_at, now + ASSIGNMENT_HORIZON))
-        .where(ASSIGNMENT_STATUS != AssignmentStatus.CANCELLED)
-        .order_by(Assignment.starts_at, Assignment.id)
-    ).all()
-
-
-def find_open_shift(session: CompanySession, user_id: UUID) -> Shift | None:
-    return session.scalar(
-        select(Shift)
-        .where(Shift.user_id == user_id, IS_SHIFT_OPEN)
-        .order_by(Shift.check_in_at.desc())
-        .limit(1)
-    )
-
-
-def find_expired_shift(session: CompanySession, user_id: UUID) -> Shift | None:
-    last_shift = session.scalar(
-        select(Shift).where(Shift.user_id == user_id).order_by(Shift.check_in_at.desc()).limit(1)
-    )
-    is_expired = last_shift and last_shift.status is ShiftStatus.MISSING_CHECK_OUT
-    return last_shift if is_expired else None
-
-
-def find_unended_patrol(session: CompanySession, shift: Shift) -> Patrol | None:
-    last_patrol = session.scalar(
-        select(Patrol)
-        .where(Patrol.shift_id == shift.id)
-        .order_by(Patrol.started_at.desc())
-        .limit(1)
-    )
-    return last_patrol if last_patrol and last_patrol.ended_at is None else None
+from beatline.zones.schemas import SitePlanResponse, ZoneResponse
 
 
 def load_checkpoints(
@@ -88,8 +38,7 @@ def load_checkpoints(
             id=checkpoint.id,
             qr_token_hash=sha256(checkpoint.revisions[-1].qr_token.encode()).hexdigest(),
         )
-        for checkpoint in get_checkpoints(session, sorted(checkpoint_ids))
-        if checkpoint.archived_at is None
+        for checkpoint in queries.find_unarchived_checkpoints(session, checkpoint_ids)
     ]
 
 
@@ -113,19 +62,17 @@ def build_settings(company: Company) -> SnapshotSettings:
     )
 
 
-def build_snapshot(session: CompanySession, caller: Caller) -> Snapshot:
-    now = get_current_time()
-    zones = get_current_zones(session)
-    site_plans = session.scalars(select(SitePlan).order_by(SitePlan.name, SitePlan.id)).all()
-    shift = find_open_shift(session, caller.user.id)
-    expired_shift = None if shift else find_expired_shift(session, caller.user.id)
-    patrol = find_unended_patrol(session, shift) if shift else None
+def build_snapshot(
+    session: CompanySession, caller: Caller, now: datetime, zones: list[ZoneResponse]
+) -> Snapshot:
+    site_plans = queries.find_site_plans(session)
+    shift = queries.find_open_shift(session, caller.user.id)
+    expired_shift = None if shift else queries.find_expired_shift(session, caller.user.id)
+    patrol = queries.find_unended_patrol(session, shift) if shift else None
+    issues = queries.find_assigned_issues(session, caller.user.id, now)
 
-    assignments = find_assignments(session, caller, now)
-    route_ids = {assignment.route_id for assignment in assignments}
-    routes = session.scalars(
-        ROUTES_WITH_REVISIONS.where(Route.id.in_(route_ids)).order_by(Route.id)
-    ).all()
+    assignments = queries.find_assignments(session, caller, now)
+    routes = queries.find_routes(session, {assignment.route_id for assignment in assignments})
     checkpoints = load_checkpoints(session, routes, patrol)
     checkpoint_ids = {checkpoint.id for checkpoint in checkpoints}
 
@@ -141,5 +88,5 @@ def build_snapshot(session: CompanySession, caller: Caller) -> Snapshot:
         open_shift=ShiftSummary.model_validate(shift) if shift else None,
         expired_shift=ShiftSummary.model_validate(expired_shift) if expired_shift else None,
         active_patrol=SnapshotPatrol.model_validate(patrol) if patrol else None,
-        assigned_issues=load_assigned_issues(session, caller.user.id, now),
+        assigned_issues=[IncidentDetailResponse.model_validate(issue) for issue in issues],
     )

@@ -6,12 +6,14 @@ from fastapi import APIRouter, Header, Response
 from beatline.accounts.dependencies import ActiveCaller
 from beatline.captures.schemas import Snapshot
 from beatline.captures.snapshot import build_snapshot
+from beatline.core.clock import get_current_time
+from beatline.zones.cache import get_company_zones, load_zones_version
 
 router = APIRouter(tags=["sync"])
 
 
-def compute_etag(snapshot: Snapshot) -> str:
-    content = snapshot.model_dump_json(exclude={"snapshot_at"})
+def compute_etag(snapshot: Snapshot, zones_digest: str) -> str:
+    content = zones_digest + snapshot.model_dump_json(exclude={"snapshot_at", "zones"})
     return f'W/"{sha256(content.encode()).hexdigest()[:32]}"'
 
 
@@ -25,10 +27,12 @@ def get_snapshot(
 
     After a 304, the header `X-Snapshot-At` is the new `snapshotAt` of the unchanged snapshot.
     """
+    now = get_current_time()
     with caller.begin_transaction() as session:
-        snapshot = build_snapshot(session, caller)
+        zones = get_company_zones(session, load_zones_version(session))
+        snapshot = build_snapshot(session, caller, now, zones.current_zones)
     headers = {
-        "ETag": compute_etag(snapshot),
+        "ETag": compute_etag(snapshot, zones.digest),
         "X-Snapshot-At": snapshot.snapshot_at.isoformat(),
         "Cache-Control": "no-store",
     }

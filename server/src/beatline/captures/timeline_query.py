@@ -14,7 +14,7 @@ from beatline.core.column_types import UtcDateTime
 from beatline.core.database import CompanySession
 from beatline.patrols.models import Patrol
 from beatline.tracking.models import ShiftTrack
-from beatline.zones.cache import VERSION_QUERY, get_cache_entry
+from beatline.zones.cache import VERSION_QUERY, get_company_zones
 from beatline.zones.rules import GeofenceIndex
 
 FIRST_AT = bindparam("first_at", type_=UtcDateTime())
@@ -65,7 +65,7 @@ def find_timelines(
     timelines_by_track: dict[ShiftTrack, ShiftTimeline] = {}
     for track, patrol, zones_version in session.execute(TIMELINES_QUERY, parameters).all():
         if track not in timelines_by_track:
-            geofences = get_cache_entry(session, zones_version).geofences
+            geofences = get_company_zones(session, zones_version).geofences
             timelines_by_track[track] = ShiftTimeline(track, geofences)
         if patrol is not None:
             timelines_by_track[track].patrols.append(patrol)

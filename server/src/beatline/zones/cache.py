@@ -1,9 +1,11 @@
 """A per-process cache of each company's zones. It sees edits made through other processes."""
 
 from collections.abc import Sequence
+from hashlib import sha256
 from typing import NamedTuple
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import func, select
 from sqlalchemy.orm import selectinload
 
@@ -18,13 +20,15 @@ VERSION_QUERY = select(func.sum(Zone.version))
 ZONES_QUERY = select(Zone).order_by(Zone.id).options(selectinload(Zone.revisions))
 
 
-class CacheEntry(NamedTuple):
+class CompanyZones(NamedTuple):
     version: int | None
     geofences: GeofenceIndex
     current_zones: list[ZoneResponse]
+    # SHA-256 of `current_zones`.
+    digest: str
 
 
-_cache_by_company_id: dict[UUID, CacheEntry] = {}
+_cache_by_company_id: dict[UUID, CompanyZones] = {}
 
 
 def build_geofences(zones: Sequence[Zone]) -> GeofenceIndex:
@@ -46,20 +50,24 @@ def build_geofences(zones: Sequence[Zone]) -> GeofenceIndex:
     )
 
 
-def get_cache_entry(session: CompanySession, version: int | None) -> CacheEntry:
+def load_company_zones(session: CompanySession, version: int | None) -> CompanyZones:
+    zones = session.scalars(ZONES_QUERY, execution_options={"populate_existing": True}).all()
+    current_zones = [build_zone_response(zone) for zone in zones if zone.archived_at is None]
+    digest = sha256(to_json(current_zones)).hexdigest()
+    return CompanyZones(version, build_geofences(zones), current_zones, digest)
+
+
+def load_zones_version(session: CompanySession) -> int | None:
+    return session.scalar(VERSION_QUERY)
+
+
+def get_company_zones(session: CompanySession, version: int | None) -> CompanyZones:
     """`version` is the result of `VERSION_QUERY` in the current transaction."""
-    entry = _cache_by_company_id.get(session.company_id)
-    if entry is None or entry.version != version:
-        zones = session.scalars(ZONES_QUERY, execution_options={"populate_existing": True}).all()
-        current_zones = [build_zone_response(zone) for zone in zones if zone.archived_at is None]
-        entry = CacheEntry(version, build_geofences(zones), current_zones)
-        _cache_by_company_id[session.company_id] = entry
-    return entry
+    zones = _cache_by_company_id.get(session.company_id)
+    if zones is None or zones.version != version:
+        zones = _cache_by_company_id[session.company_id] = load_company_zones(session, version)
+    return zones
 
 
 def get_geofences(session: CompanySession) -> GeofenceIndex:
-    return get_cache_entry(session, session.scalar(VERSION_QUERY)).geofences
-
-
-def get_current_zones(session: CompanySession) -> list[ZoneResponse]:
-    return get_cache_entry(session, session.scalar(VERSION_QUERY)).current_zones
+    return get_company_zones(session, load_zones_version(session)).geofences
