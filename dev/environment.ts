@@ -5,6 +5,17 @@ export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 export const PYTHON_PATH = path.join(ROOT_DIRECTORY, 'server/.venv/bin/python');
 export const BEATLINE_PATH = path.join(ROOT_DIRECTORY, 'server/.venv/bin/beatline');
 
+export function exitWithError(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+export function exitUnlessServerIsInstalled(): void {
+  if (!existsSync(PYTHON_PATH)) {
+    exitWithError("The server's packages are missing. Run: poetry -C server install");
+  }
+}
+
 export function getSetting(name: string): string {
   const value = process.env[name];
   if (!value) {

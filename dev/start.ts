@@ -1,6 +1,5 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 import { PassThrough, type Writable } from 'node:stream';
@@ -10,6 +9,8 @@ import concurrently from 'concurrently';
 import { demo } from './demo';
 import {
   BEATLINE_PATH,
+  exitUnlessServerIsInstalled,
+  exitWithError,
   getLocalhostUrl,
   getLoopbackUrl,
   getSetting,
@@ -17,6 +18,7 @@ import {
   PYTHON_PATH,
   ROOT_DIRECTORY,
 } from './environment';
+import { listenOnLoopback } from './listenOnLoopback';
 import { waitForUrl } from './waitForUrl';
 
 const BEATLINE_COMMAND = `"${PYTHON_PATH}" "${BEATLINE_PATH}"`;
@@ -56,11 +58,6 @@ function listProcesses(): DevProcess[] {
   ];
 }
 
-function exitWithError(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
-
 function selectProcesses(names: string[]): DevProcess[] {
   const processes = listProcesses();
   const validNames = processes.map(({ name }) => name);
@@ -72,8 +69,8 @@ function selectProcesses(names: string[]): DevProcess[] {
 }
 
 async function checkPortIsFree(name: string, port: number): Promise<void> {
-  const server = createServer().listen(port, '127.0.0.1');
-  await once(server, 'listening').catch(() =>
+  const server = createServer();
+  await listenOnLoopback(server, port).catch(() =>
     exitWithError(
       `Port ${port} (${name}) is in use. Free it, or set another in .env (see dev/defaults.env).`,
     ),
@@ -99,7 +96,7 @@ async function printAddresses(processes: DevProcess[]): Promise<void> {
   console.log(lines.join('\n'));
 }
 
-/** Omits successful API requests, since the simulator's would scroll everything else away. */
+/** Omits successful API requests, because the simulator sends several a second. */
 function createLogStream(): Writable {
   const stream = new PassThrough();
   createInterface(stream).on('line', line => {
@@ -116,9 +113,7 @@ const commandArguments = process.argv.slice(2);
 const seedOptions = commandArguments.filter(argument => argument === '--reset');
 const processes = selectProcesses(commandArguments.filter(argument => argument !== '--reset'));
 
-if (!existsSync(PYTHON_PATH)) {
-  exitWithError("The server's packages are missing. Run: poetry -C server install");
-}
+exitUnlessServerIsInstalled();
 for (const { name, url } of processes) {
   if (url !== undefined) {
     await checkPortIsFree(name, Number(new URL(url).port));

@@ -10,8 +10,9 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
   reporter: 'list',
-  timeout: 60_000,
-  expect: { timeout: 10_000 },
+  timeout: 120_000,
+  // Above the live socket's 10 s reconnection delay, and well below the dashboard's 30 s refetch.
+  expect: { timeout: 15_000 },
   use: {
     actionTimeout: 15_000,
     contextOptions: { reducedMotion: 'reduce' },

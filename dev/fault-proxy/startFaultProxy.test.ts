@@ -1,9 +1,9 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
+import { listenOnLoopback } from '../listenOnLoopback';
 import { startFaultProxy } from './startFaultProxy';
 
 let target, proxy, receivedBodies;
@@ -14,8 +14,7 @@ beforeEach(async () => {
     receivedBodies.push(await readText(request));
     response.writeHead(201).end(request.url);
   });
-  await once(target.listen(0, '127.0.0.1'), 'listening');
-  proxy = await startFaultProxy({ targetUrl: `http://127.0.0.1:${target.address().port}` });
+  proxy = await startFaultProxy({ targetUrl: await listenOnLoopback(target) });
 });
 
 afterEach(async () => {

@@ -3,6 +3,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import { json as readJson } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { listenOnLoopback } from '../listenOnLoopback';
 import { BYPASS_HEADER, FAULTS_PATH, faultsSchema, NO_FAULTS, type Faults } from './faults';
 import { applyFaultMode, sendJson } from './responses';
 
@@ -69,14 +70,9 @@ export async function startFaultProxy({
       sendJson(response, 400, { code: 'invalid_request', message: String(error) }),
     );
   });
-  await once(server.listen(port, '127.0.0.1'), 'listening');
-  const address = server.address();
-  if (address === null || typeof address === 'string') {
-    throw new Error(`Expected a TCP address, got ${address}`);
-  }
 
   return {
-    url: `http://127.0.0.1:${address.port}`,
+    url: await listenOnLoopback(server, port),
     setFaults: fields => {
       faults = { ...NO_FAULTS, ...fields };
     },

@@ -7,7 +7,7 @@ import { CompanyFactory, type TestCompany } from '../support/company';
 export const companyTest = baseTest.extend<{
   companyFactory: CompanyFactory;
   company: TestCompany;
-  apiProxy: FaultProxy;
+  faultProxy: FaultProxy;
 }>({
   companyFactory: [
     async ({}, use) => {
@@ -18,7 +18,7 @@ export const companyTest = baseTest.extend<{
     { scope: 'file' },
   ],
   company: async ({ companyFactory }, use) => use(await companyFactory.createCompany()),
-  apiProxy: async ({}, use) => {
+  faultProxy: async ({}, use) => {
     const proxy = await startFaultProxy({ targetUrl: getSetting('E2E_API_URL') });
     await use(proxy);
     await proxy.close();

@@ -22,21 +22,21 @@ async function loadTrack({ client, id: userId }: TestUser) {
 }
 
 test('one walk gives the same location points and distance offline and online', async ({
-  apiProxy,
+  faultProxy,
   company: { admin, staff: onlineUser, secondStaff: offlineUser },
 }) => {
   const site = await createSite(admin, { hasSelfieCheckpoint: false });
   await createAssignment(admin, { routeId: site.route.id, userId: onlineUser.id });
   await createAssignment(admin, { routeId: site.route.id, userId: offlineUser.id });
   const onlinePhone = await createSignedInPhone(getSetting('E2E_API_URL'), onlineUser);
-  const offlinePhone = await createSignedInPhone(apiProxy.url, offlineUser);
+  const offlinePhone = await createSignedInPhone(faultProxy.url, offlineUser);
   const startsAt = addMinutesToNow(-10);
   const plan = { site, startsAt, patrolCount: 1, minutesPerCheckpoint: 1, restMinutes: 2 };
 
   await simulateShift({ ...plan, phone: onlinePhone, isOnline: true });
-  apiProxy.setFaults({ mode: 'disconnection' });
+  faultProxy.setFaults({ mode: 'disconnection' });
   await simulateShift({ ...plan, phone: offlinePhone, isOnline: false });
-  apiProxy.setFaults({});
+  faultProxy.setFaults({});
   await offlinePhone.restartApp();
   await offlinePhone.session.sync.syncNow();
 

@@ -1,7 +1,7 @@
-import assert from 'node:assert';
-import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
+
+import { listenOnLoopback } from '@beatline/dev/listenOnLoopback';
 
 interface ByteCounter {
   url: string;
@@ -20,9 +20,6 @@ export async function startByteCounter(targetUrl: string): Promise<ByteCounter> 
     }
     pipeline(clientSocket, targetSocket, clientSocket, () => targetSocket.destroy());
   });
-  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
-  const address = server.address();
-  assert(address !== null && typeof address === 'object', `Expected a TCP address, got ${address}`);
-  counter.url = `http://127.0.0.1:${address.port}`;
+  counter.url = await listenOnLoopback(server.unref());
   return counter;
 }

@@ -23,7 +23,7 @@ const FAULT_CYCLE: Partial<Faults>[] = [
 ];
 
 const test = companyTest.extend<{
-  faultProxy: FaultProxy;
+  killableApiProxy: FaultProxy;
   killableApi: KillableApi;
 }>({
   killableApi: async ({}, use) => {
@@ -32,7 +32,7 @@ const test = companyTest.extend<{
     await use(killableApi);
     await killableApi.killProcess();
   },
-  faultProxy: async ({ killableApi }, use) => {
+  killableApiProxy: async ({ killableApi }, use) => {
     const proxy = await startFaultProxy({ targetUrl: killableApi.url });
     await use(proxy);
     await proxy.close();
@@ -56,7 +56,8 @@ async function listAllIncidents({ client }: TestUser): Promise<api.IncidentRespo
   const incidents = [];
   let cursor: string | null = null;
   do {
-    const { data } = await api.listIncidents({ client, query: { limit: 200, cursor } });
+    const query: api.ListIncidentsData['query'] = { limit: 200, cursor };
+    const { data } = await api.listIncidents({ client, query });
     incidents.push(...data.items);
     cursor = data.nextCursor;
   } while (cursor !== null);
@@ -65,10 +66,10 @@ async function listAllIncidents({ client }: TestUser): Promise<api.IncidentRespo
 
 test('1,000 captures each arrive once, with their photos, through faults, restarts and a killed API', async ({
   company,
-  faultProxy,
+  killableApiProxy,
   killableApi,
 }) => {
-  const phone = await createSignedInPhone(faultProxy.url, company.staff);
+  const phone = await createSignedInPhone(killableApiProxy.url, company.staff);
   const reports = Array.from({ length: ROUND_COUNT * CAPTURES_PER_ROUND }, (_, index) => ({
     title: `Report ${String(index).padStart(4, '0')}`,
     photoCount: index % 25 === 0 ? 2 : 0,
@@ -81,9 +82,9 @@ test('1,000 captures each arrive once, with their photos, through faults, restar
     }
     // The next item has photos in odd rounds, so faults hit both kinds of request.
     await syncUntilPendingCount(phone, 24 + (roundIndex % 2));
-    faultProxy.setFaults(FAULT_CYCLE[roundIndex % FAULT_CYCLE.length]);
+    killableApiProxy.setFaults(FAULT_CYCLE[roundIndex % FAULT_CYCLE.length]);
     await sleep(FAULT_DURATION_MS);
-    faultProxy.setFaults({});
+    killableApiProxy.setFaults({});
     await phone.restartApp();
     if (roundIndex === KILL_ROUND_INDEX) {
       await sleep(FAULT_DURATION_MS);

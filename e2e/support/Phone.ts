@@ -75,9 +75,10 @@ export class Phone {
 
   /** Also completes the forced password change. Ends on Home. */
   async signInWithTemporaryPassword(credentials: Credentials): Promise<void> {
+    const newPassword = 'a password of my own';
     await this.submitCredentials(credentials);
-    await this.screen.getByLabel('New password', { exact: true }).fill('a password of my own');
-    await this.screen.getByLabel('Confirm password', { exact: true }).fill('a password of my own');
+    await this.screen.getByLabel('New password', { exact: true }).fill(newPassword);
+    await this.screen.getByLabel('Confirm password', { exact: true }).fill(newPassword);
     await this.getButton('Save password').click();
     await this.getButton('Continue').click();
   }

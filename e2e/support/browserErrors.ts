@@ -2,17 +2,19 @@ import type { BrowserContext } from '@playwright/test';
 
 // Chromium logs this for every failed request, including those that the apps expect and handle.
 const FAILED_REQUEST_MESSAGE_PREFIX = 'Failed to load resource';
+const FAILING_CONSOLE_TYPES = ['error', 'warning'];
 const API_RESOURCE_TYPES = ['fetch', 'xhr'];
 
 /**
- * Returns a list that grows with each console error, uncaught exception, 500 response, missing
- * asset, and request to an origin outside `allowedOrigins`.
+ * Returns a list that receives each console error or warning, uncaught exception, 500 response,
+ * missing asset, and request to an origin outside `allowedOrigins`.
  */
 export function collectBrowserErrors(context: BrowserContext, allowedOrigins: string[]): string[] {
   const errors: string[] = [];
   context.on('console', message => {
-    if (message.type() === 'error' && !message.text().startsWith(FAILED_REQUEST_MESSAGE_PREFIX)) {
-      errors.push(`Console error: ${message.text()}`);
+    const isFailedRequest = message.text().startsWith(FAILED_REQUEST_MESSAGE_PREFIX);
+    if (FAILING_CONSOLE_TYPES.includes(message.type()) && !isFailedRequest) {
+      errors.push(`Console ${message.type()}: ${message.text()}`);
     }
   });
   context.on('weberror', webError => errors.push(`Uncaught ${webError.error().stack}`));

@@ -113,3 +113,9 @@ export async function sendLocationPoints(
   }));
   await api.createLocationPoints({ client, body: { points } });
 }
+
+/** Sends the two fixes that raise an exit alert for a user who is checked in. */
+export async function leaveSite(user: TestUser): Promise<void> {
+  const fix = { position: POSITIONS.outside300M };
+  await sendLocationPoints(user, [fix, fix]);
+}

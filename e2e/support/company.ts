@@ -1,13 +1,12 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { promisify } from 'node:util';
 
 import { logIn } from '@beatline/api-client';
 import { createClient, type Client } from '@beatline/api-client/client';
 import { demo } from '@beatline/dev/demo';
-import { BEATLINE_PATH, getSetting, PYTHON_PATH } from '@beatline/dev/environment';
+import { getSetting, PYTHON_PATH } from '@beatline/dev/environment';
 
 import { COMPANY_TIMEZONE } from './time';
 
@@ -51,23 +50,21 @@ export async function signInToApi(credentials: Credentials): Promise<TestUser> {
   return { ...credentials, id: data.user.id, name: data.user.name, token: data.token, client };
 }
 
-/** Runs `beatline` against the test database and returns its standard output. */
-export async function runBeatlineCommand(commandArguments: string[]): Promise<string> {
-  const { stdout } = await promisify(execFile)(PYTHON_PATH, [BEATLINE_PATH, ...commandArguments]);
-  return stdout;
-}
-
 export function generateCompanyCode(): string {
   return `T${randomUUID().slice(0, 8).toUpperCase()}`;
 }
 
 /** Creates companies through one long-running Python process. */
 export class CompanyFactory {
-  private readonly process = spawn(PYTHON_PATH, ['-m', 'beatline_dev.e2e', 'create-companies'], {
-    stdio: ['pipe', 'pipe', 'inherit'],
-  });
-  private readonly exit = once(this.process, 'exit');
-  private readonly outputLines = createInterface(this.process.stdout)[Symbol.asyncIterator]();
+  private readonly pythonProcess = spawn(
+    PYTHON_PATH,
+    ['-m', 'beatline_dev.e2e', 'create-companies'],
+    {
+      stdio: ['pipe', 'pipe', 'inherit'],
+    },
+  );
+  private readonly exit = once(this.pythonProcess, 'exit');
+  private readonly outputLines = createInterface(this.pythonProcess.stdout)[Symbol.asyncIterator]();
 
   async createCompany(): Promise<TestCompany> {
     const code = generateCompanyCode();
@@ -80,7 +77,7 @@ export class CompanyFactory {
     };
     const profile = { role: 'staff', jobTitle: 'Security officer', department: 'Day team' };
     const users = STAFF.map(user => ({ id: randomUUID(), ...user, ...profile }));
-    this.process.stdin.write(`${JSON.stringify({ company, users })}\n`);
+    this.pythonProcess.stdin.write(`${JSON.stringify({ company, users })}\n`);
     if ((await this.outputLines.next()).done) {
       throw new Error(`beatline_dev.e2e exited before creating company ${code}`);
     }
@@ -96,7 +93,7 @@ export class CompanyFactory {
   }
 
   async close(): Promise<void> {
-    this.process.stdin.end();
+    this.pythonProcess.stdin.end();
     await this.exit;
   }
 }

@@ -1,9 +1,8 @@
-import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
-import { promisify } from 'node:util';
 
-import { PYTHON_PATH } from '@beatline/dev/environment';
 import type { Locator } from '@playwright/test';
+
+import { runPython } from './python';
 
 /** Clicks `button` and returns the path of the file that the browser then saves. */
 export async function downloadFile(button: Locator): Promise<string> {
@@ -18,7 +17,6 @@ export async function readCsvLines(filePath: string): Promise<string[]> {
 
 /** Returns the text of all pages, with each run of white space reduced to one space. */
 export async function readPdfText(filePath: string): Promise<string> {
-  const commandArguments = ['-X', 'utf8', '-m', 'pypdfium2_cli', 'extract-text', filePath];
-  const { stdout } = await promisify(execFile)(PYTHON_PATH, commandArguments);
-  return stdout.replace(/\s+/g, ' ');
+  const text = await runPython(['-X', 'utf8', '-m', 'pypdfium2_cli', 'extract-text', filePath]);
+  return text.replace(/\s+/g, ' ');
 }

@@ -25,10 +25,12 @@ interface TestFixtures {
   browserErrors: string[];
 }
 
-export const test = baseTest.extend<
-  TestFixtures,
-  { apiUrl: string; companyFactory: CompanyFactory }
->({
+interface WorkerFixtures {
+  apiUrl: string;
+  companyFactory: CompanyFactory;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   apiUrl: [({}, use) => use(getSetting('E2E_API_URL')), { scope: 'worker' }],
 
   companyFactory: [

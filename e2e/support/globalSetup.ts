@@ -1,27 +1,29 @@
+import { exec } from 'node:child_process';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
-import { PYTHON_PATH, ROOT_DIRECTORY } from '@beatline/dev/environment';
+import { ROOT_DIRECTORY } from '@beatline/dev/environment';
 import getPort from 'get-port';
 import { preview as startPreviewServer } from 'vite';
 
-import { CREATE_DATABASE_ARGUMENTS, runCommand, startApiServer, type Teardown } from './apiServer';
+import { createTestDatabase, startApiServer, type SetupTask, type Teardown } from './apiServer';
 
-const BUILD_ARGUMENTS = {
-  dashboard: ['run', 'build', '--workspace', 'dashboard'],
-  preview: ['run', 'build:preview', '--workspace', 'dev'],
+const BUILD_COMMANDS = {
+  dashboard: 'npm run build --workspace dashboard',
+  preview: 'npm run build:preview --workspace dev',
 };
 
-async function buildApp(name: keyof typeof BUILD_ARGUMENTS): Promise<void> {
+async function buildApp(name: keyof typeof BUILD_COMMANDS): Promise<void> {
   if (!process.env.E2E_SKIP_BUILD?.split(',').includes(name)) {
     console.log(`Building the ${name}`);
-    await runCommand('npm', BUILD_ARGUMENTS[name]);
+    await promisify(exec)(BUILD_COMMANDS[name], { cwd: ROOT_DIRECTORY });
   }
 }
 
-/** Starts the servers that all tests share. `pythonArguments` create the database. */
-export async function startServers(pythonArguments: string[]): Promise<Teardown> {
+/** Builds both apps, and starts the servers that all tests share. */
+export async function startServers(createDatabase: SetupTask): Promise<Teardown> {
   const stopApiServer = await startApiServer([
-    () => runCommand(PYTHON_PATH, pythonArguments),
+    createDatabase,
     () => buildApp('dashboard'),
     () => buildApp('preview'),
   ]);
@@ -38,5 +40,5 @@ export async function startServers(pythonArguments: string[]): Promise<Teardown>
 }
 
 export default function startTestServers(): Promise<Teardown> {
-  return startServers(CREATE_DATABASE_ARGUMENTS);
+  return startServers(createTestDatabase);
 }

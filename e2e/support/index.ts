@@ -1,17 +1,20 @@
 export { expect } from '@playwright/test';
 
 export * from './accessibility';
-export * from './adminActions';
-export * from './alerts';
 export * from './browserNotifications';
 export * from './browserSounds';
 export * from './captures';
 export * from './company';
 export * from './dashboard';
+export * from './dashboardSignIn';
 export * from './downloads';
+export * from './employees';
 export * from './fixtures';
+export * from './incidents';
 export * from './liveMap';
+export * from './mapEditors';
 export * from './Phone';
 export * from './positions';
+export * from './python';
 export * from './site';
 export * from './time';

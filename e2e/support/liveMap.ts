@@ -1,15 +1,17 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getRegion } from './dashboard';
+
 export function getConnectionStatus(page: Page, status: 'Live' | 'Reconnecting'): Locator {
   return page.getByRole('status').filter({ hasText: status });
 }
 
 export function getAlertRows(page: Page): Locator {
-  return page.getByRole('region', { name: 'Alerts', exact: true }).getByRole('listitem');
+  return getRegion(page, 'Alerts').getByRole('listitem');
 }
 
 export function getOnDutyList(page: Page): Locator {
-  return page.getByRole('region', { name: 'On duty', exact: true });
+  return getRegion(page, 'On duty');
 }
 
 /** Resolves once the live socket is connected. */

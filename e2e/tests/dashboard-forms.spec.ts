@@ -15,7 +15,6 @@ for (const { path, buttonName } of FORMS) {
     site,
   }) => {
     await createAttendance(company.staff, 'in', { position: site.checkpoints[0] });
-    await adminPage.emulateMedia({ reducedMotion: 'reduce' });
     await adminPage.goto(path);
 
     await adminPage.getByRole('button', { name: buttonName }).click();

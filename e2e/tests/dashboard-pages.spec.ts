@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   addMinutesToNow,
   createAttendance,
@@ -12,12 +14,14 @@ import {
 
 const PAGE_TIMEOUT_MS = 15_000;
 
-async function listSidebarPaths(page) {
+async function listSidebarPaths(page: Page): Promise<string[]> {
   await page.goto('/admin/');
   await waitForPageContent(page);
   const links = page.getByRole('navigation', { name: 'Main' }).getByRole('link');
   await expect(links).not.toHaveCount(0);
-  return links.evaluateAll(elements => elements.map(element => element.pathname));
+  return links.evaluateAll((elements: HTMLAnchorElement[]) =>
+    elements.map(element => element.pathname),
+  );
 }
 
 // The `browserErrors` fixture fails the test on a request to another origin or a CSP violation.
@@ -43,7 +47,7 @@ test('every page passes axe in both themes and requests no other origin', async 
     await waitForPageContent(adminPage);
 
     for (const colorScheme of ['light', 'dark'] as const) {
-      await adminPage.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+      await adminPage.emulateMedia({ colorScheme });
       expect
         .soft(await findAccessibilityViolations(adminPage), `${path} (${colorScheme})`)
         .toEqual([]);

@@ -1,9 +1,20 @@
+import assert from 'node:assert';
+
 import { resetPassword } from '@beatline/api-client';
 
-import { expect, openLiveMap, submitDashboardSignIn, submitFirstPassword, test } from '../support';
+import {
+  expect,
+  openLiveMap,
+  submitDashboardSignIn,
+  submitFirstPassword,
+  test,
+  type TestUser,
+} from '../support';
 
-async function resetOwnPassword({ client, id }) {
-  return (await resetPassword({ client, path: { id } })).data.temporaryPassword;
+async function resetOwnPassword({ client, id }: TestUser): Promise<string> {
+  const { data } = await resetPassword({ client, path: { id } });
+  assert(data.temporaryPassword, 'The response has no temporaryPassword');
+  return data.temporaryPassword;
 }
 
 test('a temporary password is replaced before the requested page opens', async ({
@@ -19,7 +30,7 @@ test('a temporary password is replaced before the requested page opens', async (
   await expect(page.getByRole('combobox', { name: 'Status' })).toHaveText('Running');
 });
 
-test('a guard who signs in is sent to the phone app', async ({ page, company }) => {
+test('a staff member who signs in is sent to the phone app', async ({ page, company }) => {
   await page.goto('/admin/');
 
   await submitDashboardSignIn(page, company.staff);

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import {
   addEmployee,
+  downloadFile,
   expect,
   selectEmployeeFile,
   selectRowAction,
@@ -34,11 +35,12 @@ test('an import ends with a file of working passwords', async ({ adminPage, comp
   await adminPage.getByRole('button', { name: 'Import' }).click();
   await selectEmployeeFile(adminPage, ['G-1,Ines Vale,Officer,Gate', 'G-2,Zoë Çelik,Officer,Gate']);
   await adminPage.getByRole('button', { name: 'Import 2 employees' }).click();
-  const download = adminPage.waitForEvent('download');
 
-  await adminPage.getByRole('button', { name: 'Download passwords' }).click();
+  const filePath = await downloadFile(
+    adminPage.getByRole('button', { name: 'Download passwords' }),
+  );
 
-  const content = await readFile(await (await download).path(), 'utf8');
+  const content = await readFile(filePath, 'utf8');
   const password = /"Zoë Çelik","(\w+)"/.exec(content)?.[1] ?? '';
   const user = await signInToApi({ companyCode: company.code, employeeId: 'G-2', password });
   expect(user.name).toBe('Zoë Çelik');
@@ -53,7 +55,6 @@ test('the import preview lists problems by row', async ({ adminPage }) => {
 
 test('Escape keeps a form with typed text open', async ({ adminPage }) => {
   const nameField = adminPage.getByRole('dialog').getByLabel('Name');
-  await adminPage.goto('/admin/employees/');
   await adminPage.getByRole('button', { name: 'Add employee' }).click();
   await nameField.fill('Ines Vale');
 

@@ -30,7 +30,7 @@ test('a reported incident appears in the list and the sidebar without a reload',
   await expect(adminPage.getByRole('link', { name: 'Issues' })).toContainText('1');
 });
 
-test('a filter survives a reload', async ({ adminPage, company }) => {
+test('a filter persists across a reload', async ({ adminPage, company }) => {
   await reportIncident(company.staff);
   await reportIncident(company.staff, { title: 'Oil leak', severity: 'high' });
   await adminPage.goto('/admin/issues/');

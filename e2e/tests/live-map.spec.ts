@@ -31,7 +31,7 @@ test("the age of a fix ignores the browser's clock", async ({ adminPage, company
   await expect(getOnDutyList(adminPage).getByRole('button')).toContainText(/On duty\d+ s/);
 });
 
-test("a visit is ticked on the selected guard's route, on a phone's screen", async ({
+test("a visit is ticked on the selected employee's route in a phone-sized window", async ({
   adminPage,
   company,
   site,

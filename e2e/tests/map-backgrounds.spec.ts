@@ -1,11 +1,20 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
+import path from 'node:path';
 
 import { listSitePlans, updateCompany } from '@beatline/api-client';
+import { ROOT_DIRECTORY } from '@beatline/dev/environment';
+import { listenOnLoopback } from '@beatline/dev/listenOnLoopback';
 
-import { expect, openLiveMap, saveRecord, test as baseTest } from '../support';
+import {
+  createAttendance,
+  createZone,
+  expect,
+  openLiveMap,
+  saveRecord,
+  test as baseTest,
+} from '../support';
 
-const SITE_PLAN_PATH = new URL('../../dev/demo/site-plan.png', import.meta.url).pathname;
+const SITE_PLAN_PATH = path.join(ROOT_DIRECTORY, 'dev/demo/site-plan.png');
 const TILE_SVG = '<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256"/>';
 
 const test = baseTest.extend<{ tileUrl: string }>({
@@ -13,8 +22,7 @@ const test = baseTest.extend<{ tileUrl: string }>({
     const server = createServer((_, response) =>
       response.setHeader('Content-Type', 'image/svg+xml').end(TILE_SVG),
     );
-    await once(server.listen(0, '127.0.0.1'), 'listening');
-    const origin = `http://127.0.0.1:${server.address().port}`;
+    const origin = await listenOnLoopback(server);
     allowedOrigins.push(origin);
     await use(`${origin}/{z}/{x}/{y}.svg`);
     server.close();
@@ -41,7 +49,8 @@ test.describe('an uploaded site plan', () => {
   });
 
   test('moves with its middle handle', async ({ adminPage, company }) => {
-    const { x, y, width, height } = await adminPage.locator('.marker-icon').first().boundingBox();
+    const handle = adminPage.locator('.marker-icon').first();
+    const { x, y, width, height } = await handle.evaluate(icon => icon.getBoundingClientRect());
 
     await adminPage.mouse.move(x + width / 2, y + height / 2);
     await adminPage.mouse.down();
@@ -53,6 +62,20 @@ test.describe('an uploaded site plan', () => {
     expect(plan.west).toBeCloseTo(-0.188, 3);
     expect(plan.east - plan.west).toBeCloseTo(0.015168, 5);
   });
+});
+
+test("the content security policy admits the company's tile URL", async ({
+  adminPage,
+  company,
+  tileUrl,
+}) => {
+  await createZone(company.admin);
+  await createAttendance(company.staff, 'in');
+  await updateCompany({ client: company.admin.client, body: { tileUrl } });
+
+  await adminPage.goto('/admin/');
+
+  await expect(adminPage.locator('img.leaflet-tile-loaded').first()).toBeAttached();
 });
 
 test('a saved tile URL adds a background to the map', async ({ adminPage, tileUrl }) => {

@@ -1,3 +1,4 @@
+import { BEATLINE_PATH } from '@beatline/dev/environment';
 import type { Page } from '@playwright/test';
 
 import {
@@ -6,25 +7,30 @@ import {
   centerMapOnGate,
   clickMap,
   COMPANY_TIMEZONE,
-  type Credentials,
   expect,
   formatLocalDate,
   formatLocalTime,
   generateCompanyCode,
-  runBeatlineCommand,
+  runPython,
   saveRecord,
   selectOption,
   submitDashboardSignIn,
   submitFirstPassword,
   test,
+  type Credentials,
 } from '../support';
 
 async function createCompany(): Promise<Credentials> {
   const companyCode = generateCompanyCode();
-  const options = `--code ${companyCode} --name Acme --timezone ${COMPANY_TIMEZONE}`;
-  const output = await runBeatlineCommand(
-    `create-company ${options} --admin-employee-id A1 --admin-name Ann`.split(' '),
-  );
+  const output = await runPython([
+    BEATLINE_PATH,
+    'create-company',
+    `--code=${companyCode}`,
+    '--name=Acme',
+    `--timezone=${COMPANY_TIMEZONE}`,
+    '--admin-employee-id=A1',
+    '--admin-name=Ann',
+  ]);
   const [, password] = output.trim().split('Temporary password: ');
   return { companyCode, employeeId: 'A1', password };
 }

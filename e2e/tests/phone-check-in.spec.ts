@@ -2,7 +2,7 @@ import { listAttendance } from '@beatline/api-client';
 
 import { expect, POSITIONS, test } from '../support';
 
-test('a check-in inside the site is stored and shown on the dashboard', async ({
+test('acceptance check 3: a check-in inside the site is stored and shown on the dashboard', async ({
   adminPage,
   company,
   site,
@@ -21,7 +21,11 @@ test('a check-in inside the site is stored and shown on the dashboard', async ({
   expect(data.items).toMatchObject([{ type: 'in', insideZone: true, accuracyM: 10 }]);
 });
 
-test('a check-in 300 m outside the site is blocked', async ({ company, site, phone }) => {
+test('acceptance check 4: a check-in 300 m outside the site is blocked', async ({
+  company,
+  site,
+  phone,
+}) => {
   await phone.signIn(company.staff);
   await phone.panel.setPosition(POSITIONS.outside300M);
 

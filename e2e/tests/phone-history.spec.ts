@@ -12,7 +12,7 @@ import {
   visitCheckpoint,
 } from '../support';
 
-test('a completed patrol is replayed with its path and the times of its points', async ({
+test('acceptance check 9: a completed patrol is replayed with its path and the times of its points', async ({
   assignment,
   company,
   phone,

@@ -10,7 +10,7 @@ async function waitForIncident({ client }: TestUser): Promise<api.IncidentRespon
   return (await listIncidents())[0];
 }
 
-test('an incident submitted offline arrives with its 2 photos and its original time', async ({
+test('acceptance check 8: an incident submitted offline arrives with its 2 photos and its original time', async ({
   company,
   phone,
 }) => {

@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import * as api from '@beatline/api-client';
 
 import {
@@ -29,6 +31,7 @@ async function loadLatestShift({ client }: TestUser) {
   const { data: attendance } = await api.listAttendance({ client, query: { limit: 2 } });
   const { data: patrols } = await api.listPatrols({ client, query: { limit: 1 } });
   const { data: patrol } = await api.getPatrol({ client, path: { id: patrols.items[0].id } });
+  assert(patrol.assignmentId, `Patrol ${patrol.id} has no assignmentId`);
   const { data: assignment } = await api.getAssignment({
     client,
     path: { id: patrol.assignmentId },
@@ -54,7 +57,7 @@ async function waitForAttendanceCount({ client }: TestUser, expectedCount: numbe
 
 /**
  * Reduces ids, times and photo URLs to their presence. Also the distance, because the stand-in
- * position jumps, and the speed filter then depends on the pace of the test.
+ * position jumps, and the speed filter then depends on the test's timing.
  * headless/offlineShift.test.ts compares location points and distance on a simulated clock.
  */
 function maskRunSpecificValues(records: object): unknown {

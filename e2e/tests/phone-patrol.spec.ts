@@ -9,6 +9,7 @@ import {
   openLiveMap,
   startPatrol,
   test,
+  type TestCompany,
 } from '../support';
 
 test.beforeEach(async ({ company, site }) => {
@@ -18,7 +19,7 @@ test.beforeEach(async ({ company, site }) => {
   });
 });
 
-test('a patrol started with a selfie is active and appears on the live map', async ({
+test('acceptance check 5: a patrol started with a selfie is active and appears on the live map', async ({
   adminPage,
   company,
   site,
@@ -43,11 +44,15 @@ test.describe('during a patrol', () => {
     await phone.getButton('Open patrol').click();
   });
 
-  async function listVisits(company) {
+  async function listVisits(company: TestCompany) {
     return (await listCheckpointVisits({ client: company.admin.client })).data.items;
   }
 
-  test('a QR scan 10 m from the checkpoint is a valid visit', async ({ company, site, phone }) => {
+  test('acceptance check 6: a QR scan 10 m from the checkpoint is a valid visit', async ({
+    company,
+    site,
+    phone,
+  }) => {
     const [checkpoint] = site.checkpoints;
     await phone.panel.setPosition(offsetNorth(checkpoint, 10));
     await phone.panel.setQrCodeInView(checkpoint.qrToken);
@@ -61,7 +66,11 @@ test.describe('during a patrol', () => {
     await expect(phone.getText(/^Visited at/)).toHaveCount(1);
   });
 
-  test('a QR scan 500 m from the checkpoint is rejected', async ({ company, site, phone }) => {
+  test('acceptance check 6: a QR scan 500 m from the checkpoint is rejected', async ({
+    company,
+    site,
+    phone,
+  }) => {
     const [checkpoint] = site.checkpoints;
     await phone.panel.setPosition(offsetNorth(checkpoint, 500));
     await phone.panel.setQrCodeInView(checkpoint.qrToken);

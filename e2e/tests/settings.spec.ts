@@ -1,6 +1,6 @@
 import { getCompany } from '@beatline/api-client';
 
-import { expect, test } from '../support';
+import { expect, findAccessibilityViolations, test } from '../support';
 
 test('edited settings are saved', async ({ adminPage, company }) => {
   await adminPage.goto('/admin/settings/');
@@ -14,4 +14,21 @@ test('edited settings are saved', async ({ adminPage, company }) => {
   await expect(adminPage.getByText('Everything is saved.')).toBeVisible();
   const { data: settings } = await getCompany({ client: company.admin.client });
   expect(settings).toMatchObject({ maxShiftHours: 13, timezone: 'Europe/Berlin' });
+});
+
+test('the audit log shows who changed what', async ({ adminPage, company, site }) => {
+  await adminPage.goto('/admin/settings/');
+
+  await adminPage.getByRole('tab', { name: 'Audit log' }).click();
+
+  await expect(
+    adminPage.getByRole('row', { name: `${company.admin.name} Added a route ${site.route.name}` }),
+  ).toBeVisible();
+});
+
+test('the audit log has no accessibility violation', async ({ adminPage }) => {
+  await adminPage.goto('/admin/settings/?tab=audit');
+
+  await expect(adminPage.getByRole('table')).toBeVisible();
+  expect(await findAccessibilityViolations(adminPage)).toEqual([]);
 });
