@@ -70,7 +70,9 @@ def build_environment(settings):
 @contextmanager
 def run_server(settings):
     """Serve the API from a thread, and yield its base URL."""
-    server = uvicorn.Server(uvicorn.Config(create_app(settings), log_config=None))
+    # With both at their default of 5 s, uvicorn can close a connection as httpx reuses it.
+    config = uvicorn.Config(create_app(settings), log_config=None, timeout_keep_alive=75)
+    server = uvicorn.Server(config)
     with socket.create_server(("127.0.0.1", 0)) as listener:
         base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         thread = Thread(target=server.run, args=([listener],), daemon=True)
