@@ -43,7 +43,10 @@ test('phone patrol', async ({ assignment, company, phone, site }) => {
   await capturePhone(phone, 'patrol-start-selfie', 'about 45 min');
   await phone.getButton('Take selfie').click();
   await expect(phone.getButton('End patrol')).toBeVisible();
+  // Without these delays the steps are too fast to count as walking.
+  await phone.page.clock.setSystemTime(addMinutesToNow(2));
   await phone.scanCheckpoint(warehouse);
+  await phone.page.clock.setSystemTime(addMinutesToNow(4));
   await phone.scanCheckpoint(workshop);
   await capturePhone(phone, 'patrol-full', '2 of 4');
   await phone.getButton('All checkpoints').click();
@@ -67,7 +70,7 @@ test('phone patrol', async ({ assignment, company, phone, site }) => {
   await capturePhone(phone, 'end-patrol-selfie', 'Take selfie');
   await phone.getButton('Take selfie').click();
   await phone.getButton(/Later/).click();
-  await capturePhone(phone, 'patrol-start-early', "isn't due yet");
+  await capturePhone(phone, 'patrol-start-early', "isn't due until");
 });
 
 test('phone expired shift and wrong clock', async ({ assignment, company, phone }) => {

@@ -31,5 +31,5 @@ export function CameraNotice({ icon, title, message, onRetry }: CameraNoticeProp
 }
 
 const styles = StyleSheet.create({
-  retry: { paddingHorizontal: spacing.xl },
+  retry: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
 });

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   text: { gap: spacing.xs, maxWidth: 320 },
-  action: { paddingHorizontal: spacing.xl },
+  action: { marginTop: spacing.xs, paddingHorizontal: spacing.xl },
 });

@@ -1,4 +1,6 @@
+import { isToday } from 'date-fns/isToday';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { formatCount } from '../../formatting/quantities';
 import { formatDateTime, formatTime } from '../../formatting/time';
@@ -7,7 +9,8 @@ import type { Assignment } from '../../stores/dutyStore';
 import type { Tone } from '../../theme';
 import { Badge, ListRow, type IconName, type RowPosition } from '../common';
 
-const NO_BREAK_SPACE = '\u00A0';
+/** In a narrower window, the times and the progress do not fit on one line. */
+const SINGLE_LINE_MIN_WINDOW_WIDTH = 375;
 const PHASE_APPEARANCES: Record<AssignmentPhase, { label: string; tone: Tone; icon: IconName }> = {
   inProgress: { label: 'In progress', tone: 'info', icon: 'directions-walk' },
   due: { label: 'Due now', tone: 'info', icon: 'route' },
@@ -34,13 +37,17 @@ export function AssignmentRow({
     visitedCount === null
       ? formatCount(checkpointCount, 'checkpoint')
       : `${visitedCount} of ${checkpointCount} visited`;
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleLine = isToday(startsAt) && width / fontScale >= SINGLE_LINE_MIN_WINDOW_WIDTH;
+  const timeRange = `${formatDateTime(startsAt)}–${formatTime(endsAt)}`;
+
   return (
     <ListRow
       {...rowProps}
       icon={icon}
       tone={tone}
       title={route.name}
-      subtitle={`${formatDateTime(startsAt)}–${formatTime(endsAt)} · ${progress.replaceAll(' ', NO_BREAK_SPACE)}`}
+      subtitle={[timeRange, progress].join(isSingleLine ? ' · ' : '\n')}
       trailing={<Badge label={label} tone={tone} />}
     />
   );

@@ -43,22 +43,12 @@ export function PermissionsScreen({
         <AppText color="muted">
           Beatline needs these to record your work. It tracks you only while you're on duty.
         </AppText>
-        <View>
-          {PERMISSION_NAMES.map((name, index) => (
-            <PermissionRow
-              key={name}
-              name={name}
-              index={index}
-              rowCount={PERMISSION_NAMES.length}
-            />
-          ))}
-        </View>
         {isBatteryOptimized && (
           <ListRow
             icon="battery-alert"
             tone="warning"
             title="Battery optimisation"
-            subtitle="Android may stop tracking to save power. Turn it off for Beatline."
+            subtitle="Turn this off for Beatline, or Android may stop tracking to save power."
             trailing={
               <Button
                 variant="link"
@@ -69,6 +59,16 @@ export function PermissionsScreen({
             }
           />
         )}
+        <View>
+          {PERMISSION_NAMES.map((name, index) => (
+            <PermissionRow
+              key={name}
+              name={name}
+              index={index}
+              rowCount={PERMISSION_NAMES.length}
+            />
+          ))}
+        </View>
       </ScreenScrollView>
     </Screen>
   );

@@ -46,6 +46,6 @@ export function LocationField(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, marginVertical: -spacing.sm },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.sm },
   button: { maxWidth: '40%' },
 });

@@ -61,5 +61,8 @@ const useStyles = createStyleHook(colors => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.control - 3,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  selected: {
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 0 1px ${colors.controlBorder}, ${shadows.card}`,
+  },
 }));

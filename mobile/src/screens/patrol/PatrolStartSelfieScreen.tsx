@@ -9,7 +9,7 @@ import { SelfieCapture } from '../../components/capture/SelfieCapture';
 import { Banner, showToast } from '../../components/common';
 import { formatPatrolName } from '../../formatting/patrols';
 import { formatCount } from '../../formatting/quantities';
-import { formatDateTime } from '../../formatting/time';
+import { formatTime } from '../../formatting/time';
 import { useCurrentFix } from '../../hooks/useCurrentFix';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useSession } from '../../hooks/useServices';
@@ -32,7 +32,7 @@ function describeRoute(assignment: Assignment | null): LocationStatus {
 
 function getTimingWarning(assignment: Assignment, nowMs: number): string | null {
   if (isEarlyStart(assignment, nowMs)) {
-    return `This round isn't due yet (${formatDateTime(assignment.startsAt)}). It will show as an early start.`;
+    return `This round isn't due until ${formatTime(assignment.startsAt)}. It will show as an early start.`;
   }
   return getAssignmentPhase(assignment, nowMs) === 'missed'
     ? 'You can still walk this round, but it will stay marked as missed.'

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
-import { EmptyState, ErrorState, Icon } from '../../components/common';
+import { EmptyState, ErrorState } from '../../components/common';
 import type { RequestState } from '../../services/api/RequestState';
 import type { CheckpointResult, PatrolRecord } from '../../services/records/patrols';
 import { getReplayRange } from '../../services/replay/timeline';
 import type { TimedFix } from '../../services/rules/fixes';
-import { createStyleHook } from '../../theme';
-import { ReplayControls } from './ReplayControls';
+import { createStyleHook, useTheme } from '../../theme';
+import { ReplayControls, ReplayControlsSkeleton } from './ReplayControls';
 import { ReplayMap } from './ReplayMap';
 import { useReplayClock } from './useReplayClock';
 
@@ -26,6 +26,7 @@ export function PatrolReplay({
   request,
 }: PatrolReplayProps): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const clock = useReplayClock(getReplayRange(patrol, path));
 
   if (path.length > 0) {
@@ -45,14 +46,12 @@ export function PatrolReplay({
   }
   if (request.isLoading) {
     return (
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Loading the path"
-        style={[styles.map, styles.centered]}
-      >
-        <Icon name="map" size={40} color="muted" />
-      </View>
+      <>
+        <View style={[styles.map, styles.centered]}>
+          <ActivityIndicator color={colors.muted} aria-label="Loading the path" />
+        </View>
+        <ReplayControlsSkeleton />
+      </>
     );
   }
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Icon, Touchable } from '../../components/common';
+import { AppText, Icon, Skeleton, Touchable } from '../../components/common';
 import { formatTime, formatTimeWithSeconds } from '../../formatting/time';
 import {
   findNearestFixTime,
@@ -71,11 +71,22 @@ export function ReplayControls({ clock, path }: ReplayControlsProps): ReactEleme
   );
 }
 
+export function ReplayControlsSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Skeleton height={sizes.touchTarget} width={sizes.touchTarget} />
+      <Skeleton height={12} width="75%" />
+    </View>
+  );
+}
+
 const useStyles = createStyleHook(colors => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
+    minHeight: 74,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderBottomWidth: 1,

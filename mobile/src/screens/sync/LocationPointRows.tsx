@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ListRow, SectionHeader } from '../../components/common';
+import { ListRow } from '../../components/common';
 import { DeliveryBadge } from '../../components/records/DeliveryBadge';
+import { GroupTitle } from '../../components/records/GroupTitle';
 import { formatCount } from '../../formatting/quantities';
 import { useSession } from '../../hooks/useServices';
 import { RejectionActions } from './RejectionActions';
@@ -17,7 +18,7 @@ export function LocationPointRows(): ReactElement | null {
   }
   return (
     <View>
-      <SectionHeader title="Your path" />
+      <GroupTitle title="Your path" />
       {rejectedCount > 0 && (
         <ListRow
           rowCount={rowCount}

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, EmptyState, Screen, ScreenHeader, SectionHeader } from '../../components/common';
+import { Button, EmptyState, Screen, ScreenHeader } from '../../components/common';
+import { GroupTitle } from '../../components/records/GroupTitle';
 import { ConnectionBanner } from '../../components/status/ConnectionBanner';
 import { formatCount } from '../../formatting/quantities';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -47,13 +48,13 @@ export function SyncQueueScreen(): ReactElement {
       }
     >
       <ScreenHeader title="Sync" />
-      <ConnectionBanner consequence="Your work is saved and will send by itself." />
+      <ConnectionBanner consequence="Your work will send by itself." />
       <SectionList
         sections={sections}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.list}
         keyExtractor={item => item.id}
-        renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
+        renderSectionHeader={({ section }) => <GroupTitle title={section.title} />}
         renderItem={({ item, index, section }) => (
           <QueueItemRow
             item={item}
@@ -82,7 +83,6 @@ const styles = StyleSheet.create({
   list: {
     flexGrow: 1,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
 });
