@@ -82,6 +82,11 @@ describe('a rejected SOS', () => {
     expect(screen.getByText('SOS not accepted')).toBeVisible();
   });
 
+  test('shows no step as waiting', () => {
+    expect(screen.getByText('Not received')).toBeVisible();
+    expect(screen.queryByText('Waiting')).toBeNull();
+  });
+
   test('can be sent again', async () => {
     await pressButton('Send again');
 
