@@ -55,6 +55,11 @@ body {
   outline: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+.phone-app textarea {
+  field-sizing: content;
+}
+
 /*
  * A page cannot define env(safe-area-inset-*), so the frame's insets are set on the element from
  * which react-native-safe-area-context reads them.

@@ -37,6 +37,8 @@ function MapController({ viewport, padding = NO_PADDING, onPress }: MapViewProps
       paddingBottomRight: [padding.right, padding.bottom],
       animate: false,
     });
+    // Redraws the shapes on whole pixels, so that a scrim covers its site plan exactly.
+    map.fire('moveend');
   });
 
   useEffect(() => {
@@ -72,7 +74,7 @@ export function FakeMapView(props: MapViewProps): ReactElement {
       >
         <MapController {...props} />
         <Pane name="base" className={styles.basePane}>
-          <BaseLayer />
+          <BaseLayer isDark={isDark} />
         </Pane>
         <Pane name="images" className={styles.imagePane}>
           {imageOverlays.map(({ id, uri, bounds }) => (

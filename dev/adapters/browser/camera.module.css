@@ -31,7 +31,9 @@
 
 .sign {
   position: absolute;
-  top: 55%;
+
+  /* The centre of the app's guide, which lies between its header and its panel. */
+  top: calc(50% + 40px);
   left: 50%;
   display: grid;
   gap: 8px;

@@ -26,10 +26,6 @@
   background: #5f6976;
 }
 
-.map[data-dark='true'] .basePane > * {
-  filter: brightness(0.48);
-}
-
 .marker > div {
   display: flex;
   width: max-content;

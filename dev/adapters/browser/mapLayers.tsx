@@ -28,13 +28,19 @@ const ROAD_POSITIONS = [
   { x: -BASE_LAYER_EXTENT_PX, y: 95 },
 ].map(convertToPosition);
 
+const LIGHT_BASE_COLORS = { water: '#bfdcf2', road: '#ffffff' };
+
+/** The light colours as they appear under the app's site plan scrim. */
+const DARK_BASE_COLORS = { water: '#50627e', road: '#6a7083' };
+
 /** Continues the demo site plan's water and road beyond its edges, in place of map tiles. */
-export function BaseLayer(): ReactElement {
+export function BaseLayer({ isDark }: { isDark: boolean }): ReactElement {
+  const { water, road } = isDark ? DARK_BASE_COLORS : LIGHT_BASE_COLORS;
   const options = { stroke: false, fillOpacity: 1, interactive: false };
   return (
     <>
-      <Polygon positions={WATER_POSITIONS} fillColor="#bfdcf2" {...options} />
-      <Polygon positions={ROAD_POSITIONS} fillColor="#fff" {...options} />
+      <Polygon positions={WATER_POSITIONS} pathOptions={{ fillColor: water }} {...options} />
+      <Polygon positions={ROAD_POSITIONS} pathOptions={{ fillColor: road }} {...options} />
     </>
   );
 }
