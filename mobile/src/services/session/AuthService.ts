@@ -136,11 +136,16 @@ export class AuthService {
         this.handleFirstSnapshot(snapshot);
       }
     });
+    // The server refuses every read until a temporary password has been replaced.
+    if (this.temporaryPassword === null) {
+      void session.refreshData();
+    }
   }
 
   private handleFirstSnapshot({ user, snapshotAt }: Snapshot): void {
     // The password was changed, but the response was lost or the process ended before it.
     if (this.state.onboardingStep === 'changePassword' && !user.mustChangePassword) {
+      this.temporaryPassword = null;
       void this.setOnboardingStep('permissions');
     }
     void ignoreFailure(this.registry.deleteExpiredData(Date.parse(snapshotAt)));

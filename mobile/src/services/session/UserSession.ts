@@ -65,7 +65,7 @@ export class UserSession {
     );
   }
 
-  /** Restores the cache and starts the services. Does not wait for the network. */
+  /** Restores the cache and starts the services. `refreshData` downloads the first snapshot. */
   async start(): Promise<void> {
     // An unreadable cache must not stop the app, because its outbox may hold captures.
     await Promise.all(

@@ -38,7 +38,6 @@ export class RefreshScheduler {
         void this.refreshNow();
       }
     };
-    void this.refreshNow();
   }
 
   stop(): void {
