@@ -21,7 +21,7 @@ export function CheckpointCheckInScreen({
   const { snapshotAt } = useLoadedSnapshot();
   const checkpoints = useRouteCheckpoints();
   const fix = useCurrentFix();
-  const { notice, acceptedAttempt, submitAttempt, completeVisit } = useVisitSubmission();
+  const { notice, acceptedAttempt, submitAttempt, completeVisit } = useVisitSubmission(fix);
 
   const target =
     acceptedAttempt?.checkpoint ??

@@ -1,15 +1,20 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { showToast } from '../../components/common';
+import type { DeviceFix } from '../../device/location';
 import { useAsyncAction, type AsyncAction } from '../../hooks/useAsyncAction';
 import { useSession } from '../../hooks/useServices';
 import { useRootNavigation } from '../../navigation/routes';
 import { recordVisit, type VisitAttempt } from '../../services/captures/visits';
 import type { StoredPhoto } from '../../services/photos/PhotoFiles';
 import { findInvalidReason } from '../../services/rules/visits';
-import { describeInvalidAttempt, describeRepeatedVisit, type VisitNotice } from './visitNotices';
+import { describeFailedAttempt, type VisitNotice } from './visitNotices';
+
+/** Bounds how far from the checkpoint the user can be when taking its selfie. */
+const SELFIE_TIMEOUT_MS = 2 * 60_000;
 
 interface VisitSubmission {
+  /** Why the latest failed attempt would still fail at the current fix. */
   notice: VisitNotice | null;
   /** The attempt that proved presence. It has been recorded unless it still needs a selfie. */
   acceptedAttempt: VisitAttempt | null;
@@ -17,13 +22,21 @@ interface VisitSubmission {
   completeVisit(attempt: VisitAttempt, selfiePhoto: StoredPhoto | null): Promise<void>;
 }
 
-export function useVisitSubmission(): VisitSubmission {
+export function useVisitSubmission(fix: DeviceFix | null): VisitSubmission {
   const session = useSession();
   const navigation = useRootNavigation();
-  const [notice, setNotice] = useState<VisitNotice | null>(null);
+  const [failedAttempt, setFailedAttempt] = useState<VisitAttempt | null>(null);
   const [acceptedAttempt, setAcceptedAttempt] = useState<VisitAttempt | null>(null);
   // The scanner reports a code for as long as it is in view, but admins need each failure once.
   const recordedFailuresRef = useRef(new Set<string>());
+
+  useEffect(() => {
+    if (acceptedAttempt === null) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setAcceptedAttempt(null), SELFIE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [acceptedAttempt]);
 
   async function completeVisit(
     attempt: VisitAttempt,
@@ -42,7 +55,7 @@ export function useVisitSubmission(): VisitSubmission {
       return;
     }
     if (checkpoint.visit) {
-      setNotice(describeRepeatedVisit(checkpoint.name));
+      setFailedAttempt(attempt);
       return;
     }
     const reason = findInvalidReason(checkpoint, { ...attempt, hasSelfie: false });
@@ -50,11 +63,11 @@ export function useVisitSubmission(): VisitSubmission {
       await completeVisit(attempt, null);
     }
     if (reason === null || reason === 'selfie_required') {
-      setNotice(null);
+      setFailedAttempt(null);
       setAcceptedAttempt(attempt);
       return;
     }
-    setNotice(describeInvalidAttempt(attempt, reason));
+    setFailedAttempt(attempt);
     const failureKey = `${checkpoint.id}/${reason}`;
     if (reason !== 'poor_accuracy' && !recordedFailuresRef.current.has(failureKey)) {
       recordedFailuresRef.current.add(failureKey);
@@ -62,5 +75,6 @@ export function useVisitSubmission(): VisitSubmission {
     }
   });
 
+  const notice = failedAttempt && describeFailedAttempt({ ...failedAttempt, fix });
   return { notice, acceptedAttempt, submitAttempt, completeVisit };
 }

@@ -1,9 +1,8 @@
-import type { InvalidReason } from '@beatline/api-client';
-
 import { WAITING_FOR_GPS } from '../../components/capture/LocationSummary';
 import { formatDistance } from '../../formatting/quantities';
 import type { VisitAttempt } from '../../services/captures/visits';
 import { computeDistanceM } from '../../services/rules/positions';
+import { findInvalidReason } from '../../services/rules/visits';
 
 export interface VisitNotice {
   tone: 'warning' | 'danger';
@@ -11,18 +10,20 @@ export interface VisitNotice {
   message: string;
 }
 
-export function describeRepeatedVisit(checkpointName: string): VisitNotice {
-  return {
-    tone: 'warning',
-    title: `You've already visited ${checkpointName}`,
-    message: 'Go on to the next checkpoint.',
-  };
-}
-
-export function describeInvalidAttempt(
-  { checkpoint, fix }: VisitAttempt,
-  reason: InvalidReason,
-): VisitNotice {
+/** Returns why `attempt` does not count, or null if it lacks at most its selfie. */
+export function describeFailedAttempt(attempt: VisitAttempt): VisitNotice | null {
+  const { checkpoint, fix } = attempt;
+  if (checkpoint.visit) {
+    return {
+      tone: 'warning',
+      title: `You've already visited ${checkpoint.name}`,
+      message: 'Go on to the next checkpoint.',
+    };
+  }
+  const reason = findInvalidReason(checkpoint, { ...attempt, hasSelfie: true });
+  if (reason === null) {
+    return null;
+  }
   if (reason === 'poor_accuracy') {
     return { tone: 'warning', title: WAITING_FOR_GPS.title, message: WAITING_FOR_GPS.message };
   }

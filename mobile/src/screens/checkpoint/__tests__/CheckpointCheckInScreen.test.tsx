@@ -5,6 +5,7 @@ import {
   createOfflinePhone,
   DEFAULT_CHECKPOINT,
   getQrToken,
+  MINUTE_MS,
   offsetNorth,
   QR_ONLY_CHECKPOINT,
   runAction,
@@ -76,6 +77,25 @@ test('repeated scans from 500 m are refused and recorded as one invalid attempt'
 
   expect(screen.getByText("You're 500 m from Main gate")).toBeVisible();
   expect(listQueuedVisits()).toMatchObject([{ invalidReason: 'outside_radius' }]);
+});
+
+test('the distance warning clears on reaching the checkpoint', async () => {
+  await phone.emitFix(offsetNorth(60));
+  await pressButton('Verify');
+
+  await phone.emitFix(offsetNorth(100));
+
+  expect(screen.queryByText(/doesn't count/)).toBeNull();
+});
+
+test('a checkpoint must be verified again after two minutes without its selfie', async () => {
+  await phone.emitFix(offsetNorth(200));
+  await pressButton('Verify');
+
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(screen.getByTestId('qr-scanner')).toBeOnTheScreen();
+  expect(listQueuedVisits()).toEqual([]);
 });
 
 test('a scan without a fix waits for GPS and records nothing', async () => {
