@@ -25,6 +25,7 @@ body,
   height: 100%;
   margin: 0;
   overflow: clip;
+  overscroll-behavior: none;
 }
 
 body {

@@ -9,11 +9,17 @@ import { Icon, type IconName } from './Icon';
 
 type ToastTone = 'success' | 'warning' | 'danger';
 
+interface ToastOptions {
+  /** For a screen without the SOS button, which a toast otherwise leaves uncovered. */
+  isFullWidth?: boolean;
+}
+
 interface ToastCardProps {
   tone: ToastTone;
   icon: IconName;
   text1?: string;
   isVisible: boolean;
+  props: ToastOptions;
 }
 
 const VISIBILITY_DURATION_MS = 3000;
@@ -26,8 +32,8 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 /** A `success` toast also vibrates. Show it only after the capture is durable. */
-export function showToast(tone: ToastTone, message: string): void {
-  Toast.show({ type: tone, text1: message });
+export function showToast(tone: ToastTone, message: string, options: ToastOptions = {}): void {
+  Toast.show({ type: tone, text1: message, props: options });
   AccessibilityInfo.announceForAccessibility(message);
   if (tone === 'success') {
     Vibration.vibrate(VIBRATION_DURATION_MS);
@@ -46,13 +52,20 @@ export function ToastHost(): ReactElement {
   );
 }
 
-function ToastCard({ tone, icon, text1, isVisible }: ToastCardProps): ReactElement | null {
+function ToastCard({ tone, icon, text1, isVisible, props }: ToastCardProps): ReactElement | null {
   const { colors } = useTheme();
   if (!isVisible) {
     return null;
   }
   return (
-    <View role="status" style={[styles.card, { backgroundColor: colors[tone] }]}>
+    <View
+      role="status"
+      style={[
+        styles.card,
+        !props.isFullWidth && styles.besideSosButton,
+        { backgroundColor: colors[tone] },
+      ]}
+    >
       <Icon name={icon} size={28} color="surface" />
       <AppText
         variant="bodyStrong"
@@ -73,13 +86,13 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     gap: spacing.md,
     marginLeft: spacing.md,
-    // Leaves the SOS button uncovered.
-    marginRight: 112,
+    marginRight: spacing.md,
     padding: spacing.md,
     minHeight: 60,
     borderRadius: radii.card,
     boxShadow: shadows.raised,
     pointerEvents: 'none',
   },
+  besideSosButton: { marginRight: 112 },
   message: { flex: 1 },
 });

@@ -21,7 +21,7 @@ export function ChangePasswordScreen({ isForced = false }: { isForced?: boolean 
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { form, isCurrentPasswordKnown, submit } = usePasswordChangeForm(() => {
-    showToast('success', 'Password changed');
+    showToast('success', 'Password changed', { isFullWidth: true });
     if (!isForced) {
       navigation.goBack();
     }

@@ -59,7 +59,7 @@ export function IssueCommentScreen({
     if (isResolution) {
       await recordIssueResolution(outbox, issue);
     }
-    showToast('success', texts.confirmation);
+    showToast('success', texts.confirmation, { isFullWidth: true });
     navigation.goBack();
   });
 

@@ -31,7 +31,7 @@ export function AccountRequestCard({ type, latestRequest }: AccountRequestCardPr
   const submit = useAsyncAction(async () => {
     await recordAccountRequest(outbox, type);
     setIsSheetVisible(false);
-    showToast('success', 'Request saved');
+    showToast('success', 'Request saved', { isFullWidth: true });
   });
 
   return (
