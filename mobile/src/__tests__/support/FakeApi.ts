@@ -6,6 +6,8 @@ import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from '
 import { applyCapture } from './applyCapture';
 import { buildSnapshot, PASSWORD, SECOND_USER } from './records';
 
+const RECORD_PATH_PATTERN = /^\/(incidents|patrols)\/./;
+
 export interface ApiRequest {
   method: string;
   path: string;
@@ -116,7 +118,9 @@ export class FakeApi {
         : { status: 200, headers, data: structuredClone({ ...snapshot, snapshotAt }) };
     }
     if (request.method === 'GET') {
-      return { status: 200, data: { items: [], nextCursor: null } };
+      return RECORD_PATH_PATTERN.test(request.path)
+        ? buildErrorResponse(404, 'not_found')
+        : { status: 200, data: { items: [], nextCursor: null } };
     }
     if (!request.body.id || !this.uploads.some(upload => upload.body.id === request.body.id)) {
       this.uploads.push(request);

@@ -1,3 +1,5 @@
+import { getIncidentOptions, getPatrolOptions } from '@beatline/api-client/queries';
+
 import type { OutboxItem } from '../outbox/items';
 import type { UserSession } from '../session/UserSession';
 import {
@@ -46,6 +48,19 @@ export function listOfflineQueries(session: UserSession): OfflineQuery[] {
   ];
 }
 
+/** Never rejects, because the user may have lost access to the record since the capture. */
+async function prefetchDetail(
+  { client, queryClient }: UserSession,
+  item: OutboxItem,
+): Promise<void> {
+  if (item.kind === 'patrolEnd') {
+    await queryClient.prefetchQuery(getPatrolOptions({ client, path: { id: item.patrol.id } }));
+  } else if (item.kind === 'comment') {
+    const path = { id: item.payload.incidentId };
+    await queryClient.prefetchQuery(getIncidentOptions({ client, path }));
+  }
+}
+
 /** Resolves once the queries on screen and the offline queries reflect `acknowledgedItems`. */
 export async function refetchAffectedQueries(
   session: UserSession,
@@ -61,5 +76,8 @@ export async function refetchAffectedQueries(
     { predicate: query => !query.meta?.isTransient },
     { throwOnError: true },
   );
-  await Promise.all(affectedQueries.map(query => query.fetchData()));
+  await Promise.all([
+    ...affectedQueries.map(query => query.fetchData()),
+    ...acknowledgedItems.map(item => prefetchDetail(session, item)),
+  ]);
 }

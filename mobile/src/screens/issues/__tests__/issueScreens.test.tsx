@@ -6,6 +6,7 @@ import {
   createOfflinePhone,
   createPhoneWithRecords,
   enqueueIncidents,
+  FIRST_USER,
   TestPhone,
 } from '../../../__tests__/support';
 import {
@@ -160,4 +161,36 @@ test('the reporter cannot resolve an issue that is assigned to another user', as
 
   expect(screen.getByText('Tomas Novak')).toBeVisible();
   expect(queryButton('Mark resolved')).toBeNull();
+});
+
+test('a comment on an own report is available offline after its upload', async () => {
+  const report = buildIssue({ assigneeId: null });
+  const phone = await createPhoneWithRecords({
+    '/incidents': [report],
+    '/incidents/issue-1': report,
+  });
+  await renderApp(phone);
+  await openOwnReport(/Floodlight out/);
+  await phone.setOnline(false);
+  await sendComment('Lamp ordered');
+  await pressButton('Back');
+  const [{ id, createdAt }] = phone.session.outbox.items;
+  report.comments = [
+    {
+      id,
+      incidentId: report.id,
+      authorId: FIRST_USER.id,
+      authorName: FIRST_USER.name,
+      text: 'Lamp ordered',
+      at: createdAt,
+      syncedAt: createdAt,
+      flags: [],
+    },
+  ];
+  await phone.setOnline(true);
+  await phone.setOnline(false);
+
+  await pressButton(/Floodlight out/);
+
+  expect(screen.getByText('Lamp ordered')).toBeVisible();
 });

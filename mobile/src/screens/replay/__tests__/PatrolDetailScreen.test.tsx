@@ -6,6 +6,7 @@ import {
   checkIn,
   createOfflinePhone,
   createPhoneWithRecords,
+  createSignedInPhone,
   endPatrol,
   formatInstant,
   HOUR_MS,
@@ -136,4 +137,20 @@ test('offline, an uploaded patrol shows its figures and offers to retry the path
 
   expect(screen.getByText('1.2 km')).toBeVisible();
   expect(getButton('Retry')).toBeVisible();
+});
+
+test("a patrol's checkpoints are available offline after its upload", async () => {
+  const phone = await createSignedInPhone();
+  await checkIn(phone);
+  await startPatrol(phone);
+  const [{ id }] = phone.api.listRecords('/patrols');
+  phone.api.onRequest = ({ path }) =>
+    path === `/patrols/${id}` ? { status: 200, data: buildPatrol(id, 0) } : undefined;
+  await endPatrol(phone);
+  await phone.setOnline(false);
+  await renderApp(phone);
+
+  await pressButton(/Done/);
+
+  expect(screen.getByText('Main gate')).toBeVisible();
 });
