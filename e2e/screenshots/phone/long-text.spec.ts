@@ -44,6 +44,9 @@ test('phone long text', async ({ assignment, company, phone, site }) => {
   await phone.getButton('Back').click();
   await phone.getButton('Back').click();
   await capturePhone(phone, 'home-on-patrol-long-text', 'Patrol in progress');
+  await phone.openTab('Issues');
+  await capturePhone(phone, 'issues-long-text', 'Assigned to me');
+
   await phone.openTab('Profile');
   await capturePhone(phone, 'profile-long-text', 'Employee ID');
   await phone.openTab('History');

@@ -52,6 +52,11 @@ test('phone offline shift and refused uploads', async ({ assignment, company, ph
   await phone.getButton(/^On duty/).click();
   await capturePhone(phone, 'home-check-out-sheet', 'End your patrol before');
   await phone.getButton('Keep patrolling').click();
+  await phone.openTab('History');
+  await phone.getButton(/^Checked in/).click();
+  await capturePhone(phone, 'attendance-detail-offline', 'It will send by itself');
+
+  await phone.getButton('Back').click();
   await phone.openTab('Profile');
   await phone.getButton('Sign out').click();
   await capturePhone(phone, 'profile-sign-out-sheet', 'Sign out?');

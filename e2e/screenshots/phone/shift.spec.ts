@@ -56,6 +56,11 @@ test('phone patrol', async ({ assignment, company, phone, site }) => {
   await phone.panel.setQrCodeInView('');
   await phone.getButton('Check in at checkpoint').click();
   await capturePhone(phone, 'checkpoint-scanning', 'Scan its QR code');
+  await phone.panel.setAccuracy(80);
+  await phone.getButton('Verify').click();
+  await capturePhone(phone, 'checkpoint-poor-gps', 'move into the open');
+
+  await phone.panel.setAccuracy(8);
   await phone.panel.setQrCodeInView(crossing.qrToken);
   await capturePhone(phone, 'checkpoint-too-far', "This visit doesn't count");
   await phone.panel.setPosition(berth);
@@ -71,6 +76,20 @@ test('phone patrol', async ({ assignment, company, phone, site }) => {
   await phone.getButton('Take selfie').click();
   await phone.getButton(/Later/).click();
   await capturePhone(phone, 'patrol-start-early', "isn't due until");
+});
+
+test('phone patrol with every checkpoint visited', async ({ assignment, company, phone, site }) => {
+  await createAttendance(company.staff, 'in');
+  await phone.signIn(company.staff);
+  await phone.startPatrol(assignment.routeName);
+  for (const [index, checkpoint] of site.checkpoints.entries()) {
+    await phone.page.clock.setSystemTime(addMinutesToNow(index + 1));
+    await phone.scanCheckpoint(checkpoint);
+  }
+  await capturePhone(phone, 'patrol-complete', 'All checkpoints visited');
+
+  await phone.panel.setPermission('Location', 'blocked');
+  await capturePhone(phone, 'patrol-location-denied', 'Not tracking');
 });
 
 test('phone expired shift and wrong clock', async ({ assignment, company, phone }) => {

@@ -57,6 +57,6 @@ const useStyles = createStyleHook(colors => ({
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
   },
-  rootRow: { paddingLeft: spacing.lg, paddingTop: spacing.md, minHeight: 48 },
+  rootRow: { paddingLeft: spacing.lg, paddingVertical: spacing.sm, minHeight: 48 },
   title: { flex: 1 },
 }));

@@ -52,5 +52,5 @@ export function WeekSummaryCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: spacing.sm },
+  card: { marginTop: spacing.xs },
 });

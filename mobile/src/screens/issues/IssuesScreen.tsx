@@ -35,5 +35,5 @@ export function IssuesScreen({
 }
 
 const styles = StyleSheet.create({
-  scopes: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  scopes: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

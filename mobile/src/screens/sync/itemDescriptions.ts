@@ -52,7 +52,7 @@ export function describeItem(item: OutboxItem): ItemDescription {
     case 'incident':
       return { icon: 'warning-amber', title: 'Incident report', subject: item.payload.title };
     case 'sos':
-      return { icon: 'crisis-alert', title: 'SOS', subject: 'Sent first' };
+      return { icon: 'crisis-alert', title: 'SOS', subject: 'Top priority' };
     case 'comment':
       return { icon: 'chat-bubble-outline', title: 'Comment', subject: item.issueTitle };
     case 'issueResolution':
