@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, select
 
 from beatline.accounts.models import Company, Role, User, UserStatus
 from beatline.accounts.passwords import (
@@ -16,6 +16,7 @@ from beatline.audit.models import AuditAction
 from beatline.audit.service import log_change
 from beatline.core.database import CompanySession
 from beatline.core.errors import ApiError
+from beatline.core.filters import build_search_condition
 from beatline.core.pagination import Page, fetch_page
 from beatline.core.records import lock_record
 from beatline.core.validation import merge_update
@@ -103,8 +104,9 @@ def reset_password(session: CompanySession, user_id: UUID) -> str:
 
 
 def build_user_search_condition(search: str) -> ColumnElement[bool]:
-    columns = (User.name, User.employee_id, User.job_title, User.department)
-    return or_(*(column.contains(search, autoescape=True) for column in columns))
+    return build_search_condition(
+        search, User.name, User.employee_id, User.job_title, User.department
+    )
 
 
 def list_users(session: CompanySession, query: UserQuery) -> Page[UserResponse]:

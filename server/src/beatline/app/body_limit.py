@@ -6,7 +6,8 @@ from starlette.types import ASGIApp, Receive, Scope, Send
 
 from beatline.accounts.user_import.tables import MAX_IMPORT_SIZE_BYTES
 from beatline.app.error_handlers import build_body_limit_response
-from beatline.media.images import IMAGE_LIMITS, KILOBYTE, MEGABYTE
+from beatline.core.sizes import KILOBYTE, MEGABYTE
+from beatline.media.images import IMAGE_LIMITS
 
 MAX_JSON_SIZE_BYTES = MEGABYTE
 MULTIPART_OVERHEAD_BYTES = 16 * KILOBYTE

@@ -13,8 +13,8 @@ from starlette.exceptions import HTTPException
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 
 from beatline.core.errors import ApiError, FieldError
+from beatline.core.sizes import format_size
 from beatline.core.validation import build_field_error
-from beatline.media.images import format_size
 
 logger = logging.getLogger(__name__)
 

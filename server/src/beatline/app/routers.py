@@ -23,7 +23,7 @@ from beatline.privacy.audit_router import router as audit_router
 from beatline.privacy.media_router import router as media_download_router
 from beatline.privacy.request_router import router as account_request_router
 from beatline.reports.corrections.router import router as correction_router
-from beatline.reports.router import incident_router as incident_pdf_router
+from beatline.reports.incidents.router import router as incident_pdf_router
 from beatline.reports.router import router as report_router
 from beatline.reports.week_summary.router import router as week_summary_router
 from beatline.routes.router import router as route_router

@@ -1,4 +1,4 @@
-"""Query parameters that the lists of field records share."""
+"""Query parameters and conditions that several lists share."""
 
 from datetime import datetime
 from itertools import combinations
@@ -6,7 +6,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from pydantic import Field
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, or_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from beatline.core.clock import get_day_end, get_day_start
@@ -49,3 +49,9 @@ def build_flag_condition(
         if flag in flags
     ]
     return column.in_(flag_sets)
+
+
+def build_search_condition(
+    search: str, *columns: InstrumentedAttribute[str]
+) -> ColumnElement[bool]:
+    return or_(*(column.contains(search, autoescape=True) for column in columns))

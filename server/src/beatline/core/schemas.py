@@ -71,3 +71,7 @@ class Position(Schema):
 class FixFields(Position):
     accuracy_m: AccuracyM
     mocked: bool | None = None
+
+
+def build_optional_position(lat: float | None, lng: float | None) -> Position | None:
+    return None if lat is None or lng is None else Position(lat=lat, lng=lng)

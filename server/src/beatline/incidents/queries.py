@@ -1,7 +1,7 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, or_, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy.orm import InstrumentedAttribute, selectinload
 
 from beatline.accounts.caller import Caller
 from beatline.accounts.ownership import (
@@ -11,7 +11,11 @@ from beatline.accounts.ownership import (
 )
 from beatline.attendance.models import Shift
 from beatline.core.database import CompanySession
-from beatline.core.filters import build_date_conditions, build_flag_condition
+from beatline.core.filters import (
+    build_date_conditions,
+    build_flag_condition,
+    build_search_condition,
+)
 from beatline.core.pagination import Page, fetch_page
 from beatline.incidents.access import get_readable_incident
 from beatline.incidents.models import Comment, Incident
@@ -26,26 +30,21 @@ from beatline.patrols.models import Patrol
 from beatline.zones.service import build_zone_conditions
 
 
-def build_site_conditions(
-    session: CompanySession, site_id: UUID | None
-) -> list[ColumnElement[bool]]:
-    if site_id is None:
-        return []
-    # Avoids the shift look-up of `Incident.site_id` for reporters who never worked at the site.
-    is_candidate = or_(
+def build_site_precondition(site_id: UUID) -> ColumnElement[bool]:
+    """Avoid the shift look-up of `Incident.site_id` for reporters who never worked at the site."""
+    return or_(
         Incident.containing_site_id.is_not(None),
         Incident.user_id.in_(select(Shift.user_id).where(Shift.site_id == site_id)),
     )
-    return [is_candidate, *build_zone_conditions(session, Incident.site_id, site_id)]
 
 
 def build_incident_conditions(
     session: CompanySession, caller: Caller, query: IncidentQuery
 ) -> list[ColumnElement[bool]]:
-    conditions = [
-        *build_date_conditions(Incident.created_at, query, caller.company.zone_info),
-        *build_site_conditions(session, query.site_id),
-    ]
+    conditions = build_date_conditions(Incident.created_at, query, caller.company.zone_info)
+    if query.site_id:
+        conditions.append(build_site_precondition(query.site_id))
+        conditions += build_zone_conditions(session, Incident.site_id, query.site_id)
     if query.user_id:
         conditions.append(Incident.user_id == resolve_user_filter(session, caller, query.user_id))
     if query.assignee_id:
@@ -68,16 +67,22 @@ def build_incident_conditions(
     if query.flag:
         conditions.append(build_flag_condition(Incident.flags, query.flag))
     if query.search:
-        columns = (Incident.title, Incident.description)
         conditions.append(
-            or_(*(column.contains(query.search, autoescape=True) for column in columns))
+            build_search_condition(query.search, Incident.title, Incident.description)
         )
     return conditions
 
 
-def fetch_incident_page(
-    session: CompanySession, caller: Caller, statement: Select[Incident], query: IncidentQuery
+def list_incidents(
+    session: CompanySession,
+    caller: Caller,
+    query: IncidentQuery,
+    owner_column: InstrumentedAttribute[UUID | None],
 ) -> Page[IncidentResponse]:
+    """Staff get only the incidents whose `owner_column` holds their id."""
+    statement = select(Incident)
+    if not caller.is_admin:
+        statement = statement.where(owner_column == caller.user.id)
     return fetch_page(
         session,
         statement.where(*build_incident_conditions(session, caller, query)).options(
@@ -90,24 +95,6 @@ def fetch_incident_page(
         is_descending=True,
         build_item=IncidentResponse.model_validate,
     )
-
-
-def list_incidents(
-    session: CompanySession, caller: Caller, query: IncidentQuery
-) -> Page[IncidentResponse]:
-    statement = select(Incident)
-    if not caller.is_admin:
-        statement = statement.where(Incident.user_id == caller.user.id)
-    return fetch_incident_page(session, caller, statement, query)
-
-
-def list_issues(
-    session: CompanySession, caller: Caller, query: IncidentQuery
-) -> Page[IncidentResponse]:
-    statement = select(Incident)
-    if not caller.is_admin:
-        statement = statement.where(Incident.assignee_id == caller.user.id)
-    return fetch_incident_page(session, caller, statement, query)
 
 
 def count_issues(session: CompanySession) -> IssueCounts:

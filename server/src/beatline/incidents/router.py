@@ -29,7 +29,7 @@ def list_incidents(
 ) -> Page[IncidentResponse]:
     """List incidents, newest first. Staff get those that they reported."""
     with caller.begin_transaction() as session:
-        return queries.list_incidents(session, caller, query)
+        return queries.list_incidents(session, caller, query, owner_column=Incident.user_id)
 
 
 @router.get("/incidents/{id}")
@@ -59,7 +59,7 @@ def list_issues(
 ) -> Page[IncidentResponse]:
     """List incidents for triage, newest first. Staff get those that are assigned to them."""
     with caller.begin_transaction() as session:
-        return queries.list_issues(session, caller, query)
+        return queries.list_incidents(session, caller, query, owner_column=Incident.assignee_id)
 
 
 @router.get("/issues/counts")

@@ -10,7 +10,7 @@ from beatline.alerts.models import Alert, AlertType
 from beatline.alerts.service import raise_alert
 from beatline.core.database import CompanySession
 from beatline.core.records import get_record
-from beatline.core.schemas import Position
+from beatline.core.schemas import Position, build_optional_position
 from beatline.incidents.access import require_capture_access
 from beatline.incidents.models import Comment, Incident, IncidentPhoto, IncidentSeverity
 from beatline.incidents.schemas import CommentCreate, IncidentCreate
@@ -18,7 +18,6 @@ from beatline.mail.models import EmailKind
 from beatline.mail.queue import queue_admin_emails
 from beatline.media.models import MediaKind
 from beatline.media.service import resolve_media_url
-from beatline.patrols.models import build_optional_position
 from beatline.zones.cache import get_geofences
 
 

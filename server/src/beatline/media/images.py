@@ -9,10 +9,8 @@ from PIL import Image, ImageOps
 from PIL.JpegImagePlugin import JpegImageFile, get_sampling
 
 from beatline.core.errors import ApiError, FieldError
+from beatline.core.sizes import KILOBYTE, MEGABYTE, format_size
 from beatline.media.models import MediaKind
-
-KILOBYTE = 1024
-MEGABYTE = 1024 * KILOBYTE
 
 # Prefixes of the JPEG application segments that describe the encoding, not the photo.
 ENCODING_SEGMENT_PREFIXES = (b"JFIF", b"ICC_PROFILE", b"Adobe")
@@ -37,12 +35,6 @@ IMAGE_LIMITS = {
 class ValidatedImage:
     content: bytes
     content_type: str
-
-
-def format_size(size_bytes: int) -> str:
-    if size_bytes >= MEGABYTE:
-        return f"{size_bytes // MEGABYTE} MB"
-    return f"{size_bytes // KILOBYTE} KB"
 
 
 def validate_dimensions(image: Image.Image, limits: ImageLimits) -> None:
@@ -80,8 +72,8 @@ def encode_without_metadata(image: JpegImageFile) -> bytes:
 def validate_image(content: bytes, kind: MediaKind) -> ValidatedImage:
     limits = IMAGE_LIMITS[kind]
     if len(content) > limits.max_size_bytes:
-        limit = format_size(limits.max_size_bytes)
-        message = f"file of kind {kind} must be at most {limit}, got {len(content)} bytes"
+        max_size = format_size(limits.max_size_bytes)
+        message = f"file of kind {kind} must be at most {max_size}, got {len(content)} bytes"
         raise ApiError(413, "payload_too_large", message)
 
     try:

@@ -13,7 +13,7 @@ from beatline.checkpoints.rules import InvalidReason, VisitMethod
 from beatline.core.column_types import TypedJson
 from beatline.core.flags import EvidenceFlag
 from beatline.core.models import CURRENT_TIME, coerce_to_enum
-from beatline.core.schemas import Position
+from beatline.core.schemas import Position, build_optional_position
 from beatline.media.models import build_optional_media_url
 from beatline.patrols.rules.progress import PatrolProgress
 from beatline.routes.models import Route
@@ -26,7 +26,7 @@ class PatrolStatus(StrEnum):
     ABANDONED = "abandoned"
 
 
-def build_status(
+def build_status_expression(
     ended_at: Mapped[datetime | None], abandon_at: Mapped[datetime]
 ) -> ColumnElement[PatrolStatus]:
     status = case(
@@ -37,17 +37,13 @@ def build_status(
     return coerce_to_enum(status, PatrolStatus)
 
 
-def build_on_time(
+def build_on_time_expression(
     ended_at: Mapped[datetime | None], abandon_at: Mapped[datetime], due_at: Mapped[datetime | None]
 ) -> ColumnElement[bool]:
-    status = build_status(ended_at, abandon_at)
-    is_judged = and_(due_at.is_not(None), status != PatrolStatus.ACTIVE)
+    status = build_status_expression(ended_at, abandon_at)
+    is_rated = and_(due_at.is_not(None), status != PatrolStatus.ACTIVE)
     is_on_time = and_(status == PatrolStatus.COMPLETED, ended_at <= due_at)
-    return type_coerce(case((is_judged, is_on_time)), Boolean)
-
-
-def build_optional_position(lat: float | None, lng: float | None) -> Position | None:
-    return None if lat is None or lng is None else Position(lat=lat, lng=lng)
+    return type_coerce(case((is_rated, is_on_time)), Boolean)
 
 
 class Patrol(UserRecord):
@@ -111,9 +107,11 @@ class Patrol(UserRecord):
         TypedJson(TypeAdapter(list[UUID])), default=list, deferred=True
     )
 
-    status: Mapped[PatrolStatus] = column_property(build_status(ended_at, abandon_at))
+    status: Mapped[PatrolStatus] = column_property(build_status_expression(ended_at, abandon_at))
     # Null while the patrol is active, and for a patrol without a route.
-    is_on_time: Mapped[bool | None] = column_property(build_on_time(ended_at, abandon_at, due_at))
+    is_on_time: Mapped[bool | None] = column_property(
+        build_on_time_expression(ended_at, abandon_at, due_at)
+    )
 
     shift: Mapped[Shift] = relationship()
     site: Mapped[Zone] = relationship()

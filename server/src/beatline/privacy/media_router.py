@@ -5,7 +5,7 @@ from fastapi.responses import FileResponse
 
 from beatline.accounts.dependencies import ActiveCaller
 from beatline.core.dependencies import AppSettings
-from beatline.core.errors import NotFoundError
+from beatline.core.errors import ApiError
 from beatline.media.storage import get_media_path
 from beatline.privacy.media_access import get_readable_media
 
@@ -22,7 +22,7 @@ def download_media(id: UUID, caller: ActiveCaller, settings: AppSettings) -> Fil
         media = get_readable_media(session, caller, id)
     media_path = get_media_path(settings, media.company_id, media.id)
     if not media_path.is_file():
-        raise NotFoundError("The file of Media", media.id)
+        raise ApiError(404, "not_found", f"Media {media.id} has no file in MEDIA_DIRECTORY")
     return FileResponse(
         media_path,
         media_type=media.content_type,

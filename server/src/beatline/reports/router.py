@@ -1,24 +1,17 @@
 """Each route computes its report once, ends the transaction, and then renders it."""
 
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query, Response
 
 from beatline.accounts.dependencies import AdminCaller
-from beatline.core.concurrency_limits import limit_concurrent_exports, limit_concurrent_reports
-from beatline.core.dependencies import AppSettings
-from beatline.core.downloads import build_download_response
-from beatline.core.records import get_record
-from beatline.incidents.models import Incident
+from beatline.core.concurrency_limits import limit_concurrent_reports
 from beatline.reports.efficiency import export as efficiency_export
 from beatline.reports.efficiency.schemas import EfficiencyReport
 from beatline.reports.efficiency.service import compute_efficiency_report
 from beatline.reports.incidents import export as incident_export
-from beatline.reports.incidents.detail import build_incident_sections, read_photos
 from beatline.reports.incidents.schemas import IncidentReport
 from beatline.reports.incidents.service import compute_incident_report
-from beatline.reports.rendering.document import render_document
 from beatline.reports.responses import build_report_response
 from beatline.reports.scope import ReportQuery, begin_report_transaction, resolve_scope
 from beatline.reports.site_activity import export as site_activity_export
@@ -33,12 +26,6 @@ router = APIRouter(
     tags=["reports"],
     dependencies=[Depends(limit_concurrent_reports, scope="function")],
     responses={200: {"content": {"text/csv": {}, "application/pdf": {}}}},
-)
-incident_router = APIRouter(
-    prefix="/reports/incidents",
-    tags=["reports"],
-    dependencies=[Depends(limit_concurrent_exports, scope="function")],
-    responses={200: {"content": {"application/pdf": {}}}},
 )
 
 
@@ -104,15 +91,3 @@ def get_site_activity_report(
         csv_table=site_activity_export.build_csv_table(report),
         build_sections=lambda: site_activity_export.build_pdf_sections(report, scope.timezone),
     )
-
-
-@incident_router.get("/{id}", response_class=Response)
-def download_incident_pdf(id: UUID, caller: AdminCaller, settings: AppSettings) -> Response:
-    timezone = caller.company.zone_info
-    with begin_report_transaction(caller) as session:
-        incident = get_record(session, Incident, id)
-        photos = read_photos(settings, incident)
-        sections = build_incident_sections(incident, list(photos), timezone)
-    content = render_document(caller.company, "Incident report", sections, photos)
-    file_stem = f"incident {incident.created_at.astimezone(timezone).date()} {incident.title}"
-    return build_download_response(content, file_stem, "pdf")

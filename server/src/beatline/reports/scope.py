@@ -74,29 +74,18 @@ class ReportScope:
         duration = timedelta(days=self.day_count)
         return replace(self, from_date=self.from_date - duration, to_date=self.to_date - duration)
 
-    def build_owner_conditions(
-        self,
-        site_column: InstrumentedAttribute[UUID | None],
-        user_column: InstrumentedAttribute[UUID],
-    ) -> list[ColumnElement[bool]]:
-        conditions = []
-        if self.site:
-            conditions.append(site_column == self.site.id)
-        if self.user:
-            conditions.append(user_column == self.user.id)
-        return conditions
-
     def build_conditions(
         self,
         time_column: InstrumentedAttribute[datetime],
         site_column: InstrumentedAttribute[UUID | None],
         user_column: InstrumentedAttribute[UUID],
     ) -> list[ColumnElement[bool]]:
-        return [
-            time_column >= self.start_at,
-            time_column < self.end_at,
-            *self.build_owner_conditions(site_column, user_column),
-        ]
+        conditions = [time_column >= self.start_at, time_column < self.end_at]
+        if self.site:
+            conditions.append(site_column == self.site.id)
+        if self.user:
+            conditions.append(user_column == self.user.id)
+        return conditions
 
 
 def resolve_scope(session: CompanySession, company: Company, query: ReportQuery) -> ReportScope:

@@ -8,12 +8,13 @@ from beatline.accounts.passwords import generate_temporary_password
 from beatline.accounts.schemas import UserCreate
 from beatline.accounts.user_import.duplicates import reject_duplicates
 from beatline.accounts.user_import.schemas import ImportProgressMessage, ImportResult
-from beatline.accounts.user_import.tables import MAX_IMPORT_SIZE_BYTES, MAX_IMPORT_SIZE_MB, Table
+from beatline.accounts.user_import.tables import MAX_IMPORT_SIZE_BYTES, Table
 from beatline.accounts.user_import.text_reader import read_text_table
 from beatline.accounts.user_import.validation import validate_table
 from beatline.accounts.user_import.workbook_reader import ZIP_SIGNATURE, read_workbook_table
 from beatline.accounts.users import add_user, hash_temporary_password, lock_company
 from beatline.core.errors import ApiError
+from beatline.core.sizes import format_size
 
 HASHING_THREAD_COUNT = 4
 PROGRESS_INTERVAL_ROWS = 25
@@ -21,7 +22,8 @@ PROGRESS_INTERVAL_ROWS = 25
 
 def read_table(content: bytes) -> Table:
     if len(content) > MAX_IMPORT_SIZE_BYTES:
-        message = f"file must be at most {MAX_IMPORT_SIZE_MB} MB, got {len(content)} bytes"
+        max_size = format_size(MAX_IMPORT_SIZE_BYTES)
+        message = f"file must be at most {max_size}, got {len(content)} bytes"
         raise ApiError(413, "payload_too_large", message)
     if content.startswith(ZIP_SIGNATURE):
         return read_workbook_table(content)

@@ -8,9 +8,9 @@ from itertools import islice
 from typing import NamedTuple
 
 from beatline.core.errors import ApiError
+from beatline.core.sizes import MEGABYTE
 
-MAX_IMPORT_SIZE_MB = 5
-MAX_IMPORT_SIZE_BYTES = MAX_IMPORT_SIZE_MB * 1024 * 1024
+MAX_IMPORT_SIZE_BYTES = 5 * MEGABYTE
 MAX_ROW_COUNT = 5000
 MAX_HEADER_ROW_NUMBER = 100
 

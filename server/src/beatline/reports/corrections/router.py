@@ -1,9 +1,12 @@
+from collections.abc import Callable
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
+from beatline.accounts.caller import Caller
 from beatline.accounts.dependencies import AdminCaller
+from beatline.core.database import CompanySession
 from beatline.core.pagination import Page
 from beatline.core.records import create_record_once, get_record
 from beatline.reports.corrections import queries, service
@@ -19,20 +22,31 @@ from beatline.reports.models import TimesheetCorrection
 router = APIRouter(prefix="/timesheet-corrections", tags=["reports"])
 
 
+def create_correction_once(
+    caller: Caller,
+    correction_id: UUID,
+    response: Response,
+    create_correction: Callable[[CompanySession], TimesheetCorrection],
+) -> CorrectionResponse:
+    with caller.begin_transaction() as session:
+        correction = create_record_once(
+            session,
+            TimesheetCorrection,
+            correction_id,
+            response,
+            lambda: create_correction(session),
+        )
+        return CorrectionResponse.model_validate(correction)
+
+
 @router.post("/adjustments", status_code=201)
 def adjust_shift(
     body: ShiftAdjustmentCreate, caller: AdminCaller, response: Response
 ) -> CorrectionResponse:
     """Set the paid times of a captured or added shift. 409 `shift_overlap`."""
-    with caller.begin_transaction() as session:
-        correction = create_record_once(
-            session,
-            TimesheetCorrection,
-            body.id,
-            response,
-            lambda: service.adjust_shift(session, caller, body),
-        )
-        return CorrectionResponse.model_validate(correction)
+    return create_correction_once(
+        caller, body.id, response, lambda session: service.adjust_shift(session, caller, body)
+    )
 
 
 @router.post("/additions", status_code=201)
@@ -40,15 +54,9 @@ def add_shift(
     body: ShiftAdditionCreate, caller: AdminCaller, response: Response
 ) -> CorrectionResponse:
     """Add a shift that no phone captured. `id` also becomes its `shiftId`. 409 `shift_overlap`."""
-    with caller.begin_transaction() as session:
-        correction = create_record_once(
-            session,
-            TimesheetCorrection,
-            body.id,
-            response,
-            lambda: service.add_shift(session, caller, body),
-        )
-        return CorrectionResponse.model_validate(correction)
+    return create_correction_once(
+        caller, body.id, response, lambda session: service.add_shift(session, caller, body)
+    )
 
 
 @router.post("/exclusions", status_code=201)
@@ -56,15 +64,9 @@ def exclude_shift(
     body: ShiftExclusionCreate, caller: AdminCaller, response: Response
 ) -> CorrectionResponse:
     """Count no hours for a shift. A later adjustment counts it again."""
-    with caller.begin_transaction() as session:
-        correction = create_record_once(
-            session,
-            TimesheetCorrection,
-            body.id,
-            response,
-            lambda: service.exclude_shift(session, body),
-        )
-        return CorrectionResponse.model_validate(correction)
+    return create_correction_once(
+        caller, body.id, response, lambda session: service.exclude_shift(session, body)
+    )
 
 
 @router.get("")

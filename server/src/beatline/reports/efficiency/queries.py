@@ -13,8 +13,11 @@ from beatline.core.database import CompanySession
 from beatline.incidents.models import Incident
 from beatline.patrols.assignment_status import ASSIGNMENT_STATUS
 from beatline.patrols.models import Patrol
-from beatline.reports.assignments import build_assignment_conditions
-from beatline.reports.incidents.service import build_incident_conditions
+from beatline.reports.conditions import (
+    build_assignment_conditions,
+    build_incident_conditions,
+    build_patrol_conditions,
+)
 from beatline.reports.rules import compute_duration_minutes
 from beatline.reports.scope import ReportScope
 from beatline.schedules.models import Assignment, AssignmentStatus
@@ -39,10 +42,6 @@ class MissedSum(NamedTuple):
     user_id: UUID
     date: date
     missed_count: int
-
-
-def build_patrol_conditions(scope: ReportScope) -> list[ColumnElement[bool]]:
-    return scope.build_conditions(Patrol.started_at, Patrol.site_id, Patrol.user_id)
 
 
 def build_day_index(scope: ReportScope) -> ColumnElement[int]:

@@ -2,12 +2,13 @@ from collections import Counter
 from collections.abc import Sequence
 from statistics import median
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import selectinload, subqueryload
 
 from beatline.core.database import CompanySession
 from beatline.incidents.models import UNRESOLVED_STATUSES, Incident
 from beatline.incidents.schemas import IssueCounts
+from beatline.reports.conditions import build_incident_conditions
 from beatline.reports.incidents.schemas import (
     CategoryCounts,
     IncidentReport,
@@ -19,10 +20,6 @@ from beatline.reports.rules import compute_duration_minutes
 from beatline.reports.scope import ReportScope, ReportTooLargeError
 
 MAX_INCIDENT_COUNT = 20_000
-
-
-def build_incident_conditions(scope: ReportScope) -> list[ColumnElement[bool]]:
-    return scope.build_conditions(Incident.created_at, Incident.site_id, Incident.user_id)
 
 
 def build_incident_row(incident: Incident) -> IncidentReportRow:

@@ -63,12 +63,13 @@ SHIFT_COLUMNS = (
     Column("Record", 3.2),
     Column("Hours", 3.2, is_numeric=True),
 )
-RESULTS: dict[AssignmentStatus, tuple[str, Tone]] = {
+EXTRA_PATROL_RESULT: tuple[str, Tone] = ("Extra patrol", "text")
+RESULTS_BY_STATUS: dict[AssignmentStatus, tuple[str, Tone]] = {
     AssignmentStatus.PENDING: ("Not started yet", "muted"),
     AssignmentStatus.IN_PROGRESS: ("In progress", "primary"),
     AssignmentStatus.DONE: ("Done", "success"),
     AssignmentStatus.MISSED: ("Missed", "danger"),
-    AssignmentStatus.CANCELLED: ("Extra patrol", "text"),
+    AssignmentStatus.CANCELLED: EXTRA_PATROL_RESULT,
 }
 LONG_ROW_CHECKPOINT_COUNT = 20
 DEFINITIONS = (
@@ -78,7 +79,9 @@ DEFINITIONS = (
 
 
 def describe_result(row: SiteActivityRow) -> tuple[str, Tone]:
-    label, tone = RESULTS[row.assignment.status if row.assignment else AssignmentStatus.CANCELLED]
+    label, tone = (
+        RESULTS_BY_STATUS[row.assignment.status] if row.assignment else EXTRA_PATROL_RESULT
+    )
     if row.patrol and row.assignment and row.assignment.status is AssignmentStatus.MISSED:
         return "Missed, started late", tone
     if row.patrol and row.patrol.status is PatrolStatus.ABANDONED:

@@ -9,8 +9,7 @@ from beatline.core.database import CompanySession
 from beatline.core.models import CURRENT_TIME
 from beatline.patrols.assignment_status import ASSIGNMENT_STATUS
 from beatline.patrols.models import CheckpointVisit, Patrol
-from beatline.reports.assignments import build_assignment_conditions
-from beatline.reports.efficiency.queries import build_patrol_conditions
+from beatline.reports.conditions import build_assignment_conditions, build_patrol_conditions
 from beatline.reports.names import Employee, load_names
 from beatline.reports.scope import ReportScope, ReportTooLargeError
 from beatline.reports.site_activity.schemas import (

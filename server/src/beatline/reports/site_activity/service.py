@@ -13,8 +13,9 @@ from beatline.reports.site_activity.schemas import (
     SiteActivityRow,
     SiteActivityTotals,
 )
+from beatline.reports.timesheets.rows import compute_timesheet_rows
 from beatline.reports.timesheets.schemas import TimesheetRow, TimesheetStatus
-from beatline.reports.timesheets.service import compute_timesheet_rows, sum_timesheet_rows
+from beatline.reports.timesheets.service import sum_timesheet_rows
 from beatline.schedules.models import AssignmentStatus
 
 # Such a shift counts no hours, or another row already shows its time.

@@ -7,7 +7,8 @@ from beatline.reports.efficiency.queries import load_patrol_sums
 from beatline.reports.efficiency.service import compute_totals
 from beatline.reports.names import Employee
 from beatline.reports.scope import ReportScope
-from beatline.reports.timesheets.service import compute_timesheet_rows, sum_timesheet_rows
+from beatline.reports.timesheets.rows import compute_timesheet_rows
+from beatline.reports.timesheets.service import sum_timesheet_rows
 from beatline.reports.week_summary.schemas import WeekSummary
 
 

@@ -1,10 +1,13 @@
-"""Selects the assignments that a report covers."""
+"""Selects the assignments, patrols and incidents that a report covers."""
 
 from datetime import timedelta
 
 from sqlalchemy import ColumnElement
 
 from beatline.core.database import CompanySession
+from beatline.incidents.models import Incident
+from beatline.incidents.queries import build_site_precondition
+from beatline.patrols.models import Patrol
 from beatline.reports.scope import ReportScope
 from beatline.schedules.models import Assignment
 from beatline.schedules.site_filter import build_assignment_site_conditions
@@ -28,3 +31,12 @@ def build_assignment_conditions(
     if scope.user:
         conditions.append(Assignment.user_id == scope.user.id)
     return conditions
+
+
+def build_patrol_conditions(scope: ReportScope) -> list[ColumnElement[bool]]:
+    return scope.build_conditions(Patrol.started_at, Patrol.site_id, Patrol.user_id)
+
+
+def build_incident_conditions(scope: ReportScope) -> list[ColumnElement[bool]]:
+    conditions = scope.build_conditions(Incident.created_at, Incident.site_id, Incident.user_id)
+    return [build_site_precondition(scope.site.id), *conditions] if scope.site else conditions
