@@ -17,10 +17,10 @@ KILOBYTE = 1024
 MEGABYTE = 1024 * KILOBYTE
 
 
-def assert_limit(inside_response, outside_response, limit_text):
-    assert inside_response.is_success, inside_response.text
-    assert outside_response.status_code in (413, 422)
-    assert limit_text in outside_response.json()["message"]
+def assert_limit(valid_response, invalid_response, limit_text):
+    assert valid_response.is_success, valid_response.text
+    assert invalid_response.status_code in (413, 422)
+    assert limit_text in invalid_response.json()["message"]
 
 
 def build_blank_image(width, height, image_format="JPEG"):
@@ -29,7 +29,7 @@ def build_blank_image(width, height, image_format="JPEG"):
     return buffer.getvalue()
 
 
-def test_json_body_size(admin_client):
+def test_json_body_size_is_limited(admin_client):
     def send_body(size_bytes):
         content = json.dumps({"name": "Harbour"}).ljust(size_bytes)
         headers = {"Content-Type": "application/json"}
@@ -38,7 +38,7 @@ def test_json_body_size(admin_client):
     assert_limit(send_body(MEGABYTE), send_body(MEGABYTE + 1), "1 MB")
 
 
-def test_location_batch_length(staff_client):
+def test_location_batch_length_is_limited(staff_client):
     points = build_path(get_past_time(hours=5), [0] * 501)
 
     assert_limit(post_points(staff_client, points[:500]), post_points(staff_client, points), "500")
@@ -52,7 +52,7 @@ def test_location_batch_length(staff_client):
         ("sitePlan", 10 * MEGABYTE, "10 MB"),
     ],
 )
-def test_image_file_size(admin_client, kind, max_size_bytes, limit_text):
+def test_image_file_size_is_limited(admin_client, kind, max_size_bytes, limit_text):
     def upload_image(size_bytes):
         return admin_client.upload_media(kind, build_jpeg().ljust(size_bytes, b"\0"))
 
@@ -67,7 +67,7 @@ def test_image_file_size(admin_client, kind, max_size_bytes, limit_text):
         ("sitePlan", 8000, 5000, "40 megapixels"),
     ],
 )
-def test_image_dimensions(admin_client, kind, width, max_height, limit_text):
+def test_image_dimensions_are_limited(admin_client, kind, width, max_height, limit_text):
     def upload_image(height):
         return admin_client.upload_media(kind, build_blank_image(width, height))
 
@@ -83,7 +83,7 @@ def test_only_a_site_plan_can_be_a_png(admin_client, kind, expected_status):
     assert response.status_code == expected_status
 
 
-def test_incident_photo_count(staff_client):
+def test_incident_photo_count_is_limited(staff_client):
     def report_incident(photo_count):
         photo_urls = [upload_photo(staff_client) for _ in range(photo_count)]
         return staff_client.post("/incidents", json=build_incident(photoUrls=photo_urls))
@@ -92,14 +92,14 @@ def test_incident_photo_count(staff_client):
 
 
 @pytest.mark.parametrize(("field", "max_length"), [("title", 200), ("description", 5000)])
-def test_incident_text_length(staff_client, field, max_length):
+def test_incident_text_length_is_limited(staff_client, field, max_length):
     def report_incident(length):
         return staff_client.post("/incidents", json=build_incident(**{field: "𠮷" * length}))
 
     assert_limit(report_incident(max_length), report_incident(max_length + 1), str(max_length))
 
 
-def test_comment_length(staff_client):
+def test_comment_length_is_limited(staff_client):
     incident = staff_client.create_record("/incidents", build_incident())
 
     def add_comment(length):
@@ -108,7 +108,7 @@ def test_comment_length(staff_client):
     assert_limit(add_comment(5000), add_comment(5001), "5000")
 
 
-def test_import_file_size(admin_client):
+def test_import_file_size_is_limited(admin_client):
     def import_file(size_bytes):
         padding_lines = [" " * 100_000] * 53
         content = build_csv("G-1,Guard,Officer,Gate", *padding_lines)[:size_bytes]
@@ -117,27 +117,27 @@ def test_import_file_size(admin_client):
     assert_limit(import_file(5 * MEGABYTE), import_file(5 * MEGABYTE + 1), "5 MB")
 
 
-@pytest.mark.parametrize(("inside_length", "outside_length"), [(8, 7), (128, 129)])
-def test_password_length(staff_client, other_staff_client, inside_length, outside_length):
+@pytest.mark.parametrize(("valid_length", "invalid_length"), [(8, 7), (128, 129)])
+def test_password_length_is_limited(staff_client, other_staff_client, valid_length, invalid_length):
     def change_password(client, length):
         body = {"currentPassword": PASSWORD, "newPassword": "x" * length}
         return client.post("/auth/change-password", json=body)
 
-    inside_response = change_password(staff_client, inside_length)
-    outside_response = change_password(other_staff_client, outside_length)
+    valid_response = change_password(staff_client, valid_length)
+    invalid_response = change_password(other_staff_client, invalid_length)
 
-    assert_limit(inside_response, outside_response, f"{inside_length} characters")
+    assert_limit(valid_response, invalid_response, f"{valid_length} characters")
 
 
 @pytest.mark.parametrize(("path", "max_size"), [("/patrols", 200), ("/location-points", 5000)])
-def test_page_size(admin_client, path, max_size):
+def test_page_size_is_limited(admin_client, path, max_size):
     def get_page(size):
         return admin_client.get(path, params={"limit": size})
 
     assert_limit(get_page(max_size), get_page(max_size + 1), str(max_size))
 
 
-def test_report_range(admin_client):
+def test_report_range_is_limited(admin_client):
     def get_report(day_count):
         return admin_client.get("/reports/efficiency", params=build_range(day_count=day_count))
 

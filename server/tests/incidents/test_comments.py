@@ -43,12 +43,17 @@ def test_unrelated_user_cannot_comment(other_staff_client, issue):
     assert read_error(post_comment(other_staff_client, issue)) == (404, "not_found")
 
 
-def test_unrelated_user_cannot_read_comments(staff_client, other_staff_client, issue):
-    comment = read_json(post_comment(staff_client, issue), 201)
+def test_unrelated_user_lists_no_comments(staff_client, other_staff_client, issue):
+    read_json(post_comment(staff_client, issue), 201)
 
     assert other_staff_client.list_items("/comments") == []
-    assert other_staff_client.get(f"/comments/{comment['id']}").status_code == 404
-    assert other_staff_client.get(f"/comments?incidentId={issue['id']}").status_code == 404
+
+
+@pytest.mark.parametrize("url", ["/comments/{id}", "/comments?incidentId={incidentId}"])
+def test_unrelated_user_cannot_read_a_comment(staff_client, other_staff_client, issue, url):
+    comment = read_json(post_comment(staff_client, issue), 201)
+
+    assert read_error(other_staff_client.get(url.format(**comment))) == (404, "not_found")
 
 
 def test_blank_comment_is_rejected(staff_client, issue):

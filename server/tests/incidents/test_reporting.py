@@ -78,6 +78,11 @@ def test_staff_cannot_read_another_users_incident(staff_client, other_staff_clie
     incident = staff_client.create_record("/incidents", build_incident())
 
     assert other_staff_client.get(f"/incidents/{incident['id']}").status_code == 404
+
+
+def test_staff_list_no_incident_of_another_user(staff_client, other_staff_client):
+    staff_client.create_record("/incidents", build_incident())
+
     assert other_staff_client.list_items("/incidents") == []
 
 

@@ -79,27 +79,31 @@ def test_rejected_request_cannot_be_approved(admin_client, staff_client):
     assert read_error(response) == (409, "request_decided")
 
 
-@pytest.mark.parametrize(
+for_each_status_after_deactivation = pytest.mark.parametrize(
     ("request_type", "expected_status"), [("deactivate", "done"), ("deleteData", "pending")]
 )
-class TestDeactivationCompletesOnlyDeactivationRequests:
-    def test_request_received_before(
-        self, admin_client, staff_client, request_type, expected_status
-    ):
-        request = create_account_request(staff_client, request_type)
 
-        deactivate_user(admin_client, staff_client)
 
-        assert get_request_status(admin_client, request) == expected_status
+@for_each_status_after_deactivation
+def test_deactivation_completes_only_a_deactivation_request(
+    admin_client, staff_client, request_type, expected_status
+):
+    request = create_account_request(staff_client, request_type)
 
-    def test_request_received_after(
-        self, admin_client, staff_client, request_type, expected_status
-    ):
-        deactivate_user(admin_client, staff_client)
+    deactivate_user(admin_client, staff_client)
 
-        request = create_account_request(staff_client, request_type)
+    assert get_request_status(admin_client, request) == expected_status
 
-        assert get_request_status(admin_client, request) == expected_status
+
+@for_each_status_after_deactivation
+def test_request_uploaded_after_the_deactivation_gets_the_same_status(
+    admin_client, staff_client, request_type, expected_status
+):
+    deactivate_user(admin_client, staff_client)
+
+    request = create_account_request(staff_client, request_type)
+
+    assert get_request_status(admin_client, request) == expected_status
 
 
 @pytest.mark.parametrize("request_type", ["deactivate", "deleteData"])

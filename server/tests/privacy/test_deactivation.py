@@ -104,7 +104,7 @@ def test_session_expires_30_days_after_deactivation_despite_use(admin_client, st
         assert staff_client.get("/me").status_code == 401
 
 
-def test_deactivation_does_not_revive_an_expired_session(client_factory, admin_client):
+def test_deactivation_does_not_renew_an_expired_session(client_factory, admin_client):
     with time_machine.travel(get_past_time(days=31)):
         idle_client = client_factory.create_user(admin_client)
 

@@ -4,7 +4,7 @@ from tests.support.builders import build_jpeg, build_point, build_user, offset_t
 from tests.support.captures import post_patrol_end, post_points, post_visit
 from tests.support.clients import read_error
 from tests.support.incidents import build_incident, build_issue, post_comment, upload_photo
-from tests.support.privacy import delete_user
+from tests.support.privacy import deactivate_user, delete_user
 from tests.support.reports import build_time, get_report, post_addition
 
 
@@ -41,7 +41,7 @@ def test_phone_of_a_deleted_user_is_told_to_erase_its_data(admin_client, staff_c
 
 
 def test_phone_of_a_deactivated_user_is_not_told_to_erase_its_data(admin_client, staff_client):
-    admin_client.post(f"/users/{staff_client.user_id}/deactivate")
+    deactivate_user(admin_client, staff_client)
 
     assert "X-Account-Deleted" not in staff_client.get("/sync/snapshot").headers
 
@@ -97,17 +97,25 @@ def test_patrol_keeps_its_result(admin_client, staff_client, patrol, checkpoints
     assert stored_patrol["distanceM"] == pytest.approx(160, abs=1)
 
 
-def test_timesheet_keeps_its_hours_and_loses_the_reason(admin_client, staff_client, site):
-    post_addition(admin_client, staff_client, site, build_time(9), build_time(11), reason="Unwell")
+def test_timesheet_keeps_its_hours(admin_client, staff_client, site):
+    post_addition(admin_client, staff_client, site, build_time(9), build_time(11))
 
     delete_user(admin_client, staff_client)
 
     [row] = get_report(admin_client, "timesheets")["rows"]
     assert (row["name"], row["durationMinutes"]) == ("Former employee", 120)
+
+
+def test_correction_loses_its_reason(admin_client, staff_client, site):
+    post_addition(admin_client, staff_client, site, build_time(9), build_time(11), reason="Unwell")
+
+    delete_user(admin_client, staff_client)
+
+    [row] = get_report(admin_client, "timesheets")["rows"]
     assert "Unwell" not in str(row)
 
 
-def test_other_users_data_is_untouched(admin_client, staff_client, other_staff_client, shift):
+def test_other_users_data_is_unchanged(admin_client, staff_client, other_staff_client, shift):
     delete_user(admin_client, other_staff_client)
 
     assert admin_client.get_json(f"/attendance/{shift['id']}") == shift

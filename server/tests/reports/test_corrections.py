@@ -48,7 +48,7 @@ def get_durations(admin_client, **params):
 def test_correction_sets_the_hours_and_clears_the_missing_check_out(admin_client, shift_id):
     post_adjustment(admin_client, shift_id, build_time(8), build_time(12))
 
-    (row,) = get_rows(admin_client)
+    [row] = get_rows(admin_client)
 
     assert (row["durationMinutes"], row["flags"], row["needsAttention"]) == (240, [], False)
 
@@ -56,7 +56,7 @@ def test_correction_sets_the_hours_and_clears_the_missing_check_out(admin_client
 def test_corrected_row_shows_the_author_the_reason_and_the_captured_time(admin_client, shift_id):
     post_adjustment(admin_client, shift_id, build_time(7), build_time(12), reason="Gate queue")
 
-    (row,) = get_rows(admin_client)
+    [row] = get_rows(admin_client)
 
     assert row["correction"]["authorName"] == "Ada Admin"
     assert row["correction"]["reason"] == "Gate queue"
@@ -76,7 +76,7 @@ def test_correction_outranks_a_later_check_out(admin_client, staff_client, shift
 
     read_json(post_check_out(staff_client, build_time(13)), 201)
 
-    (row,) = get_rows(admin_client)
+    [row] = get_rows(admin_client)
     assert (row["durationMinutes"], parse_time(row["capturedCheckOutAt"])) == (240, build_time(13))
 
 

@@ -28,7 +28,7 @@ def assignments(admin_client, staff_client, route):
 
 
 def get_only_row(admin_client, **params):
-    (row,) = get_report(admin_client, "efficiency", **params)["rows"]
+    [row] = get_report(admin_client, "efficiency", **params)["rows"]
     return row
 
 
@@ -166,13 +166,18 @@ def test_days_follow_local_midnight_across_a_clock_change(client_factory):
     assert [day["unratedCount"] for day in report["days"]] == [0, 1, 1]
 
 
-def test_site_filter_omits_other_sites(admin_client, staff_client, site, assignments):
+def test_site_filter_omits_other_sites(admin_client, staff_client, assignments):
     record_patrol(staff_client, assignments[0])
     other_site = admin_client.create_record(
         "/zones", build_zone(center=offset_position(north_m=900))
     )
 
     assert get_report(admin_client, "efficiency", siteId=other_site["id"])["rows"] == []
+
+
+def test_site_filter_keeps_the_figures_of_its_site(admin_client, staff_client, site, assignments):
+    record_patrol(staff_client, assignments[0])
+
     assert get_only_row(admin_client, siteId=site["id"]) == get_only_row(admin_client)
 
 

@@ -13,7 +13,7 @@ pytestmark = pytest.mark.usefixtures("site")
 def test_night_shift_is_one_row_on_its_first_date(admin_client, staff_client):
     record_shift(staff_client, build_time(18, 30), build_time(7, 10, day_offset=1))
 
-    (row,) = get_report(admin_client, "timesheets", **build_range(day_count=2))["rows"]
+    [row] = get_report(admin_client, "timesheets", **build_range(day_count=2))["rows"]
 
     assert (row["date"], row["durationMinutes"]) == (str(REPORT_DATE), 12 * 60 + 40)
 
@@ -33,7 +33,7 @@ def test_shift_across_a_clock_change_counts_elapsed_hours(
         datetime.combine(start_date + timedelta(days=1), time(7), timezone),
     )
 
-    (row,) = get_report(admin_client, "timesheets", **build_range(start_date))["rows"]
+    [row] = get_report(admin_client, "timesheets", **build_range(start_date))["rows"]
 
     assert row["durationMinutes"] == expected_hours * 60
 
@@ -50,7 +50,7 @@ def test_shift_without_a_check_out_is_flagged_and_counts_no_hours(admin_client, 
 
 
 def test_open_shift_counts_no_hours_and_needs_no_attention(admin_client, shift, check_in_at):
-    (row,) = get_report(admin_client, "timesheets", **build_range(check_in_at.date()))["rows"]
+    [row] = get_report(admin_client, "timesheets", **build_range(check_in_at.date()))["rows"]
 
     assert (row["status"], row["durationMinutes"], row["needsAttention"]) == ("open", None, False)
 
@@ -58,7 +58,7 @@ def test_open_shift_counts_no_hours_and_needs_no_attention(admin_client, shift, 
 def test_check_out_after_the_maximum_length_counts_but_needs_attention(admin_client, staff_client):
     record_shift(staff_client, build_time(8), build_time(7, day_offset=1))
 
-    (row,) = get_report(admin_client, "timesheets")["rows"]
+    [row] = get_report(admin_client, "timesheets")["rows"]
 
     assert (row["durationMinutes"], row["needsAttention"]) == (23 * 60, True)
 

@@ -1,5 +1,8 @@
 """Account requests, deactivation and deletion through the API."""
 
+from uuid import UUID
+
+from beatline.media.storage import get_media_path
 from tests.support.builders import generate_id, get_past_time
 from tests.support.clients import read_json
 
@@ -23,3 +26,7 @@ def reactivate_user(admin_client, user_client):
 def delete_user(admin_client, user_client):
     deactivate_user(admin_client, user_client)
     return read_json(admin_client.post(f"/users/{user_client.user_id}/delete-data"))
+
+
+def get_file_path(settings, client, media):
+    return get_media_path(settings, client.company.id, UUID(media["id"]))
