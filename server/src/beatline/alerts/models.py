@@ -27,6 +27,8 @@ class Alert(UserRecord):
         Index(None, "company_id", "raised_at"),
         Index(None, "company_id", "at"),
         Index("ix_alerts_open", "company_id", "acknowledged_at", "withdrawn_at", "raised_at"),
+        Index(None, "company_id", "type", "raised_at"),
+        Index(None, "site_id", "raised_at"),
         Index(None, "user_id", "raised_at"),
     )
 

@@ -28,7 +28,11 @@ class AuditEntry(Record):
     """One change by an admin. People appear by id only, so deleting a user leaves no trace here."""
 
     __tablename__ = "audit_entries"
-    __table_args__ = (Index(None, "company_id", "at"),)
+    __table_args__ = (
+        Index(None, "company_id", "at"),
+        Index(None, "company_id", "resource", "at"),
+        Index(None, "actor_id", "at"),
+    )
 
     at: Mapped[datetime] = mapped_column(default=get_current_time)
     # None for a change made by the operator on the command line.

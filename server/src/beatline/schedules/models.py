@@ -74,6 +74,7 @@ class Assignment(UserRecord):
         Index(None, "company_id", "ends_at", "is_started_in_time"),
         Index(None, "company_id", "is_started_in_time", "starts_at"),
         Index(None, "user_id", "starts_at"),
+        Index(None, "route_id", "starts_at"),
         Index(None, "schedule_id", "ends_at"),
     )
 
