@@ -23,6 +23,26 @@ def test_night_on_the_last_day_is_one_whole_group(admin_client, create_schedule)
     assert (group["occurrenceDate"], len(group["assignments"])) == (str(get_date(6)), 12)
 
 
+def test_assignments_are_in_time_order(admin_client, create_schedule):
+    create_schedule(repeatIntervalMinutes=60)
+
+    start_times = [assignment["startsAt"] for assignment in list_week_assignments(admin_client)]
+
+    assert start_times == [
+        f"{get_date(offset)}T{hour:02}:00:00Z" for offset in range(2, 7) for hour in (9, 10, 11)
+    ]
+
+
+def test_edited_schedule_with_the_shortest_interval_shows_every_window(
+    admin_client, create_schedule
+):
+    schedule = create_schedule(endDate=get_date(2), windowEnd="08:00", repeatIntervalMinutes=5)
+
+    admin_client.patch(f"/schedules/{schedule['id']}", json={"windowEnd": "09:00"})
+
+    assert len(list_week_assignments(admin_client)) == 24 * 12
+
+
 def test_assignment_has_its_status_and_patrol(admin_client, patrol):
     [assignment] = list_week_assignments(admin_client, first_day_offset=-1)
 

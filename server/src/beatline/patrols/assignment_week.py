@@ -1,16 +1,17 @@
 """A week of assignments, paged by user."""
 
 from collections import defaultdict
-from datetime import date, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select
 
 from beatline.accounts.models import Role, User, UserStatus
 from beatline.accounts.users import build_user_search_condition
 from beatline.core.clock import get_day_end, get_day_start
 from beatline.core.database import CompanySession
+from beatline.core.json_columns import build_json_object, coerce_json
 from beatline.core.pagination import Page, fetch_page
 from beatline.core.records import get_record
 from beatline.patrols.assignment_status import ASSIGNMENT_STATUS
@@ -25,6 +26,29 @@ IS_SHOWN = or_(
     Assignment.cancelled_at.is_(None),
     Assignment.cancellation_reason.in_(PERMANENT_CANCELLATION_REASONS),
     Assignment.has_patrol,
+)
+
+ASSIGNMENT_JSON = build_json_object(
+    id=Assignment.id,
+    starts_at=Assignment.starts_at,
+    ends_at=Assignment.ends_at,
+    status=ASSIGNMENT_STATUS,
+    cancellation_reason=Assignment.cancellation_reason,
+    patrol_id=Patrol.id,
+)
+GROUP_KEY = (
+    Assignment.user_id,
+    Assignment.occurrence_date,
+    Assignment.route_id,
+    Assignment.schedule_id,
+)
+GROUPS_QUERY = (
+    select(
+        *GROUP_KEY,
+        coerce_json(list[WeekAssignment], func.json_arrayagg(ASSIGNMENT_JSON)).label("assignments"),
+    )
+    .outerjoin(Patrol, Patrol.assignment_id == Assignment.id)
+    .group_by(*GROUP_KEY)
 )
 
 
@@ -44,21 +68,23 @@ def build_week_condition(
     return condition
 
 
+def build_listed_user_condition(
+    query: WeekQuery, week_condition: ColumnElement[bool]
+) -> ColumnElement[bool]:
+    """Match users with an assignment and, without a route filter, all other active staff."""
+    assigned_user_ids = select(Assignment.user_id).where(week_condition)
+    if query.route_id:
+        return User.id.in_(assigned_user_ids)
+    # Unlike IN and EXISTS, a scalar subquery is never materialised for all users at once.
+    own_user_id = assigned_user_ids.where(Assignment.user_id == User.id).limit(1).scalar_subquery()
+    is_active_staff = and_(User.role == Role.STAFF, User.status == UserStatus.ACTIVE)
+    return or_(is_active_staff, own_user_id.is_not(None))
+
+
 def select_users(
     session: CompanySession, query: WeekQuery, week_condition: ColumnElement[bool]
 ) -> Select[User]:
-    """Select users with an assignment and, without a route filter, all other active staff."""
-    # Unlike EXISTS, a scalar subquery is never materialised for all users at once.
-    is_listed: ColumnElement[bool] = (
-        select(Assignment.id)
-        .where(Assignment.user_id == User.id, week_condition)
-        .limit(1)
-        .scalar_subquery()
-        .is_not(None)
-    )
-    if not query.route_id:
-        is_listed = and_(User.role == Role.STAFF, User.status == UserStatus.ACTIVE) | is_listed
-    statement = select(User).where(is_listed)
+    statement = select(User).where(build_listed_user_condition(query, week_condition))
     if query.user_id:
         statement = statement.where(User.id == get_record(session, User, query.user_id).id)
     if query.search:
@@ -66,49 +92,33 @@ def select_users(
     return statement
 
 
+def get_sort_key(assignment: WeekAssignment) -> tuple[datetime, UUID]:
+    return assignment.starts_at, assignment.id
+
+
 def load_groups_by_user(
     session: CompanySession, user_ids: list[UUID], week_condition: ColumnElement[bool]
 ) -> defaultdict[UUID, list[AssignmentGroup]]:
-    # Columns, not ORM objects: a page holds more than a thousand hourly assignments.
     rows = session.execute(
-        select(
-            Assignment.user_id,
-            Assignment.occurrence_date,
-            Assignment.route_id,
-            Assignment.schedule_id,
-            Assignment.id,
-            Assignment.starts_at,
-            Assignment.ends_at,
-            Assignment.cancellation_reason,
-            ASSIGNMENT_STATUS.label("status"),
-            Patrol.id.label("patrol_id"),
-        )
-        .outerjoin(Patrol, Patrol.assignment_id == Assignment.id)
-        .where(Assignment.user_id.in_(user_ids), week_condition)
-        .order_by(Assignment.user_id, Assignment.starts_at, Assignment.id)
+        GROUPS_QUERY.where(Assignment.user_id.in_(user_ids), week_condition)
+    ).all()
+    routes = session.execute(
+        select(Route.id, Route.name).where(Route.id.in_({row.route_id for row in rows}))
     )
-    assignments_by_key: defaultdict[tuple[UUID, date, UUID, UUID | None], list[WeekAssignment]] = (
-        defaultdict(list)
-    )
-    for row in rows:
-        key = (row.user_id, row.occurrence_date, row.route_id, row.schedule_id)
-        assignments_by_key[key].append(WeekAssignment.model_validate(row._asdict()))
-
-    route_ids = {route_id for _, _, route_id, _ in assignments_by_key}
-    routes = session.scalars(select(Route).where(Route.id.in_(route_ids)))
     route_names = {route.id: route.name for route in routes}
     groups_by_user = defaultdict(list)
-    for key, assignments in assignments_by_key.items():
-        user_id, occurrence_date, route_id, schedule_id = key
+    for user_id, occurrence_date, route_id, schedule_id, assignments in rows:
         groups_by_user[user_id].append(
             AssignmentGroup(
                 occurrence_date=occurrence_date,
                 route_id=route_id,
                 route_name=route_names[route_id],
                 schedule_id=schedule_id,
-                assignments=assignments,
+                assignments=sorted(assignments, key=get_sort_key),
             )
         )
+    for groups in groups_by_user.values():
+        groups.sort(key=lambda group: get_sort_key(group.assignments[0]))
     return groups_by_user
 
 

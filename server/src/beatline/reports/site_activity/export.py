@@ -112,7 +112,7 @@ def build_csv_table(report: SiteActivityReport) -> CsvTable:
     return CsvTable(CSV_HEADER, build_csv_rows(report))
 
 
-def build_checkpoint_times(patrol: ActivityPatrol, timezone: ZoneInfo) -> list[LabelledValue]:
+def describe_checkpoint_times(patrol: ActivityPatrol, timezone: ZoneInfo) -> list[LabelledValue]:
     items = []
     for checkpoint in patrol.checkpoints:
         name = isolate_direction(checkpoint.name)
@@ -139,7 +139,7 @@ def build_assignment_row(row: SiteActivityRow, timezone: ZoneInfo) -> TableRow:
         Cell(format_date(row.at.astimezone(timezone)), [window]),
         Cell(assignment.route_name if assignment else "No route", [row.name]),
         Cell(label, [patrol_times], tone),
-        build_checkpoint_times(patrol, timezone) if patrol and patrol.checkpoints else NO_VALUE,
+        describe_checkpoint_times(patrol, timezone) if patrol and patrol.checkpoints else NO_VALUE,
     ]
 
 

@@ -1,11 +1,14 @@
-from collections import defaultdict
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
 from datetime import datetime
+from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import func, or_, select
 
 from beatline.checkpoints.models import Checkpoint
 from beatline.core.database import CompanySession
+from beatline.core.json_columns import build_json_object, coerce_json
 from beatline.core.models import CURRENT_TIME
 from beatline.patrols.assignment_status import ASSIGNMENT_STATUS
 from beatline.patrols.models import CheckpointVisit, Patrol
@@ -23,98 +26,81 @@ from beatline.schedules.models import Assignment
 
 MAX_ROW_COUNT = 15_000
 
-IS_ASSIGNMENT_PATROL = Patrol.assignment_id == Assignment.id
+
+@dataclass(slots=True)
+class ValidVisit:
+    checkpoint_id: UUID
+    at: datetime
 
 
-def build_due_conditions(session: CompanySession, scope: ReportScope) -> list[ColumnElement[bool]]:
-    """Requires an outer join to Patrol. A cancelled assignment is listed if it has a patrol."""
-    is_due = Assignment.cancelled_at.is_(None) & (Assignment.starts_at <= CURRENT_TIME)
-    return [*build_assignment_conditions(session, scope), or_(Patrol.id.is_not(None), is_due)]
+VISIT_JSON = build_json_object(checkpoint_id=CheckpointVisit.checkpoint_id, at=CheckpointVisit.at)
+# Null for a patrol without a valid visit.
+VALID_VISITS = coerce_json(
+    list[ValidVisit],
+    select(func.json_arrayagg(VISIT_JSON))
+    .where(CheckpointVisit.patrol_id == Patrol.id, CheckpointVisit.invalid_reason.is_(None))
+    .scalar_subquery(),
+)
 
-
-def load_visit_times(
-    session: CompanySession, scope: ReportScope
-) -> defaultdict[UUID, dict[UUID, datetime]]:
-    """Return the time of the first valid visit, by patrol id and checkpoint id."""
-    rows = session.execute(
-        select(CheckpointVisit.patrol_id, CheckpointVisit.checkpoint_id, CheckpointVisit.at)
-        .join_from(Assignment, Patrol, IS_ASSIGNMENT_PATROL)
-        .join(Patrol.visits)
-        .where(
-            *build_assignment_conditions(session, scope), CheckpointVisit.invalid_reason.is_(None)
-        )
-        .execution_options(yield_per=1000)
+IS_DUE = Assignment.cancelled_at.is_(None) & (Assignment.starts_at <= CURRENT_TIME)
+# A cancelled or future assignment is listed only if it has a patrol.
+ASSIGNMENTS_QUERY = (
+    select(
+        Assignment.id,
+        Assignment.user_id,
+        Assignment.route_id,
+        Assignment.starts_at,
+        Assignment.ends_at,
+        ASSIGNMENT_STATUS.label("status"),
+        Patrol.id.label("patrol_id"),
+        Patrol.status.label("patrol_status"),
+        Patrol.started_at,
+        Patrol.ended_at,
+        Patrol.checkpoint_ids,
+        VALID_VISITS.label("visits"),
     )
-    visit_times: defaultdict[UUID, dict[UUID, datetime]] = defaultdict(dict)
-    for patrol_id, checkpoint_id, at in rows:
-        patrol_times = visit_times[patrol_id]
-        patrol_times[checkpoint_id] = min(at, patrol_times.get(checkpoint_id, at))
-    return visit_times
+    .outerjoin(Patrol, Patrol.assignment_id == Assignment.id)
+    .where(or_(IS_DUE, Patrol.id.is_not(None)))
+    .limit(MAX_ROW_COUNT + 1)
+)
 
 
-def load_assigned_patrols(
-    session: CompanySession, scope: ReportScope
-) -> dict[UUID, ActivityPatrol]:
-    """Return the patrols of the scope's assignments, by assignment id."""
-    checkpoint_names = load_names(session, Checkpoint)
-    visit_times = load_visit_times(session, scope)
-    rows = session.execute(
-        select(
-            Patrol.assignment_id,
-            Patrol.id,
-            Patrol.status,
-            Patrol.started_at,
-            Patrol.ended_at,
-            Patrol.checkpoint_ids,
-        )
-        .join_from(Assignment, Patrol, IS_ASSIGNMENT_PATROL)
-        .where(*build_assignment_conditions(session, scope))
-    )
-    patrols = {}
-    for row in rows:
-        checkpoints = [
-            CheckpointTime(checkpoint_names[checkpoint_id], visit_times[row.id].get(checkpoint_id))
-            for checkpoint_id in row.checkpoint_ids
-        ]
-        patrols[row.assignment_id] = ActivityPatrol(
-            row.id, row.status, row.started_at, row.ended_at, checkpoints
-        )
-    return patrols
+def build_checkpoint_times(
+    checkpoint_ids: Sequence[UUID], visits: Sequence[ValidVisit], names: Mapping[UUID, str]
+) -> list[CheckpointTime]:
+    """Give each checkpoint the time of its earliest visit."""
+    latest_first = sorted(visits, key=attrgetter("at"), reverse=True)
+    visit_times = {visit.checkpoint_id: visit.at for visit in latest_first}
+    return [CheckpointTime(names[id], visit_times.get(id)) for id in checkpoint_ids]
 
 
 def load_assigned_rows(
     session: CompanySession, scope: ReportScope, employees: dict[UUID, Employee]
 ) -> list[SiteActivityRow]:
     rows = session.execute(
-        select(
-            Assignment.id,
-            Assignment.user_id,
-            Assignment.route_id,
-            Assignment.starts_at,
-            Assignment.ends_at,
-            ASSIGNMENT_STATUS.label("status"),
-        )
-        .outerjoin(Patrol, IS_ASSIGNMENT_PATROL)
-        .where(*build_due_conditions(session, scope))
-        .order_by(Assignment.id)
-        .limit(MAX_ROW_COUNT + 1)
+        ASSIGNMENTS_QUERY.where(*build_assignment_conditions(session, scope))
     ).all()
     if len(rows) > MAX_ROW_COUNT:
         raise ReportTooLargeError(MAX_ROW_COUNT)
     route_names = load_names(session, Route)
-    patrols = load_assigned_patrols(session, scope)
-    return [
-        SiteActivityRow(
-            at=row.starts_at,
-            user_id=row.user_id,
-            name=employees[row.user_id].name,
-            assignment=ActivityAssignment(
-                row.id, row.status, route_names[row.route_id], row.starts_at, row.ends_at
-            ),
-            patrol=patrols.get(row.id),
+    checkpoint_names = load_names(session, Checkpoint)
+
+    activity_rows = []
+    for row in sorted(rows, key=attrgetter("starts_at", "id")):
+        assignment = ActivityAssignment(
+            row.id, row.status, route_names[row.route_id], row.starts_at, row.ends_at
         )
-        for row in rows
-    ]
+        patrol = None
+        if row.patrol_id:
+            checkpoints = build_checkpoint_times(
+                row.checkpoint_ids, row.visits or [], checkpoint_names
+            )
+            patrol = ActivityPatrol(
+                row.patrol_id, row.patrol_status, row.started_at, row.ended_at, checkpoints
+            )
+        name = employees[row.user_id].name
+        activity_rows.append(SiteActivityRow(row.starts_at, row.user_id, name, assignment, patrol))
+    return activity_rows
 
 
 def load_unassigned_rows(
