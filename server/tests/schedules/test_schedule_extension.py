@@ -3,6 +3,7 @@ from datetime import timedelta
 
 import time_machine
 
+from beatline.schedules import generation
 from beatline.schedules.generation import extend_schedules
 from tests.support.schedules import get_date, list_pending_assignments
 
@@ -39,6 +40,18 @@ def test_concurrent_extensions_create_each_assignment_once(database, admin_clien
     run_extension(database, admin_client, day_offset=1, worker_count=4)
 
     assert list_pending_dates(admin_client) == build_dates(2, 15)
+
+
+def test_extension_covers_every_batch_of_schedules(
+    database, admin_client, create_schedule, monkeypatch
+):
+    monkeypatch.setattr(generation, "SCHEDULES_PER_TRANSACTION", 2)
+    for _ in range(3):
+        create_schedule(startDate=get_date(15))
+
+    run_extension(database, admin_client, day_offset=1)
+
+    assert list_pending_dates(admin_client) == [str(get_date(15))] * 3
 
 
 def test_cancelled_assignment_is_not_recreated(database, admin_client, create_schedule):

@@ -1,5 +1,6 @@
 """Employee accounts."""
 
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -25,6 +26,11 @@ from beatline.core.validation import merge_update
 def lock_company(session: CompanySession) -> Company:
     """Serialise changes whose rules span several users, such as unique employee IDs."""
     return session.get_one(Company, session.company_id, with_for_update=True)
+
+
+def lock_users(session: CompanySession, user_ids: Collection[UUID]) -> None:
+    """The caller must hold the company's lock, so that two callers cannot deadlock."""
+    session.execute(select(User.id).where(User.id.in_(user_ids)).with_for_update())
 
 
 def lock_editable_user(session: CompanySession, user_id: UUID) -> User:

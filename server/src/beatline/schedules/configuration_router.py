@@ -1,6 +1,6 @@
 """Changes to routes and to the company. They are here because assignments must follow them.
 
-Schedules are regenerated after the commit, one transaction each, so that no user's captures wait
+Schedules are regenerated after the commit, in small transactions, so that no user's captures wait
 for all of them. If the process stops in between, the worker regenerates the rest.
 """
 

@@ -3,17 +3,15 @@
 from collections.abc import Container, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
-from typing import NamedTuple
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import and_, insert, or_, select, update
+from sqlalchemy import and_, insert, or_, select
 
-from beatline.accounts.models import Company, User
-from beatline.accounts.users import lock_company
+from beatline.accounts.models import Company
+from beatline.accounts.users import lock_company, lock_users
 from beatline.core.clock import get_current_time
 from beatline.core.database import CompanySession, Database
-from beatline.core.records import get_record, lock_record
 from beatline.routes.models import Route
 from beatline.schedules.models import (
     PERMANENT_CANCELLATION_REASONS,
@@ -28,20 +26,16 @@ from beatline.schedules.rules import (
     expand_recurrence,
     get_horizon_date,
 )
+from beatline.schedules.stored_assignments import (
+    StoredAssignment,
+    find_recent_assignments,
+    update_assignments,
+)
+
+# Bounds how long a capture waits for its user's lock.
+SCHEDULES_PER_TRANSACTION = 20
 
 UNARCHIVED_SCHEDULES = select(Schedule).where(Schedule.archived_at.is_(None))
-
-
-class StoredAssignment(NamedTuple):
-    """The columns that synchronisation reads. A schedule can have thousands of assignments."""
-
-    id: UUID
-    starts_at: datetime
-    ends_at: datetime
-    occurrence_date: date
-    cancellation_reason: CancellationReason | None
-    has_patrol: bool
-    has_current_user_and_route: bool
 
 
 @dataclass(frozen=True)
@@ -72,26 +66,6 @@ def compute_expected_windows(
     first_date = (now - MAX_WINDOW_DURATION).astimezone(timezone).date()
     windows = expand_recurrence(recurrence, first_date, get_horizon_date(now, timezone), timezone)
     return {window: occurrence_date for occurrence_date, window in windows if window.ends_at > now}
-
-
-def find_recent_assignments(
-    session: CompanySession, schedule: Schedule, now: datetime
-) -> list[StoredAssignment]:
-    """Return the schedule's assignments that can overlap a window that has not ended."""
-    rows = session.execute(
-        select(
-            Assignment.id,
-            Assignment.starts_at,
-            Assignment.ends_at,
-            Assignment.occurrence_date,
-            Assignment.cancellation_reason,
-            Assignment.has_patrol,
-            and_(Assignment.user_id == schedule.user_id, Assignment.route_id == schedule.route_id),
-        ).where(
-            Assignment.schedule_id == schedule.id, Assignment.ends_at > now - MAX_WINDOW_DURATION
-        )
-    )
-    return [StoredAssignment(*row) for row in rows]
 
 
 def classify_assignments(
@@ -144,23 +118,10 @@ def build_assignment_row(
     }
 
 
-def update_assignments(
-    session: CompanySession, assignments: Sequence[StoredAssignment], **values: object
-) -> None:
-    if assignments:
-        session.execute(
-            update(Assignment)
-            .where(Assignment.id.in_([assignment.id for assignment in assignments]))
-            .values(values)
-            .execution_options(synchronize_session=False)
-        )
-
-
 def synchronize_assignments(
     session: CompanySession, schedule: Schedule, timezone: ZoneInfo
 ) -> None:
-    """Create, restore and cancel assignments. Idempotent; requires the company's lock."""
-    lock_record(session, User, schedule.user_id)
+    """Create, restore and cancel assignments. Idempotent; requires the company and user locks."""
     now = get_current_time()
     expected_windows = compute_expected_windows(schedule, now, timezone)
     recent_assignments = find_recent_assignments(session, schedule, now)
@@ -195,6 +156,14 @@ def synchronize_assignments(
     session.queue_change("assignments")
 
 
+def synchronize_schedules(session: CompanySession, schedule_ids: Sequence[UUID]) -> None:
+    timezone = lock_company(session).zone_info
+    schedules = session.scalars(select(Schedule).where(Schedule.id.in_(schedule_ids))).all()
+    lock_users(session, {schedule.user_id for schedule in schedules})
+    for schedule in schedules:
+        synchronize_assignments(session, schedule, timezone)
+
+
 def extend_schedules(database: Database, company_id: UUID) -> None:
     """Synchronise the company's schedules that were invalidated or fall short of the horizon."""
     with database.begin_transaction(company_id) as session:
@@ -210,8 +179,7 @@ def extend_schedules(database: Database, company_id: UUID) -> None:
             )
         ).all()
 
-    # One transaction for each schedule keeps the company and user locks short.
-    for schedule_id in schedule_ids:
+    for start_index in range(0, len(schedule_ids), SCHEDULES_PER_TRANSACTION):
+        batch_ids = schedule_ids[start_index : start_index + SCHEDULES_PER_TRANSACTION]
         with database.begin_transaction(company_id) as session:
-            timezone = lock_company(session).zone_info
-            synchronize_assignments(session, get_record(session, Schedule, schedule_id), timezone)
+            synchronize_schedules(session, batch_ids)

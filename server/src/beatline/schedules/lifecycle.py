@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_, or_, select, update
 
-from beatline.accounts.models import User
+from beatline.accounts.users import lock_users
 from beatline.audit.models import AuditAction
 from beatline.audit.service import log_change
 from beatline.core.clock import get_current_time
@@ -25,8 +25,7 @@ def lock_assigned_users(session: CompanySession, route_id: UUID | None = None) -
     statement = select(Assignment.user_id).where(Assignment.ends_at > get_current_time()).distinct()
     if route_id:
         statement = statement.where(Assignment.route_id == route_id)
-    user_ids = session.scalars(statement).all()
-    session.execute(select(User.id).where(User.id.in_(user_ids)).with_for_update())
+    lock_users(session, session.scalars(statement).all())
 
 
 def cancel_unended_assignments(

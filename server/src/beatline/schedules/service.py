@@ -69,6 +69,7 @@ def archive_schedule(session: CompanySession, schedule_id: UUID) -> None:
     timezone = lock_company(session).zone_info
     schedule = get_record(session, Schedule, schedule_id)
     if schedule.archived_at is None:
+        lock_record(session, User, schedule.user_id)
         schedule.archived_at = get_current_time()
         synchronize_assignments(session, schedule, timezone)
         log_change(session, AuditAction.ARCHIVED, "schedules", schedule.id, schedule.route_name)
