@@ -9,6 +9,7 @@ from beatline.attendance.schemas import AttendanceCreate, AttendanceResponse
 from beatline.captures.location_writer import LocationUpload, LocationWriter
 from beatline.captures.pipeline import AuthorizedUpload, Capture, process_capture
 from beatline.captures.shifts import record_attendance
+from beatline.core.json_route import FastJsonRoute
 from beatline.patrols import service as patrol_service
 from beatline.patrols.models import CheckpointVisit, Patrol
 from beatline.patrols.schemas import (
@@ -21,7 +22,7 @@ from beatline.patrols.schemas import (
 from beatline.patrols.visits import create_visit
 from beatline.tracking.schemas import LocationBatch, LocationBatchResponse
 
-router = APIRouter(tags=["captures"])
+router = APIRouter(tags=["captures"], route_class=FastJsonRoute)
 
 
 @router.post("/attendance", status_code=201)

@@ -1,12 +1,12 @@
 """Positions, fixes and great-circle distance."""
 
-import math
 from dataclasses import dataclass
 from datetime import datetime
+from math import asin, cos, radians, sin, sqrt
 from typing import Protocol
 
 EARTH_RADIUS_M = 6_371_008.8
-METRES_PER_DEGREE = math.radians(EARTH_RADIUS_M)
+METRES_PER_DEGREE = radians(EARTH_RADIUS_M)
 MAX_ACCURACY_M = 50
 
 
@@ -31,14 +31,12 @@ class Fix:
 
 
 def compute_distance_m(start: Coordinates, end: Coordinates) -> float:
-    start_lat = math.radians(start.lat)
-    end_lat = math.radians(end.lat)
-    lng_difference = math.radians(end.lng - start.lng)
-    haversine = (
-        math.sin((end_lat - start_lat) / 2) ** 2
-        + math.cos(start_lat) * math.cos(end_lat) * math.sin(lng_difference / 2) ** 2
-    )
-    return 2 * EARTH_RADIUS_M * math.asin(min(1.0, math.sqrt(haversine)))
+    start_lat = radians(start.lat)
+    end_lat = radians(end.lat)
+    lat_sine = sin((end_lat - start_lat) / 2)
+    lng_sine = sin(radians(end.lng - start.lng) / 2)
+    haversine = lat_sine * lat_sine + cos(start_lat) * cos(end_lat) * lng_sine * lng_sine
+    return 2 * EARTH_RADIUS_M * asin(sqrt(haversine) if haversine < 1 else 1)
 
 
 def normalize_longitude(lng: float) -> float:

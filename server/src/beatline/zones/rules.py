@@ -7,6 +7,7 @@ from datetime import datetime
 from enum import StrEnum
 from functools import lru_cache
 from itertools import compress
+from math import floor
 from uuid import UUID
 
 from beatline.geo.positions import Coordinates
@@ -57,13 +58,8 @@ class GeofenceIndex:
 
     def find_containing_ids(self, positions: Sequence[Coordinates]) -> list[set[int]]:
         """Return the ids of the revisions that contain each position, testing each shape once."""
-        indexes_by_revision_id = defaultdict(list)
-        for index, position in enumerate(positions):
-            for revision_id in self._find_candidate_ids(position):
-                indexes_by_revision_id[revision_id].append(index)
-
         containing_ids: list[set[int]] = [set() for _ in positions]
-        for revision_id, indexes in indexes_by_revision_id.items():
+        for revision_id, indexes in self._find_candidate_indexes(positions).items():
             shape = self.by_revision_id[revision_id].shape
             results = shape.contains_positions([positions[index] for index in indexes])
             for index in compress(indexes, results):
@@ -81,22 +77,25 @@ class GeofenceIndex:
         ]
         return min(sites, key=lambda site: site.shape.area_m2, default=None)
 
-    def _find_candidate_ids(self, position: Coordinates) -> set[int]:
-        """Return the ids of the revisions whose bounding box contains `position`."""
-        lat, lng = position.lat, position.lng
-        cell_bounds = self._find_cell_bounds(lat // CELL_DEGREES, lng // CELL_DEGREES)
-        return {
-            revision_id
-            for revision_id, (south, north, west, width) in cell_bounds.items()
-            if south <= lat <= north and (lng - west) % 360 <= width
-        }
+    def _find_candidate_indexes(self, positions: Sequence[Coordinates]) -> dict[int, list[int]]:
+        """Return, by revision id, the indexes of the positions in the revision's bounding box."""
+        indexes_by_revision_id = defaultdict(list)
+        for index, position in enumerate(positions):
+            lat, lng = position.lat, position.lng
+            row, column = floor(lat / CELL_DEGREES), floor(lng / CELL_DEGREES)
+            for revision_id, south, north, west, width in self._find_cell_bounds(row, column):
+                if south <= lat <= north and (lng - west) % 360 <= width:
+                    indexes_by_revision_id[revision_id].append(index)
+        return indexes_by_revision_id
 
-    def _scan_cell_bounds(self, row: float, column: float) -> dict[int, Bounds]:
-        """Return the bounding boxes that intersect one grid cell, by revision id."""
+    def _scan_cell_bounds(
+        self, row: int, column: int
+    ) -> list[tuple[int, float, float, float, float]]:
+        """Return the revision id and the bounds of each bounding box that intersects a cell."""
         south = row * CELL_DEGREES
         cell = Bounds(south, south + CELL_DEGREES, column * CELL_DEGREES, CELL_DEGREES)
-        return {
-            revision_id: geofence.shape.bounds
+        return [
+            (revision_id, *geofence.shape.bounds)
             for revision_id, geofence in self.by_revision_id.items()
             if geofence.shape.bounds.intersects(cell)
-        }
+        ]
