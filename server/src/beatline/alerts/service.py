@@ -19,6 +19,8 @@ STORED_ALERTS_QUERY = (
     select(Alert)
     .where(Alert.deduplication_key.in_(bindparam("keys")))
     .options(load_only(Alert.deduplication_key, Alert.withdrawn_at))
+    # `raise_alerts` leaves no alert unflushed, so other changes can wait for a later flush.
+    .execution_options(autoflush=False)
 )
 
 

@@ -33,17 +33,20 @@ class UserPoints(NamedTuple):
     points: Sequence[LocationPointCreate]
 
 
-def format_literals(*values: datetime | float | bool | None) -> str:
-    """A JSON array of these types differs from SQL literals only in brackets, quotes and `Z`."""
-    return to_json(values).translate(SINGLE_QUOTES, b"[]Z").decode()
+def format_literals(rows: Sequence[Sequence[datetime | float | bool | None]]) -> list[str]:
+    """Return each row as comma-separated SQL literals. `rows` must not be empty.
+
+    JSON writes these types as SQL does, apart from its double quotes and the `Z` of an instant.
+    """
+    arrays = to_json(rows).translate(SINGLE_QUOTES, delete=b"Z").decode()
+    return arrays.strip("[]").split("],[")
 
 
-def format_point_rows(context: CaptureContext, points: Iterable[LocationPointCreate]) -> list[str]:
+def format_point_rows(context: CaptureContext, points: Sequence[LocationPointCreate]) -> list[str]:
     owner = f"x'{context.session.company_id.hex}',x'{context.user_id.hex}'"
-    synced_at = format_literals(context.received_at)
-    rows = []
-    for point in points:
-        fix = format_literals(
+    [synced_at] = format_literals([(context.received_at,)])
+    fixes = [
+        (
             point.at,
             point.lat,
             point.lng,
@@ -52,23 +55,32 @@ def format_point_rows(context: CaptureContext, points: Iterable[LocationPointCre
             point.battery,
             bool(point.mocked),
         )
-        rows.append(f"({owner},{synced_at},x'{point.id.hex}',{fix})")
-    return rows
+        for point in points
+    ]
+    return [
+        f"({owner},{synced_at},x'{point.id.hex}',{fix})"
+        for point, fix in zip(points, format_literals(fixes), strict=True)
+    ]
 
 
 def insert_points(session: CompanySession, batches: Iterable[UserPoints]) -> None:
-    rows = [row for context, points in batches for row in format_point_rows(context, points)]
+    rows = []
+    for context, points in batches:
+        if points:
+            rows += format_point_rows(context, points)
     if rows:
         session.connection().exec_driver_sql(INSERT_POINTS_SQL + ",".join(rows))
 
 
 def insert_zone_events(
-    session: CompanySession, shift: Shift, transitions: Iterable[Transition]
+    session: CompanySession, shift: Shift, transitions: Sequence[Transition]
 ) -> None:
+    if not transitions:
+        return
     owner = f"x'{session.company_id.hex}',x'{shift.user_id.hex}',x'{shift.id.hex}'"
+    instants = format_literals([(transition.at,) for transition in transitions])
     rows = [
-        f"({owner},x'{uuid4().hex}',x'{zone_id.hex}','{event_type}',{format_literals(at)})"
-        for at, zone_id, event_type in transitions
+        f"({owner},x'{uuid4().hex}',x'{transition.zone_id.hex}','{transition.type}',{at})"
+        for transition, at in zip(transitions, instants, strict=True)
     ]
-    if rows:
-        session.connection().exec_driver_sql(INSERT_ZONE_EVENTS_SQL + ",".join(rows))
+    session.connection().exec_driver_sql(INSERT_ZONE_EVENTS_SQL + ",".join(rows))
