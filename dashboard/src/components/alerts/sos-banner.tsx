@@ -10,7 +10,7 @@ import { getAlertPath, getAlertText } from '@/lib/alerts/alert-text';
 import { useAcknowledgeAlerts, useAlerts } from '@/lib/alerts/queries';
 import { playSound, SOS_SOUND, useAudioState } from '@/lib/alerts/sounds';
 import { useNow } from '@/lib/hooks/use-now';
-import { getPhoneUrl } from '@/lib/paths';
+import { getPhoneUrl } from '@/lib/phone-url';
 import { useTimeZone } from '@/lib/session';
 
 const SOUND_INTERVAL_MS = 2500;

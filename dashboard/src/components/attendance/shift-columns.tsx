@@ -3,11 +3,11 @@ import { ChevronRight } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { FlagBadges } from '@/components/flags/flag-badges';
-import { Person } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import type { Column } from '@/components/ui/data-table';
 import { TwoLineCell } from '@/components/ui/two-line-cell';
+import { UserLabel } from '@/components/ui/user-label';
 import { formatElapsed, formatShortDateTime } from '@/lib/format';
 import { useTimeZone } from '@/lib/session';
 
@@ -45,7 +45,7 @@ export function buildShiftColumns(onOpen: (shift: ShiftResponse) => void): Colum
     {
       header: 'Employee',
       className: 'max-lg:max-w-44',
-      renderCell: shift => <Person name={shift.userName} detail={shift.siteName} />,
+      renderCell: shift => <UserLabel name={shift.userName} detail={shift.siteName} />,
     },
     {
       header: 'Check-in',

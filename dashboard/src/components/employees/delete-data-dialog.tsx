@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/notice';
 import type { Tone } from '@/components/ui/tones';
 import { useInvalidateResources } from '@/lib/query/invalidation';
 
-import type { AccountConfirmationProps, EmployeeDialogProps } from './account-dialogs';
+import type { AccountConfirmationProps, EmployeeDialogProps } from './dialog-props';
 
 const DELETED_ITEMS = [
   'Name, employee ID, job title, department, phone and email',

@@ -7,7 +7,7 @@ import { toast } from 'sonner';
 import { Dialog } from '@/components/ui/dialog';
 import { useInvalidateResources } from '@/lib/query/invalidation';
 
-import type { EmployeeDialogProps } from './account-dialogs';
+import type { EmployeeDialogProps } from './dialog-props';
 import { type EmployeeFields, EmployeeForm } from './employee-form';
 
 export function EditEmployeeDialog({ user, onClose }: EmployeeDialogProps): ReactNode {

@@ -3,15 +3,16 @@ import { listUsersOptions } from '@beatline/api-client/queries';
 import { SearchX } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 
-import { Person } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { type Column, DataTable } from '@/components/ui/data-table';
 import { EmptyState } from '@/components/ui/empty-state';
 import { TwoLineCell } from '@/components/ui/two-line-cell';
+import { UserLabel } from '@/components/ui/user-label';
 import { useUrlOption, useUrlParam } from '@/lib/hooks/use-url-params';
 import { usePagedQuery } from '@/lib/query/use-paged-query';
 
-import { type EmployeeAction, EmployeeActionDialog, EmployeeMenu } from './employee-actions';
+import { type EmployeeAction, EmployeeActionDialog } from './employee-action-dialog';
+import { EmployeeMenu } from './employee-menu';
 import { ROLE_LABELS, ROLE_OPTIONS, STATUS_OPTIONS } from './employee-options';
 
 function StatusBadge({ user }: { user: UserResponse }): ReactNode {
@@ -29,7 +30,7 @@ const COLUMNS: Column<UserResponse>[] = [
   {
     header: 'Employee',
     renderCell: user => (
-      <Person
+      <UserLabel
         name={user.name}
         detail={user.employeeId}
         tone={user.status === 'active' ? 'info' : 'neutral'}

@@ -5,10 +5,10 @@ import { Command } from 'cmdk';
 import { Check } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 
-import { Person } from '@/components/ui/avatar';
 import { ComboboxInput } from '@/components/ui/combobox';
 import { ErrorState } from '@/components/ui/error-state';
 import { ListSkeleton } from '@/components/ui/skeleton';
+import { UserLabel } from '@/components/ui/user-label';
 import { useDebouncedValue } from '@/lib/hooks/use-debounced-value';
 
 const MAX_RESULT_COUNT = 30;
@@ -77,7 +77,7 @@ export function EmployeeSearch({
             className="menu-item"
             onSelect={() => onSelect(user)}
           >
-            <Person
+            <UserLabel
               name={user.name}
               detail={user.status === 'active' ? user.employeeId : `${user.employeeId} · Inactive`}
               className="flex-1"

@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { AlertList } from '@/components/alerts/alert-list';
 import { useAlerts } from '@/lib/alerts/queries';
 
-import { PanelSection } from './live-panel';
+import { PanelSection } from './panel-section';
 
 const ACKNOWLEDGED_ALERT_COUNT = 2;
 

@@ -9,8 +9,9 @@ import { Button } from '@/components/ui/button';
 import type { Tone } from '@/components/ui/tones';
 import { formatAge, formatShortDateTime } from '@/lib/format';
 import type { StaffMember } from '@/lib/live/staff';
-import { useServerNow } from '@/lib/live/use-live-summary';
-import { getPatrolPath, getPhoneUrl } from '@/lib/paths';
+import { useServerNow } from '@/lib/live/use-server-now';
+import { getPatrolPath } from '@/lib/paths';
+import { getPhoneUrl } from '@/lib/phone-url';
 import { useTimeZone } from '@/lib/session';
 
 import { STAFF_STYLES } from './staff-styles';

@@ -2,17 +2,17 @@ import { useVirtualizer } from '@tanstack/react-virtual';
 import { SearchX, Users } from 'lucide-react';
 import { type ReactNode, useRef } from 'react';
 
-import { Person } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { ListSkeleton } from '@/components/ui/skeleton';
+import { UserLabel } from '@/components/ui/user-label';
 import { formatAge } from '@/lib/format';
 import { describeActivity, STAFF_STATUSES, type StaffMember } from '@/lib/live/staff';
 import type { LiveStaff } from '@/lib/live/use-live-staff';
-import { useServerNow } from '@/lib/live/use-live-summary';
+import { useServerNow } from '@/lib/live/use-server-now';
 
-import { PanelSection } from './live-panel';
+import { PanelSection } from './panel-section';
 import { STAFF_STYLES } from './staff-styles';
 
 const ROW_HEIGHT_PX = 58;
@@ -70,7 +70,7 @@ function StaffRows({
                 className="flex size-full items-center gap-2 px-4 -outline-offset-2 hover:bg-subtle/60 aria-pressed:bg-primary-tint/50"
                 onClick={() => onSelect(isSelected ? undefined : member.userId)}
               >
-                <Person
+                <UserLabel
                   name={member.name}
                   detail={describeActivity(member)}
                   tone={STAFF_STYLES[member.status].tone}

@@ -3,10 +3,10 @@ import Link from 'next/link';
 import type { ReactNode } from 'react';
 
 import { FlagBadges } from '@/components/flags/flag-badges';
-import { Person } from '@/components/ui/avatar';
 import type { Column } from '@/components/ui/data-table';
 import { MeterBar } from '@/components/ui/meter-bar';
 import { TwoLineCell } from '@/components/ui/two-line-cell';
+import { UserLabel } from '@/components/ui/user-label';
 import { formatDistance, formatElapsed, formatTime } from '@/lib/format';
 import { getPatrolPath } from '@/lib/paths';
 
@@ -35,7 +35,7 @@ export function buildPatrolColumns(timeZone: string): Column<PatrolResponse>[] {
     {
       header: 'Employee',
       className: 'max-lg:max-w-44',
-      renderCell: patrol => <Person name={patrol.userName} />,
+      renderCell: patrol => <UserLabel name={patrol.userName} />,
     },
     {
       header: 'Route',

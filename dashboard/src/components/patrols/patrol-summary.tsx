@@ -3,10 +3,10 @@ import { Flag } from 'lucide-react';
 import { memo, type ReactNode } from 'react';
 
 import { FlagNotices } from '@/components/flags/flag-notices';
-import { Person } from '@/components/ui/avatar';
 import { Notice } from '@/components/ui/notice';
+import { UserLabel } from '@/components/ui/user-label';
 import { formatCount, formatDate, formatDistance, formatElapsed } from '@/lib/format';
-import { useServerNow } from '@/lib/live/use-live-summary';
+import { useServerNow } from '@/lib/live/use-server-now';
 import { isAccurateFix, MAX_ACCURACY_M } from '@/lib/patrols/replay';
 import { useTimeZone } from '@/lib/session';
 
@@ -41,7 +41,7 @@ export const PatrolSummary = memo(function PatrolSummary({
 
   return (
     <section aria-label="Summary" className="space-y-3">
-      <Person
+      <UserLabel
         name={patrol.userName}
         detail={`${patrol.siteName} · ${formatDate(patrol.startedAt, timeZone)}`}
       />

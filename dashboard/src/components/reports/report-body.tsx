@@ -5,16 +5,13 @@ import { Card } from '@/components/ui/card';
 import { ErrorState } from '@/components/ui/error-state';
 import { Notice } from '@/components/ui/notice';
 import { ListSkeleton, Skeleton } from '@/components/ui/skeleton';
+import { StatGrid } from '@/components/ui/stat-card';
 import { getErrorMessage } from '@/lib/errors';
 
 /** Captures do not refresh an open report, so it loads again each time it is shown. */
 export const REPORT_QUERY_OPTIONS = { staleTime: 0, placeholderData: keepPreviousData };
 
 const STAT_CARD_COUNT = 4;
-
-export function StatGrid({ children }: { children: ReactNode }): ReactNode {
-  return <div className="grid grid-cols-2 gap-4 xl:grid-cols-4">{children}</div>;
-}
 
 function ReportSkeleton(): ReactNode {
   return (

@@ -1,9 +1,9 @@
 import type { ScheduleResponse } from '@beatline/api-client';
 import type { ReactNode } from 'react';
 
-import { Person } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import type { Column } from '@/components/ui/data-table';
+import { UserLabel } from '@/components/ui/user-label';
 import { formatDateRange } from '@/lib/date-range';
 import { formatDuration, formatLocalDate } from '@/lib/format';
 
@@ -38,7 +38,7 @@ function describePeriod({ startDate, endDate }: ScheduleResponse): string {
 export const SCHEDULE_COLUMNS: Column<ScheduleResponse>[] = [
   {
     header: 'Employee and route',
-    renderCell: schedule => <Person name={schedule.userName} detail={schedule.routeName} />,
+    renderCell: schedule => <UserLabel name={schedule.userName} detail={schedule.routeName} />,
     className: 'max-xl:max-w-48',
   },
   {

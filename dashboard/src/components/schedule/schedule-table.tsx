@@ -1,47 +1,18 @@
-import { archiveSchedule, type ScheduleResponse } from '@beatline/api-client';
+import type { ScheduleResponse } from '@beatline/api-client';
 import { listSchedulesOptions } from '@beatline/api-client/queries';
 import { CalendarOff, Ellipsis, Pencil, Repeat, SearchX } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
-import { toast } from 'sonner';
 
 import { Button } from '@/components/ui/button';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { type Column, DataTable } from '@/components/ui/data-table';
 import { DropdownMenu, DropdownMenuItem } from '@/components/ui/dropdown-menu';
 import { EmptyState } from '@/components/ui/empty-state';
-import { useInvalidateResources } from '@/lib/query/invalidation';
 import { usePagedQuery } from '@/lib/query/use-paged-query';
 
+import { EndScheduleDialog } from './end-schedule-dialog';
 import { EditScheduleDialog } from './form/edit-schedule-dialog';
 import { SCHEDULE_COLUMNS } from './schedule-columns';
 import { useScheduleFilters } from './schedule-filters';
-
-function EndScheduleDialog({
-  schedule,
-  onClose,
-}: {
-  schedule: ScheduleResponse;
-  onClose: () => void;
-}): ReactNode {
-  const invalidate = useInvalidateResources();
-
-  async function endSchedule(): Promise<void> {
-    await archiveSchedule({ path: { id: schedule.id } });
-    await invalidate('schedules', 'assignments');
-    toast.success('Schedule ended');
-  }
-
-  return (
-    <ConfirmDialog
-      title="End this schedule?"
-      description={`Its upcoming rounds of ${schedule.routeName} for ${schedule.userName} are cancelled. Past rounds and one that is due now are kept. This can't be undone.`}
-      confirmLabel="End schedule"
-      cancelLabel="Keep schedule"
-      onConfirm={endSchedule}
-      onClose={onClose}
-    />
-  );
-}
 
 export function ScheduleTable({ emptyAction }: { emptyAction: ReactNode }): ReactNode {
   const [editedScheduleId, setEditedScheduleId] = useState<string>();

@@ -5,7 +5,7 @@ import { getInitials } from '@/lib/format';
 
 import { type Tone, TONE_CLASSES } from './tones';
 
-interface AvatarProps {
+export interface AvatarProps {
   name: string;
   tone?: Tone;
   className?: string;
@@ -22,26 +22,6 @@ export function Avatar({ name, tone = 'info', className }: AvatarProps): ReactNo
       )}
     >
       {getInitials(name)}
-    </span>
-  );
-}
-
-/** An avatar beside the name and an optional second line. */
-export function Person({
-  name,
-  detail,
-  tone,
-  className,
-}: AvatarProps & { detail?: ReactNode }): ReactNode {
-  return (
-    <span className={mergeClassNames('flex min-w-0 items-center gap-3 text-left', className)}>
-      <Avatar name={name} tone={tone} />
-      <span className="min-w-0">
-        <span className="block truncate font-medium" title={name}>
-          {name}
-        </span>
-        {detail && <span className="block truncate text-xs text-muted">{detail}</span>}
-      </span>
     </span>
   );
 }

@@ -26,3 +26,7 @@ export function StatCard({ label, icon: Icon, value, badge, caption }: StatCardP
     </Card>
   );
 }
+
+export function StatGrid({ children }: { children: ReactNode }): ReactNode {
+  return <div className="grid grid-cols-2 gap-4 xl:grid-cols-4">{children}</div>;
+}

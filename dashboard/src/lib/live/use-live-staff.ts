@@ -3,12 +3,13 @@ import { listLiveStaffOptions } from '@beatline/api-client/queries';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
-import type { ListPage } from '../query/all-pages';
-import { useCompany } from '../session';
-import { sortRows } from '../sorting';
+import type { ListPage } from '@/lib/query/all-pages';
+import { useCompany } from '@/lib/session';
+import { sortRows } from '@/lib/sorting';
+
 import { useLiveMessages } from './live-provider';
 import { buildStaffMembers, type StaffMember } from './staff';
-import { useServerNow } from './use-live-summary';
+import { useServerNow } from './use-server-now';
 
 const POSITION_BATCH_INTERVAL_MS = 250;
 const STATUS_INTERVAL_MS = 5000;

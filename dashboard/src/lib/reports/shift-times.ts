@@ -2,22 +2,11 @@
 
 import { tz } from '@date-fns/tz';
 import { differenceInMinutes, isValid, parse, startOfMinute } from 'date-fns';
-import * as yup from 'yup';
 
-import { buildTextSchema } from '../field-schemas';
-import { formatInstant } from '../format';
+import { formatInstant } from '@/lib/format';
 
 const INPUT_PATTERN = "yyyy-MM-dd'T'HH:mm";
-const MAX_REASON_LENGTH = 500;
 const MIN_DURATION_LIMIT_HOURS = 24;
-
-export interface ShiftValues {
-  userId: string;
-  siteId: string;
-  checkInAt: string;
-  checkOutAt: string;
-  reason: string;
-}
 
 export interface ShiftTimeContext {
   timeZone: string;
@@ -26,10 +15,8 @@ export interface ShiftTimeContext {
   initialTimes?: { checkInAt: string; checkOutAt: string | null };
 }
 
-type TimeFieldName = 'checkInAt' | 'checkOutAt';
+export type TimeFieldName = 'checkInAt' | 'checkOutAt';
 type ShiftTimes = Record<TimeFieldName, string>;
-
-export const reasonSchema = buildTextSchema(MAX_REASON_LENGTH).required('Enter a reason.');
 
 export function formatTimeInput(instant: string | null | undefined, timeZone: string): string {
   return instant ? formatInstant(instant, timeZone, INPUT_PATTERN) : '';
@@ -76,32 +63,4 @@ export function getCheckOutError(times: ShiftTimes, maxShiftHours: number): stri
   return Date.parse(times.checkOutAt) > Date.now()
     ? "The check-out can't be in the future."
     : undefined;
-}
-
-function buildTimeSchema(name: TimeFieldName, context: ShiftTimeContext): yup.StringSchema<string> {
-  return yup
-    .string()
-    .required('Enter a date and time.')
-    .test(
-      'exists',
-      "This time doesn't exist in your company's time zone.",
-      text => !text || parseTimeInput(text, name, context) !== undefined,
-    );
-}
-
-export function buildShiftSchema(context: ShiftTimeContext): yup.ObjectSchema<ShiftValues> {
-  return yup.object({
-    userId: yup.string().required('Choose an employee.'),
-    siteId: yup.string().required('Choose a site.'),
-    checkInAt: buildTimeSchema('checkInAt', context),
-    checkOutAt: buildTimeSchema('checkOutAt', context).test(
-      'order',
-      (_, { parent, createError }) => {
-        const times = parseShiftTimes(parent, context);
-        const message = times && getCheckOutError(times, context.maxShiftHours);
-        return message ? createError({ message }) : true;
-      },
-    ),
-    reason: reasonSchema,
-  });
 }

@@ -2,13 +2,13 @@ import type { ImportRow, ImportRowError } from '@beatline/api-client';
 import { CircleCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-import { Person } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { ClientDataTable } from '@/components/ui/client-data-table';
 import type { Column } from '@/components/ui/data-table';
 import { DialogFooter } from '@/components/ui/dialog';
 import { FormError } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
+import { UserLabel } from '@/components/ui/user-label';
 import { formatCount } from '@/lib/format';
 
 import { ROLE_LABELS } from '../employee-options';
@@ -19,7 +19,7 @@ const PAGE_SIZE = 6;
 const ROW_COLUMNS: Column<ImportRow>[] = [
   {
     header: 'Employee',
-    renderCell: row => <Person name={row.name} detail={row.employeeId} />,
+    renderCell: row => <UserLabel name={row.name} detail={row.employeeId} />,
     className: 'max-w-52',
   },
   { header: 'Job title', renderCell: row => row.jobTitle, className: 'max-w-36 truncate' },

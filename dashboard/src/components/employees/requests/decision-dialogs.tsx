@@ -9,7 +9,7 @@ import { toast } from 'sonner';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { useInvalidateResources } from '@/lib/query/invalidation';
 
-import { DeactivationConfirmation } from '../account-dialogs';
+import { DeactivationConfirmation } from '../deactivate-dialog';
 import { DeletionConfirmation } from '../delete-data-dialog';
 
 interface DecisionDialogProps {

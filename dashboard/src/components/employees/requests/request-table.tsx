@@ -3,11 +3,11 @@ import { listAccountRequestsOptions } from '@beatline/api-client/queries';
 import { Inbox, Trash2, UserX } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 
-import { Person } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { type Column, DataTable } from '@/components/ui/data-table';
 import { EmptyState } from '@/components/ui/empty-state';
+import { UserLabel } from '@/components/ui/user-label';
 import { formatDateTime } from '@/lib/format';
 import { usePagedQuery } from '@/lib/query/use-paged-query';
 import { useTimeZone } from '@/lib/session';
@@ -37,7 +37,7 @@ function buildColumns(timeZone: string): Column<AccountRequestResponse>[] {
   return [
     {
       header: 'Employee',
-      renderCell: request => <Person name={request.userName} detail={request.employeeId} />,
+      renderCell: request => <UserLabel name={request.userName} detail={request.employeeId} />,
       className: 'max-xl:max-w-48',
     },
     { header: 'Request', renderCell: request => <RequestTypeBadge request={request} /> },

@@ -3,12 +3,10 @@ import { CalendarX, Footprints, type LucideIcon, MapPinCheck, Timer } from 'luci
 import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/ui/badge';
-import { StatCard } from '@/components/ui/stat-card';
+import { StatCard, StatGrid } from '@/components/ui/stat-card';
 import type { Tone } from '@/components/ui/tones';
 import { formatNumber } from '@/lib/format';
 import { computeChange, formatChange, formatPercent } from '@/lib/reports/figures';
-
-import { StatGrid } from '../report-body';
 
 interface Metric {
   field: keyof EfficiencyFigures;

@@ -3,7 +3,7 @@ import { CircleDot, ClipboardList, Hourglass, Timer } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { Card, CardHeader } from '@/components/ui/card';
-import { StatCard } from '@/components/ui/stat-card';
+import { StatCard, StatGrid } from '@/components/ui/stat-card';
 import { formatNumber } from '@/lib/format';
 import {
   CATEGORIES,
@@ -16,7 +16,6 @@ import {
 import { formatOptionalDuration } from '@/lib/reports/figures';
 
 import { CountList } from '../count-list';
-import { StatGrid } from '../report-body';
 
 export function IncidentStats({ totals }: { totals: IncidentTotals }): ReactNode {
   const resolvedCount = totals.incidentCount - totals.unresolvedCount;

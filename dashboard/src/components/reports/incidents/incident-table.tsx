@@ -3,7 +3,7 @@ import { useRouter } from 'next/navigation';
 import type { ReactNode } from 'react';
 
 import { IssueStatusBadge, SeverityBadge } from '@/components/issues/issue-badges';
-import { ReportCell, TitleCell } from '@/components/issues/issue-table';
+import { IssueReporterCell, IssueTitleCell } from '@/components/issues/issue-cells';
 import { ClientDataTable } from '@/components/ui/client-data-table';
 import type { Column } from '@/components/ui/data-table';
 import { SEVERITIES, STATUSES } from '@/lib/incidents';
@@ -14,7 +14,7 @@ const COLUMNS: Column<IncidentReportRow>[] = [
   {
     header: 'Incident',
     className: 'w-full max-w-0 min-w-44',
-    renderCell: row => <TitleCell issue={row} />,
+    renderCell: row => <IssueTitleCell issue={row} />,
     getSortValue: row => row.title,
   },
   {
@@ -29,7 +29,7 @@ const COLUMNS: Column<IncidentReportRow>[] = [
   },
   {
     header: 'Reported',
-    renderCell: row => <ReportCell issue={row} />,
+    renderCell: row => <IssueReporterCell issue={row} />,
     getSortValue: row => Date.parse(row.createdAt),
   },
   {

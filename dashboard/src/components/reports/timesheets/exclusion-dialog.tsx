@@ -7,7 +7,7 @@ import * as yup from 'yup';
 import { Dialog } from '@/components/ui/dialog';
 import { FormFooter } from '@/components/ui/form-footer';
 import { TextareaField } from '@/components/ui/form-inputs';
-import { reasonSchema } from '@/lib/reports/shift-times';
+import { reasonSchema } from '@/lib/reports/shift-schema';
 
 import { useCorrectionSubmit } from './use-correction-submit';
 

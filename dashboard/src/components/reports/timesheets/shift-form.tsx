@@ -9,13 +9,8 @@ import { SelectField, TextareaField, TextField } from '@/components/ui/form-inpu
 import { formatDuration } from '@/lib/format';
 import { useSites } from '@/lib/query/configuration';
 import { buildRecordOptions, getOnlyRecordId } from '@/lib/record-options';
-import {
-  buildShiftSchema,
-  formatTimeInput,
-  getDurationMinutes,
-  parseShiftTimes,
-  type ShiftValues,
-} from '@/lib/reports/shift-times';
+import { buildShiftSchema, type ShiftValues } from '@/lib/reports/shift-schema';
+import { formatTimeInput, getDurationMinutes, parseShiftTimes } from '@/lib/reports/shift-times';
 import { useCompany } from '@/lib/session';
 
 import { useReportFilters } from '../use-report-params';

@@ -3,12 +3,12 @@ import { Pencil } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { FlagBadges } from '@/components/flags/flag-badges';
-import { Person } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { ClientDataTable } from '@/components/ui/client-data-table';
 import type { Column } from '@/components/ui/data-table';
 import { TwoLineCell } from '@/components/ui/two-line-cell';
+import { UserLabel } from '@/components/ui/user-label';
 import { formatLocalDate, formatShortDateTime, formatTime } from '@/lib/format';
 import { formatOptionalDuration, NO_VALUE } from '@/lib/reports/figures';
 import { useTimeZone } from '@/lib/session';
@@ -67,7 +67,7 @@ const SHIFT_COLUMNS: Column<TimesheetRow>[] = [
   {
     header: 'Employee',
     className: 'max-w-56 max-lg:max-w-48',
-    renderCell: shift => <Person name={shift.name} detail={shift.employeeId} />,
+    renderCell: shift => <UserLabel name={shift.name} detail={shift.employeeId} />,
     getSortValue: shift => `${shift.name} ${shift.employeeId}`,
   },
   {

@@ -2,10 +2,8 @@ import type { TimesheetReport } from '@beatline/api-client';
 import { CalendarCheck, Clock, PencilLine, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-import { StatCard } from '@/components/ui/stat-card';
+import { StatCard, StatGrid } from '@/components/ui/stat-card';
 import { formatCount, formatDuration, formatNumber } from '@/lib/format';
-
-import { StatGrid } from '../report-body';
 
 export function TimesheetStats({ report }: { report: TimesheetReport }): ReactNode {
   const { totals, employeeTotals } = report;

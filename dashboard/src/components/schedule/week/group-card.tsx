@@ -1,4 +1,4 @@
-import type { AssignmentGroup, AssignmentStatus } from '@beatline/api-client';
+import type { AssignmentGroup } from '@beatline/api-client';
 import type { ReactNode } from 'react';
 
 import { TONE_CLASSES } from '@/components/ui/tones';
@@ -7,34 +7,7 @@ import { useTimeZone } from '@/lib/session';
 
 import { formatWindows } from './assignment-groups';
 import { STATUS_APPEARANCES, summarizeStatuses } from './assignment-status';
-
-const MAX_SPACED_SEGMENT_COUNT = 16;
-
-export function StatusSegment({ status }: { status: AssignmentStatus }): ReactNode {
-  return (
-    <span
-      className={mergeClassNames(
-        'h-1.5 flex-1 rounded-xs',
-        STATUS_APPEARANCES[status].segmentClasses,
-      )}
-    />
-  );
-}
-
-function StatusBar({ group }: { group: AssignmentGroup }): ReactNode {
-  return (
-    <span
-      className={mergeClassNames(
-        'flex h-3.5 items-center',
-        group.assignments.length <= MAX_SPACED_SEGMENT_COUNT && 'gap-0.5',
-      )}
-    >
-      {group.assignments.map(assignment => (
-        <StatusSegment key={assignment.id} status={assignment.status} />
-      ))}
-    </span>
-  );
-}
+import { StatusBar } from './status-bar';
 
 export function GroupCard({
   group,

@@ -2,7 +2,7 @@ import type { UserWeek } from '@beatline/api-client';
 import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-import { Person } from '@/components/ui/avatar';
+import { UserLabel } from '@/components/ui/user-label';
 import { mergeClassNames } from '@/lib/class-names';
 import { addLocalDays } from '@/lib/date-range';
 import { formatLocalDate } from '@/lib/format';
@@ -116,7 +116,7 @@ export function WeekGrid({ weekStart, weeks, ...actions }: WeekGridProps): React
                 scope="row"
                 className="sticky left-0 z-10 border-t bg-surface py-3 pr-2 pl-4 align-top font-normal"
               >
-                <Person
+                <UserLabel
                   name={week.name}
                   detail={week.status === 'active' ? week.employeeId : 'Inactive'}
                 />

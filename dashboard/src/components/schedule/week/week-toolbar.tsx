@@ -9,7 +9,7 @@ import { useToday } from '@/lib/hooks/use-today';
 import { setUrlParams } from '@/lib/hooks/use-url-params';
 
 import { STATUS_APPEARANCES } from './assignment-status';
-import { StatusSegment } from './group-card';
+import { StatusSegment } from './status-bar';
 import { DAYS_PER_WEEK, getWeekEnd } from './use-week-start';
 
 const LEGEND_STATUSES: AssignmentStatus[] = [

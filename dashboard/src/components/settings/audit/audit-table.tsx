@@ -3,10 +3,10 @@ import { listAuditEntriesOptions } from '@beatline/api-client/queries';
 import { SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-import { Person } from '@/components/ui/avatar';
 import { type Column, DataTable } from '@/components/ui/data-table';
 import { EmptyState } from '@/components/ui/empty-state';
 import { TwoLineCell } from '@/components/ui/two-line-cell';
+import { UserLabel } from '@/components/ui/user-label';
 import { formatLongDate, formatTime } from '@/lib/format';
 import { useOptionalUrlDateRange, useUrlOption, useUrlParam } from '@/lib/hooks/use-url-params';
 import { usePagedQuery } from '@/lib/query/use-paged-query';
@@ -24,7 +24,7 @@ function buildColumns(timeZone: string): Column<AuditEntryResponse>[] {
     {
       header: 'Changed by',
       renderCell: ({ actorName }) => (
-        <Person name={actorName ?? 'Server operator'} tone={actorName ? 'info' : 'neutral'} />
+        <UserLabel name={actorName ?? 'Server operator'} tone={actorName ? 'info' : 'neutral'} />
       ),
       className: 'max-xl:max-w-48',
     },

@@ -11,32 +11,7 @@ import {
 } from '@/components/ui/dropdown-menu';
 import { useCurrentUser } from '@/lib/session';
 
-import {
-  DeactivateDialog,
-  type EmployeeDialogProps,
-  ReactivateDialog,
-  ResetPasswordDialog,
-} from './account-dialogs';
-import { DeleteDataDialog } from './delete-data-dialog';
-import { EditEmployeeDialog } from './edit-employee-dialog';
-
-const DIALOGS_BY_ACTION = {
-  edit: EditEmployeeDialog,
-  resetPassword: ResetPasswordDialog,
-  deactivate: DeactivateDialog,
-  reactivate: ReactivateDialog,
-  deleteData: DeleteDataDialog,
-};
-
-export type EmployeeAction = keyof typeof DIALOGS_BY_ACTION;
-
-export function EmployeeActionDialog({
-  action,
-  ...props
-}: EmployeeDialogProps & { action: EmployeeAction }): ReactNode {
-  const ActionDialog = DIALOGS_BY_ACTION[action];
-  return <ActionDialog {...props} />;
-}
+import type { EmployeeAction } from './employee-action-dialog';
 
 interface EmployeeMenuProps {
   user: UserResponse;
