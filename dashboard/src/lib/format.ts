@@ -6,6 +6,9 @@ export type Instant = string | number;
 
 const LOCALE = 'en-GB';
 
+/** Shown in place of a missing value. */
+export const NO_VALUE = '–';
+
 export function formatInstant(instant: Instant, timeZone: string, pattern: string): string {
   return format(new Date(instant), pattern, { in: tz(timeZone) });
 }
@@ -86,6 +89,14 @@ export function formatDistance(distanceM: number): string {
     : `${formatNumber(distanceM / 1000, 1)} km`;
 }
 
+export function formatAccuracy(accuracyM: number): string {
+  return `±${Math.round(accuracyM)} m`;
+}
+
+export function formatTimeZoneId(timeZone: string): string {
+  return timeZone.replaceAll('_', ' ');
+}
+
 export function formatCoordinates({ lat, lng }: { lat: number; lng: number }): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
@@ -96,4 +107,8 @@ export function getInitials(name: string): string {
     .split(/\s+/)
     .map(word => Array.from(word).at(0));
   return (firstLetter + (otherLetters.at(-1) ?? '')).toUpperCase();
+}
+
+export function formatOptionalDuration(durationMinutes: number | null): string {
+  return durationMinutes === null ? NO_VALUE : formatDuration(durationMinutes);
 }

@@ -3,9 +3,8 @@ import { BellOff, Check } from 'lucide-react';
 import { memo, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
-import { ErrorState } from '@/components/ui/error-state';
 import { IconButton } from '@/components/ui/icon-button';
-import { ListSkeleton } from '@/components/ui/skeleton';
+import { ListPlaceholder } from '@/components/ui/list-placeholder';
 import { useAcknowledgeAlerts } from '@/lib/alerts/queries';
 
 import { AlertSummary } from './alert-summary';
@@ -47,11 +46,7 @@ const AlertRow = memo(function AlertRow({
 
 export function AlertList({ alerts, error, onRetry, onNavigate }: AlertListProps): ReactNode {
   if (!alerts) {
-    return error ? (
-      <ErrorState error={error} onRetry={onRetry} className="py-5" />
-    ) : (
-      <ListSkeleton rowCount={3} />
-    );
+    return <ListPlaceholder error={error} onRetry={onRetry} isCompact />;
   }
   if (alerts.length === 0) {
     return (

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import type { Column } from '@/components/ui/data-table';
 import { TwoLineCell } from '@/components/ui/two-line-cell';
 import { UserLabel } from '@/components/ui/user-label';
-import { formatElapsed, formatShortDateTime } from '@/lib/format';
+import { formatElapsed, formatShortDateTime, NO_VALUE } from '@/lib/format';
 import { useTimeZone } from '@/lib/session';
 
 import { AttendanceSelfie } from './attendance-selfie';
@@ -37,7 +37,7 @@ function renderCheckOut({ checkOut, checkInAt, status }: ShiftResponse): ReactNo
   if (checkOut) {
     return <AttendanceCell record={checkOut} checkInAt={checkInAt} />;
   }
-  return status === 'open' ? <Badge tone="success">On duty</Badge> : '–';
+  return status === 'open' ? <Badge tone="success">On duty</Badge> : NO_VALUE;
 }
 
 export function buildShiftColumns(onOpen: (shift: ShiftResponse) => void): Column<ShiftResponse>[] {
@@ -56,7 +56,7 @@ export function buildShiftColumns(onOpen: (shift: ShiftResponse) => void): Colum
       header: 'Duration',
       className: 'whitespace-nowrap max-lg:hidden',
       renderCell: shift =>
-        shift.checkOutAt ? formatElapsed(shift.checkInAt, shift.checkOutAt) : '–',
+        shift.checkOutAt ? formatElapsed(shift.checkInAt, shift.checkOutAt) : NO_VALUE,
     },
     { header: 'Flags', renderCell: shift => <FlagBadges flags={shift.flags} /> },
     {

@@ -10,6 +10,7 @@ import { Dialog } from '@/components/ui/dialog';
 import { ErrorState } from '@/components/ui/error-state';
 import { Skeleton } from '@/components/ui/skeleton';
 import {
+  formatAccuracy,
   formatCoordinates,
   formatDateTime,
   formatElapsed,
@@ -42,7 +43,7 @@ function AttendanceDetails({ record }: { record: AttendanceResponse }): ReactNod
           </p>
           <p className="text-xs text-muted">
             {position
-              ? `${formatCoordinates(position)} · ±${Math.round(record.accuracyM)} m`
+              ? `${formatCoordinates(position)} · ${formatAccuracy(record.accuracyM)}`
               : 'Position deleted'}
           </p>
           {isDelayedUpload(record.at, record.syncedAt) && (

@@ -8,6 +8,7 @@ import { type Column, DataTable } from '@/components/ui/data-table';
 import { EmptyState } from '@/components/ui/empty-state';
 import { TwoLineCell } from '@/components/ui/two-line-cell';
 import { UserLabel } from '@/components/ui/user-label';
+import { NO_VALUE } from '@/lib/format';
 import { useUrlOption, useUrlParam } from '@/lib/hooks/use-url-params';
 import { usePagedQuery } from '@/lib/query/use-paged-query';
 
@@ -40,7 +41,7 @@ const COLUMNS: Column<UserResponse>[] = [
   },
   {
     header: 'Job',
-    renderCell: user => <TwoLineCell text={user.jobTitle || '–'} detail={user.department} />,
+    renderCell: user => <TwoLineCell text={user.jobTitle || NO_VALUE} detail={user.department} />,
     className: 'max-xl:max-w-36',
   },
   { header: 'Role', renderCell: user => ROLE_LABELS[user.role] },
@@ -48,7 +49,7 @@ const COLUMNS: Column<UserResponse>[] = [
     header: 'Contact',
     renderCell: user => (
       <TwoLineCell
-        text={user.phoneWork ?? user.email ?? '–'}
+        text={user.phoneWork ?? user.email ?? NO_VALUE}
         detail={user.phoneWork && user.email}
       />
     ),

@@ -30,7 +30,7 @@ function PositionInput({ onChange }: { onChange: (position: Position) => void })
   return null;
 }
 
-export default function IssueMap({ position, onChange }: IssueMapProps): ReactNode {
+export function IssueMap({ position, onChange }: IssueMapProps): ReactNode {
   const zones = useZones().data;
   const extent = onChange
     ? []

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, NO_VALUE } from '@/lib/format';
 import type { StaffMember } from '@/lib/live/staff';
 import { useLiveSummary } from '@/lib/live/use-live-summary';
 
@@ -38,7 +38,7 @@ export function LiveCounts({ siteId, staff }: LiveCountsProps): ReactNode {
           <IconTile icon={icon} tone={tone} className="@max-3xl:hidden" />
           <div className="min-w-0">
             <p className="text-lg leading-7 font-semibold">
-              {value === undefined ? '–' : formatNumber(value)}
+              {value === undefined ? NO_VALUE : formatNumber(value)}
             </p>
             <p className="truncate text-[11px] text-muted @md:text-xs">{label}</p>
           </div>

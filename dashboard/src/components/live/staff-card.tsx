@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import type { Tone } from '@/components/ui/tones';
-import { formatAge, formatShortDateTime } from '@/lib/format';
+import { formatAccuracy, formatAge, formatShortDateTime } from '@/lib/format';
 import type { StaffMember } from '@/lib/live/staff';
 import { useServerNow } from '@/lib/live/use-server-now';
 import { getPatrolPath } from '@/lib/paths';
@@ -72,10 +72,7 @@ export function StaffCard({
   onClose: () => void;
 }): ReactNode {
   const nowMs = useServerNow(5000);
-  const details = [
-    ...describeDuty(member, useTimeZone(), nowMs),
-    `±${Math.round(member.accuracyM)} m`,
-  ];
+  const details = [...describeDuty(member, useTimeZone(), nowMs), formatAccuracy(member.accuracyM)];
   if (member.battery !== null) {
     details.push(`battery\u00a0${Math.round(member.battery)}%`);
   }

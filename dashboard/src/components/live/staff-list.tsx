@@ -4,8 +4,7 @@ import { type ReactNode, useRef } from 'react';
 
 import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ErrorState } from '@/components/ui/error-state';
-import { ListSkeleton } from '@/components/ui/skeleton';
+import { ListPlaceholder } from '@/components/ui/list-placeholder';
 import { UserLabel } from '@/components/ui/user-label';
 import { formatAge } from '@/lib/format';
 import { describeActivity, STAFF_STATUSES, type StaffMember } from '@/lib/live/staff';
@@ -95,11 +94,7 @@ export function StaffList({
 }: LiveStaff & SelectionProps & { isSearching: boolean }): ReactNode {
   function renderContent(): ReactNode {
     if (!staff) {
-      return error ? (
-        <ErrorState error={error} onRetry={onRetry} className="py-5" />
-      ) : (
-        <ListSkeleton rowCount={3} />
-      );
+      return <ListPlaceholder error={error} onRetry={onRetry} isCompact />;
     }
     if (staff.length > 0) {
       return <StaffRows staff={staff} {...selectionProps} />;

@@ -4,9 +4,8 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ErrorState } from '@/components/ui/error-state';
 import { IconTile } from '@/components/ui/icon-tile';
-import { ListSkeleton } from '@/components/ui/skeleton';
+import { ListPlaceholder } from '@/components/ui/list-placeholder';
 import type { Tone } from '@/components/ui/tones';
 import { mergeClassNames } from '@/lib/class-names';
 import { useUrlParam } from '@/lib/hooks/use-url-params';
@@ -84,11 +83,7 @@ export function RecordList<Item extends { id: string; name: string }>({
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
 
   if (!query.data) {
-    return query.error ? (
-      <ErrorState error={query.error} onRetry={query.refetch} />
-    ) : (
-      <ListSkeleton />
-    );
+    return <ListPlaceholder error={query.error} onRetry={query.refetch} />;
   }
   if (query.data.length === 0) {
     return emptyState;

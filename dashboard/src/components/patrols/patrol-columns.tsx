@@ -7,7 +7,7 @@ import type { Column } from '@/components/ui/data-table';
 import { MeterBar } from '@/components/ui/meter-bar';
 import { TwoLineCell } from '@/components/ui/two-line-cell';
 import { UserLabel } from '@/components/ui/user-label';
-import { formatDistance, formatElapsed, formatTime } from '@/lib/format';
+import { formatDistance, formatElapsed, formatTime, NO_VALUE } from '@/lib/format';
 import { getPatrolPath } from '@/lib/paths';
 
 import { PatrolStatusBadge } from './patrol-status-badge';
@@ -15,7 +15,7 @@ import { PatrolStatusBadge } from './patrol-status-badge';
 function CheckpointProgress({ patrol }: { patrol: PatrolResponse }): ReactNode {
   const { visitedCount, checkpointCount, status } = patrol;
   if (checkpointCount === 0) {
-    return <span className="text-muted">–</span>;
+    return NO_VALUE;
   }
   const hasMissed = status !== 'active' && visitedCount < checkpointCount;
   return (
@@ -61,7 +61,7 @@ export function buildPatrolColumns(timeZone: string): Column<PatrolResponse>[] {
       className: 'max-lg:hidden',
       renderCell: ({ startedAt, endedAt, expectedMinutes }) => (
         <TwoLineCell
-          text={endedAt ? formatElapsed(startedAt, endedAt) : '–'}
+          text={endedAt ? formatElapsed(startedAt, endedAt) : NO_VALUE}
           detail={expectedMinutes && `${expectedMinutes} min expected`}
         />
       ),

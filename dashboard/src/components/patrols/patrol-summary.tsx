@@ -5,7 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { FlagNotices } from '@/components/flags/flag-notices';
 import { Notice } from '@/components/ui/notice';
 import { UserLabel } from '@/components/ui/user-label';
-import { formatCount, formatDate, formatDistance, formatElapsed } from '@/lib/format';
+import { formatCount, formatDate, formatDistance, formatElapsed, NO_VALUE } from '@/lib/format';
 import { useServerNow } from '@/lib/live/use-server-now';
 import { isAccurateFix, MAX_ACCURACY_M } from '@/lib/patrols/replay';
 import { useTimeZone } from '@/lib/session';
@@ -30,11 +30,13 @@ export const PatrolSummary = memo(function PatrolSummary({
     {
       label: 'Checkpoints',
       value:
-        patrol.checkpointCount > 0 ? `${patrol.visitedCount} of ${patrol.checkpointCount}` : '–',
+        patrol.checkpointCount > 0
+          ? `${patrol.visitedCount} of ${patrol.checkpointCount}`
+          : NO_VALUE,
     },
     {
       label: patrol.expectedMinutes ? `${patrol.expectedMinutes} min expected` : 'Duration',
-      value: endedAt ? formatElapsed(patrol.startedAt, endedAt) : '–',
+      value: endedAt ? formatElapsed(patrol.startedAt, endedAt) : NO_VALUE,
     },
     { label: 'Distance', value: formatDistance(patrol.distanceM) },
   ];

@@ -3,7 +3,13 @@ import { memo, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Select } from '@/components/ui/select';
-import { formatAge, formatNumber, formatTime, formatTimeWithSeconds } from '@/lib/format';
+import {
+  formatAccuracy,
+  formatAge,
+  formatNumber,
+  formatTime,
+  formatTimeWithSeconds,
+} from '@/lib/format';
 import type { ReplayFrame, ReplayPoint } from '@/lib/patrols/replay';
 import type { Playback } from '@/lib/patrols/use-playback';
 import { useTimeZone } from '@/lib/session';
@@ -84,7 +90,7 @@ export function ReplayControls({ playback, points, frame }: ReplayControlsProps)
           </p>
           <p className="truncate text-xs text-muted">
             Fix {formatNumber(frame.pointIndex + 1)} of {formatNumber(points.length)} at{' '}
-            {formatTimeWithSeconds(point.at, timeZone)} · ±{Math.round(point.accuracyM)} m
+            {formatTimeWithSeconds(point.at, timeZone)} · {formatAccuracy(point.accuracyM)}
             {frame.gapMs && (
               <span className="font-medium text-warning-text">
                 {' '}

@@ -5,10 +5,10 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { DOWNLOAD_OPTIONS } from '@/lib/download';
+import { useDownload } from '@/lib/hooks/use-download';
 import { useInvalidateResources } from '@/lib/query/invalidation';
 
 import { SiteActivityDialog } from './site-activity-dialog';
-import { useExport } from './use-export';
 import { useReportFilters, useReportName, useTimesheetFilters } from './use-report-params';
 
 export function ExportButtons(): ReactNode {
@@ -31,8 +31,8 @@ export function ExportButtons(): ReactNode {
     }
   }
 
-  const csvExport = useExport('CSV', () => requestFile('csv'));
-  const pdfExport = useExport('PDF', () => requestFile('pdf'));
+  const csvDownload = useDownload('CSV', () => requestFile('csv'));
+  const pdfDownload = useDownload('PDF', () => requestFile('pdf'));
   return (
     <>
       <Button variant="secondary" onClick={() => setIsDialogOpen(true)}>
@@ -41,16 +41,16 @@ export function ExportButtons(): ReactNode {
       </Button>
       <Button
         variant="secondary"
-        isLoading={csvExport.isPending}
-        onClick={() => csvExport.mutate()}
+        isLoading={csvDownload.isPending}
+        onClick={() => csvDownload.mutate()}
       >
         <Download />
         CSV
       </Button>
       <Button
         variant="secondary"
-        isLoading={pdfExport.isPending}
-        onClick={() => pdfExport.mutate()}
+        isLoading={pdfDownload.isPending}
+        onClick={() => pdfDownload.mutate()}
       >
         <FileText />
         PDF

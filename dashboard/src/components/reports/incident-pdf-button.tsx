@@ -4,15 +4,18 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { DOWNLOAD_OPTIONS } from '@/lib/download';
-
-import { useExport } from './use-export';
+import { useDownload } from '@/lib/hooks/use-download';
 
 export function IncidentPdfButton({ incidentId }: { incidentId: string }): ReactNode {
-  const pdfExport = useExport('PDF', () =>
+  const pdfDownload = useDownload('PDF', () =>
     downloadIncidentPdf({ path: { id: incidentId }, ...DOWNLOAD_OPTIONS }),
   );
   return (
-    <Button variant="secondary" isLoading={pdfExport.isPending} onClick={() => pdfExport.mutate()}>
+    <Button
+      variant="secondary"
+      isLoading={pdfDownload.isPending}
+      onClick={() => pdfDownload.mutate()}
+    >
       <FileText className="max-lg:hidden" />
       PDF
     </Button>

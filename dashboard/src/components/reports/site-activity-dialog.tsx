@@ -7,15 +7,14 @@ import { DateRangeFilter } from '@/components/filters/date-range-filter';
 import { Button } from '@/components/ui/button';
 import { Dialog, DialogFooter } from '@/components/ui/dialog';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ErrorState } from '@/components/ui/error-state';
 import { FormField } from '@/components/ui/form-field';
+import { ListPlaceholder } from '@/components/ui/list-placeholder';
 import { Select } from '@/components/ui/select';
-import { ListSkeleton } from '@/components/ui/skeleton';
 import { DOWNLOAD_OPTIONS } from '@/lib/download';
+import { useDownload } from '@/lib/hooks/use-download';
 import { useSites, useZones } from '@/lib/query/configuration';
 import { buildRecordOptions } from '@/lib/record-options';
 
-import { useExport } from './use-export';
 import { useReportFilters } from './use-report-params';
 
 function SiteActivityForm({ onClose }: { onClose: () => void }): ReactNode {
@@ -24,7 +23,7 @@ function SiteActivityForm({ onClose }: { onClose: () => void }): ReactNode {
   const [siteId, setSiteId] = useState(
     (sites.find(site => site.id === filteredSiteId) ?? sites[0]).id,
   );
-  const pdfExport = useExport('PDF', () =>
+  const pdfDownload = useDownload('PDF', () =>
     getSiteActivityReport({ query: { from, to, siteId, format: 'pdf' }, ...DOWNLOAD_OPTIONS }),
   );
   const options = buildRecordOptions(sites);
@@ -43,8 +42,8 @@ function SiteActivityForm({ onClose }: { onClose: () => void }): ReactNode {
           Cancel
         </Button>
         <Button
-          isLoading={pdfExport.isPending}
-          onClick={() => pdfExport.mutate(undefined, { onSuccess: onClose })}
+          isLoading={pdfDownload.isPending}
+          onClick={() => pdfDownload.mutate(undefined, { onSuccess: onClose })}
         >
           <FileText />
           Download PDF
@@ -57,7 +56,7 @@ function SiteActivityForm({ onClose }: { onClose: () => void }): ReactNode {
 function SitePlaceholder(): ReactNode {
   const { data, error, refetch } = useZones();
   if (!data) {
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={3} />;
+    return <ListPlaceholder error={error} onRetry={refetch} isCompact />;
   }
   return (
     <EmptyState

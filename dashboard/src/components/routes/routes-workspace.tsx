@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 
 import { MapWorkspace, SidePanel } from '@/components/map-editor/map-workspace';
 import { ZoneLayer } from '@/components/map/zone-layer';
-import { ErrorState } from '@/components/ui/error-state';
-import { ListSkeleton } from '@/components/ui/skeleton';
+import { ListPlaceholder } from '@/components/ui/list-placeholder';
 import { useCheckpoints, useZones } from '@/lib/query/configuration';
 
 import { RouteEditor } from './route-editor';
@@ -25,7 +24,7 @@ function PanelContent({ selection, onSelect }: RoutesWorkspaceProps): ReactNode 
   if (!checkpoints) {
     return (
       <SidePanel>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />}
+        <ListPlaceholder error={error} onRetry={refetch} />
       </SidePanel>
     );
   }

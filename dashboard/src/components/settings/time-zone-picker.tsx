@@ -4,14 +4,11 @@ import { type ComponentProps, type ReactNode, useMemo, useState } from 'react';
 
 import { ComboboxInput, ComboboxTrigger } from '@/components/ui/combobox';
 import { Popover } from '@/components/ui/popover';
+import { formatTimeZoneId } from '@/lib/format';
 
 interface TimeZoneListProps {
   value: string;
   onChange: (timeZone: string) => void;
-}
-
-function formatTimeZoneId(timeZone: string): string {
-  return timeZone.replaceAll('_', ' ');
 }
 
 /** Return a name such as "India Standard Time". */

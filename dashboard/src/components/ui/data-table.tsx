@@ -4,10 +4,9 @@ import { getErrorMessage } from '@/lib/errors';
 import type { PagedRows } from '@/lib/query/use-paged-query';
 
 import { Card } from './card';
-import { ErrorState } from './error-state';
+import { ListPlaceholder } from './list-placeholder';
 import { Notice } from './notice';
 import { Pagination } from './pagination';
-import { ListSkeleton } from './skeleton';
 import { Table, type TableProps } from './table';
 
 export type { Column } from './table';
@@ -39,7 +38,7 @@ export function DataTable<Row>({
   if (!rows) {
     return (
       <Card className="p-0">
-        {error ? <ErrorState error={error} onRetry={onRetry} /> : <ListSkeleton />}
+        <ListPlaceholder error={error} onRetry={onRetry} />
       </Card>
     );
   }

@@ -1,9 +1,15 @@
 // Labelled controls bound to a react-hook-form field by `control` and `name`.
 
 import type { ComponentProps, ReactNode } from 'react';
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import {
+  type Control,
+  type ControllerRenderProps,
+  type FieldValues,
+  type Path,
+  useController,
+} from 'react-hook-form';
 
-import { type FieldLabelProps, FormField } from './form-field';
+import { type FieldControlProps, type FieldLabelProps, FormField } from './form-field';
 import { Input, Textarea } from './input';
 import { Select, type SelectProps } from './select';
 import { Switch } from './switch';
@@ -11,6 +17,23 @@ import { Switch } from './switch';
 export interface BoundFieldProps<Values extends FieldValues, Output> extends FieldLabelProps {
   control: Control<Values, unknown, Output>;
   name: Path<Values>;
+}
+
+/** A FormField that shows the field's error and gives its value and handlers to `children`. */
+export function BoundField<Values extends FieldValues, Output>({
+  control,
+  name,
+  children,
+  ...labelProps
+}: BoundFieldProps<Values, Output> & {
+  children: (field: FieldControlProps & ControllerRenderProps<Values>) => ReactNode;
+}): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FormField {...labelProps} error={fieldState.error?.message}>
+      {controlProps => children({ ...controlProps, ...field })}
+    </FormField>
+  );
 }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -21,11 +44,10 @@ export function TextField<Values extends FieldValues, Output>({
   className,
   ...props
 }: BoundFieldProps<Values, Output> & Omit<ComponentProps<'input'>, 'name'>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
   return (
-    <FormField label={label} hint={hint} error={fieldState.error?.message} className={className}>
-      {controlProps => <Input {...controlProps} {...field} value={field.value ?? ''} {...props} />}
-    </FormField>
+    <BoundField control={control} name={name} label={label} hint={hint} className={className}>
+      {field => <Input {...field} value={field.value ?? ''} {...props} />}
+    </BoundField>
   );
 }
 
@@ -37,13 +59,10 @@ export function TextareaField<Values extends FieldValues, Output>({
   className,
   ...props
 }: BoundFieldProps<Values, Output> & Omit<ComponentProps<'textarea'>, 'name'>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
   return (
-    <FormField label={label} hint={hint} error={fieldState.error?.message} className={className}>
-      {controlProps => (
-        <Textarea {...controlProps} {...field} value={field.value ?? ''} {...props} />
-      )}
-    </FormField>
+    <BoundField control={control} name={name} label={label} hint={hint} className={className}>
+      {field => <Textarea {...field} value={field.value ?? ''} {...props} />}
+    </BoundField>
   );
 }
 
@@ -57,13 +76,10 @@ export function SelectField<Values extends FieldValues, Output>({
   ...props
 }: BoundFieldProps<Values, Output> &
   Pick<SelectProps<string>, 'options' | 'emptyLabel' | 'placeholder' | 'disabled'>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
   return (
-    <FormField label={label} hint={hint} error={fieldState.error?.message} className={className}>
-      {controlProps => (
-        <Select {...controlProps} {...field} onClear={() => field.onChange('')} {...props} />
-      )}
-    </FormField>
+    <BoundField control={control} name={name} label={label} hint={hint} className={className}>
+      {field => <Select {...field} onClear={() => field.onChange('')} {...props} />}
+    </BoundField>
   );
 }
 

@@ -1,23 +1,19 @@
 import { downloadQrCodes } from '@beatline/api-client';
-import { useMutation } from '@tanstack/react-query';
 import { Printer } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { toast } from 'sonner';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { DOWNLOAD_OPTIONS, downloadFile } from '@/lib/download';
-import { getErrorMessage } from '@/lib/errors';
+import { DOWNLOAD_OPTIONS } from '@/lib/download';
+import { useDownload } from '@/lib/hooks/use-download';
 import { useCheckpoints } from '@/lib/query/configuration';
 
 /** Downloads the QR code of `checkpointId`, or without it those of all checkpoints. */
 export function PrintCodesButton({ checkpointId }: { checkpointId?: string }): ReactNode {
   const checkpoints = useCheckpoints().data;
-  const { mutate, isPending } = useMutation({
-    mutationFn: () =>
-      downloadFile(downloadQrCodes({ query: { checkpointId }, ...DOWNLOAD_OPTIONS })),
-    onError: error => toast.error(getErrorMessage(error)),
-  });
+  const { mutate, isPending } = useDownload('PDF', () =>
+    downloadQrCodes({ query: { checkpointId }, ...DOWNLOAD_OPTIONS }),
+  );
   const buttonProps = { isLoading: isPending, onClick: () => mutate() };
 
   if (checkpointId) {

@@ -1,6 +1,4 @@
-import { formatDuration } from '../format';
-
-export const NO_VALUE = '–';
+import { NO_VALUE } from '@/lib/format';
 
 function formatDecimal(value: number): string {
   return value.toLocaleString('en-GB', { maximumFractionDigits: 1 });
@@ -8,10 +6,6 @@ function formatDecimal(value: number): string {
 
 export function formatPercent(percent: number | null): string {
   return percent === null ? NO_VALUE : `${formatDecimal(percent)}%`;
-}
-
-export function formatOptionalDuration(durationMinutes: number | null): string {
-  return durationMinutes === null ? NO_VALUE : formatDuration(durationMinutes);
 }
 
 /** The difference to one decimal, or null if either period has no figure. */

@@ -1,14 +1,12 @@
 import { downloadImportTemplate } from '@beatline/api-client';
-import { useMutation } from '@tanstack/react-query';
 import { Download } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { toast } from 'sonner';
 
 import { Button } from '@/components/ui/button';
 import { FileDropzone } from '@/components/ui/file-dropzone';
 import { FormError } from '@/components/ui/form-field';
-import { DOWNLOAD_OPTIONS, downloadFile } from '@/lib/download';
-import { getErrorMessage } from '@/lib/errors';
+import { DOWNLOAD_OPTIONS } from '@/lib/download';
+import { useDownload } from '@/lib/hooks/use-download';
 
 import { getImportErrorMessage } from './use-import-request';
 
@@ -18,10 +16,9 @@ interface FileStepProps {
 }
 
 export function FileStep({ error, onSelect }: FileStepProps): ReactNode {
-  const templateDownload = useMutation({
-    mutationFn: () => downloadFile(downloadImportTemplate(DOWNLOAD_OPTIONS)),
-    onError: downloadError => toast.error(getErrorMessage(downloadError)),
-  });
+  const templateDownload = useDownload('Excel file', () =>
+    downloadImportTemplate(DOWNLOAD_OPTIONS),
+  );
   return (
     <div className="grid gap-4">
       {error && <FormError message={getImportErrorMessage(error)} />}

@@ -9,7 +9,7 @@ import { DialogFooter } from '@/components/ui/dialog';
 import { FormError } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { UserLabel } from '@/components/ui/user-label';
-import { formatCount } from '@/lib/format';
+import { formatCount, NO_VALUE } from '@/lib/format';
 
 import { ROLE_LABELS } from '../employee-options';
 import { getImportErrorMessage, type ImportOutcome } from './use-import-request';
@@ -25,7 +25,11 @@ const ROW_COLUMNS: Column<ImportRow>[] = [
   { header: 'Job title', renderCell: row => row.jobTitle, className: 'max-w-36 truncate' },
   { header: 'Department', renderCell: row => row.department, className: 'max-w-32 truncate' },
   { header: 'Role', renderCell: row => ROLE_LABELS[row.role] },
-  { header: 'Work phone', renderCell: row => row.phoneWork ?? '–', className: 'max-w-40 truncate' },
+  {
+    header: 'Work phone',
+    renderCell: row => row.phoneWork ?? NO_VALUE,
+    className: 'max-w-40 truncate',
+  },
 ];
 
 const ERROR_COLUMNS: Column<ImportRowError>[] = [

@@ -7,9 +7,9 @@ import { Badge } from '@/components/ui/badge';
 import { ClientDataTable } from '@/components/ui/client-data-table';
 import type { Column } from '@/components/ui/data-table';
 import { MeterBar } from '@/components/ui/meter-bar';
-import { formatDistance, formatNumber } from '@/lib/format';
+import { formatDistance, formatNumber, NO_VALUE } from '@/lib/format';
 import { SEVERITIES, SEVERITY_LABELS } from '@/lib/incidents';
-import { formatPercent, NO_VALUE } from '@/lib/reports/figures';
+import { formatPercent } from '@/lib/reports/figures';
 
 import { buildEmployeeColumn } from '../employee-column';
 import { useEmployeePath } from '../use-report-params';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Card, CardHeader } from '@/components/ui/card';
 import { StatCard, StatGrid } from '@/components/ui/stat-card';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, formatOptionalDuration } from '@/lib/format';
 import {
   CATEGORIES,
   CATEGORY_LABELS,
@@ -13,7 +13,6 @@ import {
   STATUS_LABELS,
   STATUSES,
 } from '@/lib/incidents';
-import { formatOptionalDuration } from '@/lib/reports/figures';
 
 import { CountList } from '../count-list';
 

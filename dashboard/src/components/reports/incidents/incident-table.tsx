@@ -6,9 +6,9 @@ import { IssueStatusBadge, SeverityBadge } from '@/components/issues/issue-badge
 import { IssueReporterCell, IssueTitleCell } from '@/components/issues/issue-cells';
 import { ClientDataTable } from '@/components/ui/client-data-table';
 import type { Column } from '@/components/ui/data-table';
+import { formatOptionalDuration } from '@/lib/format';
 import { SEVERITIES, STATUSES } from '@/lib/incidents';
 import { getIssuePath } from '@/lib/paths';
-import { formatOptionalDuration } from '@/lib/reports/figures';
 
 const COLUMNS: Column<IncidentReportRow>[] = [
   {

@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { ClientDataTable } from '@/components/ui/client-data-table';
 import type { Column } from '@/components/ui/data-table';
-import { formatCount, formatDuration, formatNumber } from '@/lib/format';
-import { NO_VALUE } from '@/lib/reports/figures';
+import { formatCount, formatDuration, formatNumber, NO_VALUE } from '@/lib/format';
 
 import { buildEmployeeColumn } from '../employee-column';
 import { useEmployeePath, useTimesheetFilters } from '../use-report-params';

@@ -6,7 +6,7 @@ import { type Control, useForm, useWatch } from 'react-hook-form';
 import { EmployeeField } from '@/components/filters/employee-field';
 import { FormFooter } from '@/components/ui/form-footer';
 import { SelectField, TextareaField, TextField } from '@/components/ui/form-inputs';
-import { formatDuration } from '@/lib/format';
+import { formatDuration, formatTimeZoneId } from '@/lib/format';
 import { useSites } from '@/lib/query/configuration';
 import { buildRecordOptions, getOnlyRecordId } from '@/lib/record-options';
 import { buildShiftSchema, type ShiftValues } from '@/lib/reports/shift-schema';
@@ -77,7 +77,7 @@ export function ShiftForm({ shift, secondaryAction, onClose }: ShiftFormProps): 
           name="checkInAt"
           type="datetime-local"
           label="Check-in"
-          hint={`Time zone: ${timeZone.replaceAll('_', ' ')}`}
+          hint={`Time zone: ${formatTimeZoneId(timeZone)}`}
         />
         <TextField
           control={control}

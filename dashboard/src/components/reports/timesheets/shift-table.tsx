@@ -9,8 +9,13 @@ import { ClientDataTable } from '@/components/ui/client-data-table';
 import type { Column } from '@/components/ui/data-table';
 import { TwoLineCell } from '@/components/ui/two-line-cell';
 import { UserLabel } from '@/components/ui/user-label';
-import { formatLocalDate, formatShortDateTime, formatTime } from '@/lib/format';
-import { formatOptionalDuration, NO_VALUE } from '@/lib/reports/figures';
+import {
+  formatLocalDate,
+  formatOptionalDuration,
+  formatShortDateTime,
+  formatTime,
+  NO_VALUE,
+} from '@/lib/format';
 import { useTimeZone } from '@/lib/session';
 
 import { getAdditionalFlags, SHIFT_STATUS_TEXTS } from './shift-statuses';

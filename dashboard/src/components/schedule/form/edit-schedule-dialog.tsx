@@ -5,9 +5,8 @@ import type { ReactNode } from 'react';
 import { toast } from 'sonner';
 
 import { Dialog } from '@/components/ui/dialog';
-import { ErrorState } from '@/components/ui/error-state';
+import { ListPlaceholder } from '@/components/ui/list-placeholder';
 import { Notice } from '@/components/ui/notice';
-import { ListSkeleton } from '@/components/ui/skeleton';
 import { useInvalidateResources } from '@/lib/query/invalidation';
 
 import { ScheduleForm } from './schedule-form';
@@ -37,7 +36,7 @@ export function EditScheduleDialog({ scheduleId, onClose }: EditScheduleDialogPr
 
   function renderContent(): ReactNode {
     if (!schedule) {
-      return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
+      return <ListPlaceholder error={error} onRetry={refetch} />;
     }
     if (schedule.archivedAt) {
       return <Notice>This schedule has been ended, so it can&apos;t be changed.</Notice>;

@@ -6,10 +6,9 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ErrorState } from '@/components/ui/error-state';
+import { ListPlaceholder } from '@/components/ui/list-placeholder';
 import { Notice } from '@/components/ui/notice';
 import { Pagination } from '@/components/ui/pagination';
-import { ListSkeleton } from '@/components/ui/skeleton';
 import { addLocalDays } from '@/lib/date-range';
 import { getErrorMessage } from '@/lib/errors';
 import { formatLocalDate } from '@/lib/format';
@@ -73,7 +72,7 @@ export function WeekView({ onAdd }: { onAdd: (preset: SchedulePreset) => void })
 
   function renderContent(): ReactNode {
     if (!weeks) {
-      return error ? <ErrorState error={error} onRetry={onRetry} /> : <ListSkeleton />;
+      return <ListPlaceholder error={error} onRetry={onRetry} />;
     }
     if (weeks.length === 0) {
       return <EmptyWeek isFiltered={Object.values(filters).some(Boolean)} />;

@@ -6,8 +6,8 @@ import { downloadFile } from '@/lib/download';
 import { getErrorMessage } from '@/lib/errors';
 
 /** Download a file. A toast shows the progress, also after the admin has left the page. */
-export function useExport(
-  fileType: 'CSV' | 'PDF',
+export function useDownload(
+  fileType: 'CSV' | 'Excel file' | 'PDF',
   requestFile: () => Promise<AxiosResponse<unknown>>,
 ): UseMutationResult<void, Error, void> {
   return useMutation({
