@@ -66,13 +66,13 @@ export function getRangeError(range: DateRange): string | undefined {
 
 /** Format a range without repeating a shared month or year: "1 – 14 Jan 2027". */
 export function formatDateRange({ from, to }: DateRange): string {
-  const isShared = (pattern: string): boolean =>
+  const isPartEqual = (pattern: string): boolean =>
     formatLocalDate(from, pattern) === formatLocalDate(to, pattern);
   if (from === to) {
     return formatLocalDate(to);
   }
-  if (!isShared('yyyy')) {
+  if (!isPartEqual('yyyy')) {
     return `${formatLocalDate(from)} – ${formatLocalDate(to)}`;
   }
-  return `${formatLocalDate(from, isShared('MM') ? 'd' : 'd MMM')} – ${formatLocalDate(to)}`;
+  return `${formatLocalDate(from, isPartEqual('MM') ? 'd' : 'd MMM')} – ${formatLocalDate(to)}`;
 }

@@ -1,4 +1,4 @@
-/** What an admin reads for each of the API's error codes, in alphabetical order. */
+/** The user-facing message for each of the API's error codes, in alphabetical order. */
 export const ERROR_MESSAGES: Partial<Record<string, string>> = {
   account_inactive: 'Account inactive – contact your admin',
   archived: "This has been archived or ended, so it can't be changed.",

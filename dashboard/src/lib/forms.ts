@@ -29,8 +29,8 @@ export function setServerErrors<Values extends FieldValues>(
   let hasFieldError = false;
   for (const [path, message] of Object.entries(messages)) {
     if (isFormField(form.getValues(), path)) {
-      const sentence = message.charAt(0).toUpperCase() + message.slice(1);
-      form.setError(path, { message: sentence }, { shouldFocus: !hasFieldError });
+      const capitalizedMessage = message.charAt(0).toUpperCase() + message.slice(1);
+      form.setError(path, { message: capitalizedMessage }, { shouldFocus: !hasFieldError });
       hasFieldError = true;
     }
   }

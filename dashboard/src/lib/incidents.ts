@@ -8,7 +8,7 @@ export const CATEGORIES: IncidentCategory[] = [
   'environment',
   'other',
 ];
-export const STATUSES: IncidentStatus[] = ['open', 'assigned', 'resolved', 'closed'];
+export const INCIDENT_STATUSES: IncidentStatus[] = ['open', 'assigned', 'resolved', 'closed'];
 export const UNRESOLVED_STATUSES: IncidentStatus[] = ['open', 'assigned'];
 
 export const SEVERITY_LABELS: Record<IncidentSeverity, string> = {
@@ -26,7 +26,7 @@ export const CATEGORY_LABELS: Record<IncidentCategory, string> = {
   other: 'Other',
 };
 
-export const STATUS_LABELS: Record<IncidentStatus, string> = {
+export const INCIDENT_STATUS_LABELS: Record<IncidentStatus, string> = {
   open: 'Open',
   assigned: 'Assigned',
   resolved: 'Resolved',

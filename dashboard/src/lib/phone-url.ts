@@ -1,4 +1,4 @@
-/** Dials the first number in `phoneNumber`, without a label before it or an extension after it. */
+/** Return a tel: URL of the first number in `phoneNumber`, without any label or extension. */
 export function getPhoneUrl(phoneNumber: string): string {
   const [firstNumber = ''] =
     /\+?\d+/.exec(phoneNumber.replace(/(?<=\+\d+\s*)\(0\)|[\s()./-]/g, '')) ?? [];

@@ -10,7 +10,7 @@ export function AcknowledgePageButton({ alerts }: { alerts: AlertResponse[] }): 
   const { mutateAsync } = useAcknowledgeAlerts();
   // Fixed when the dialog opens, so that an alert that arrives meanwhile stays open.
   const [selectedAlerts, setSelectedAlerts] = useState<AlertResponse[]>();
-  // Acknowledging an SOS tells the guard that it was seen, so it is never done in bulk.
+  // The sender's phone shows an SOS acknowledgement, so it is never sent in bulk.
   const openAlerts = alerts.filter(alert => !alert.acknowledgedAt && alert.type !== 'sos');
 
   return (

@@ -64,8 +64,8 @@ export function SosBanner(): ReactNode {
   useEffect(() => {
     if (hasSos) {
       playSound(SOS_SOUND);
-      const timer = setInterval(() => playSound(SOS_SOUND), SOUND_INTERVAL_MS);
-      return () => clearInterval(timer);
+      const timerId = setInterval(() => playSound(SOS_SOUND), SOUND_INTERVAL_MS);
+      return () => clearInterval(timerId);
     }
   }, [hasSos]);
 

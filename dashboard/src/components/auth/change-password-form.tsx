@@ -2,7 +2,7 @@ import { changePassword, type PasswordChange } from '@beatline/api-client';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { object, ref, string } from 'yup';
+import * as yup from 'yup';
 
 import { Button } from '@/components/ui/button';
 import { FormError } from '@/components/ui/form-field';
@@ -11,9 +11,10 @@ import { redirectOnAccessError } from '@/lib/access';
 import { getFieldErrors } from '@/lib/errors';
 import { setServerErrors } from '@/lib/forms';
 
-const schema = object({
-  currentPassword: string().required('Enter the password that you signed in with.'),
-  newPassword: string()
+const passwordSchema = yup.object({
+  currentPassword: yup.string().required('Enter the password that you signed in with.'),
+  newPassword: yup
+    .string()
     .required('Enter a new password.')
     .min(8, 'Use at least 8 characters.')
     .max(128, 'Use at most 128 characters.')
@@ -22,9 +23,10 @@ const schema = object({
       'Choose a password that differs from the current one.',
       (value, { parent }) => !value || value !== parent.currentPassword,
     ),
-  confirmation: string()
+  confirmation: yup
+    .string()
     .defined()
-    .oneOf([ref('newPassword')], "The passwords don't match."),
+    .oneOf([yup.ref('newPassword')], "The passwords don't match."),
 });
 
 interface ChangePasswordFormProps {
@@ -37,7 +39,7 @@ export function ChangePasswordForm({
   onChanged,
 }: ChangePasswordFormProps): ReactNode {
   const form = useForm({
-    resolver: yupResolver(schema),
+    resolver: yupResolver(passwordSchema),
     defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
   });
   const { errors, isReady, isSubmitting, isSubmitSuccessful } = form.formState;

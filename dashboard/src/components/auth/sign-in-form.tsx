@@ -1,8 +1,8 @@
-import { logInToDashboard, type LoginRequest } from '@beatline/api-client';
+import { type LoginRequest, logInToDashboard } from '@beatline/api-client';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { object, string } from 'yup';
+import * as yup from 'yup';
 
 import { Button } from '@/components/ui/button';
 import { FormError } from '@/components/ui/form-field';
@@ -14,16 +14,16 @@ import { useUrlOption } from '@/lib/hooks/use-url-params';
 
 const SIGN_OUT_REASONS = [{ value: 'account_inactive' }, { value: 'forbidden' }];
 
-const schema = object({
-  companyCode: string().trim().required('Enter your company code.'),
-  employeeId: string().trim().required('Enter your employee ID.'),
-  password: string().required('Enter your password.'),
+const signInSchema = yup.object({
+  companyCode: yup.string().trim().required('Enter your company code.'),
+  employeeId: yup.string().trim().required('Enter your employee ID.'),
+  password: yup.string().required('Enter your password.'),
 });
 
 export function SignInForm(): ReactNode {
   const signOutReason = useUrlOption('reason', SIGN_OUT_REASONS);
   const form = useForm({
-    resolver: yupResolver(schema),
+    resolver: yupResolver(signInSchema),
     defaultValues: { companyCode: '', employeeId: '', password: '' },
   });
   const { errors, isSubmitted, isSubmitting, isSubmitSuccessful } = form.formState;

@@ -6,14 +6,14 @@ import { SearchFilter } from '@/components/filters/search-filter';
 import { SelectFilter } from '@/components/filters/select-filter';
 import { StatusFilter } from '@/components/filters/status-filter';
 
-import { ROLE_OPTIONS, STATUS_OPTIONS } from './employee-options';
+import { ROLE_OPTIONS, USER_STATUS_OPTIONS } from './employee-options';
 
 export function EmployeeFilters(): ReactNode {
   return (
     <FilterBar>
       <SearchFilter label="Search employees" />
       <SelectFilter param="role" label="Role" emptyLabel="All roles" options={ROLE_OPTIONS} />
-      <StatusFilter options={STATUS_OPTIONS} />
+      <StatusFilter options={USER_STATUS_OPTIONS} />
       <ClearFiltersButton params={['search', 'role', 'status']} />
     </FilterBar>
   );

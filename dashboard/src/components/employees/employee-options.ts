@@ -9,7 +9,7 @@ export const ROLE_OPTIONS: SelectOption<Role>[] = [
   { value: 'admin', label: ROLE_LABELS.admin },
 ];
 
-export const STATUS_OPTIONS: SelectOption<UserStatus>[] = [
+export const USER_STATUS_OPTIONS: SelectOption<UserStatus>[] = [
   { value: 'active', label: 'Active' },
   { value: 'inactive', label: 'Inactive' },
 ];

@@ -14,7 +14,7 @@ import { usePagedQuery } from '@/lib/query/use-paged-query';
 
 import { type EmployeeAction, EmployeeActionDialog } from './employee-action-dialog';
 import { EmployeeMenu } from './employee-menu';
-import { ROLE_LABELS, ROLE_OPTIONS, STATUS_OPTIONS } from './employee-options';
+import { ROLE_LABELS, ROLE_OPTIONS, USER_STATUS_OPTIONS } from './employee-options';
 
 function StatusBadge({ user }: { user: UserResponse }): ReactNode {
   if (user.status !== 'active') {
@@ -64,7 +64,7 @@ export function EmployeeTable(): ReactNode {
   const filters = {
     search: useUrlParam('search'),
     role: useUrlOption('role', ROLE_OPTIONS),
-    status: useUrlOption('status', STATUS_OPTIONS),
+    status: useUrlOption('status', USER_STATUS_OPTIONS),
   };
   const users = usePagedQuery(page => listUsersOptions({ query: { ...filters, ...page } }));
   const menuColumn: Column<UserResponse> = {

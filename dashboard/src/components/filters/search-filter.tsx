@@ -17,17 +17,17 @@ export function SearchFilter({
   const search = useUrlParam('search') ?? '';
   // The typed text is shown until the input loses focus; at other times the URL is the source.
   const [draft, setDraft] = useState<string | null>(null);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(timer.current), []);
+  const timerId = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timerId.current), []);
 
   function handleChange(text: string): void {
     setDraft(text);
-    clearTimeout(timer.current);
-    timer.current = setTimeout(() => setUrlParams({ search: text.trim() }), TYPING_DEBOUNCE_MS);
+    clearTimeout(timerId.current);
+    timerId.current = setTimeout(() => setUrlParams({ search: text.trim() }), TYPING_DEBOUNCE_MS);
   }
 
   function commitDraft(): void {
-    clearTimeout(timer.current);
+    clearTimeout(timerId.current);
     if (draft !== null && draft.trim() !== search) {
       setUrlParams({ search: draft.trim() });
     }

@@ -3,7 +3,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as generateUuid, v5 as deriveUuid } from 'uuid';
-import { object } from 'yup';
+import * as yup from 'yup';
 
 import { Button } from '@/components/ui/button';
 import { FormError } from '@/components/ui/form-field';
@@ -13,14 +13,14 @@ import { setServerErrors } from '@/lib/forms';
 import { useUnloadWarning } from '@/lib/hooks/use-unload-warning';
 import { useInvalidateResources } from '@/lib/query/invalidation';
 
-const COMMENT_SCHEMA = object({
+const commentSchema = yup.object({
   text: buildTextSchema(5000).required('Write a comment.'),
 });
 
 export function CommentForm({ incidentId }: { incidentId: string }): ReactNode {
   const invalidate = useInvalidateResources();
   const [draftId, setDraftId] = useState(() => generateUuid());
-  const form = useForm({ resolver: yupResolver(COMMENT_SCHEMA), defaultValues: { text: '' } });
+  const form = useForm({ resolver: yupResolver(commentSchema), defaultValues: { text: '' } });
   useUnloadWarning(form.formState.isDirty);
 
   async function addComment({ text }: { text: string }): Promise<void> {

@@ -18,7 +18,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon-tile';
 import type { Tone } from '@/components/ui/tones';
-import { SEVERITY_LABELS, STATUS_LABELS } from '@/lib/incidents';
+import { INCIDENT_STATUS_LABELS, SEVERITY_LABELS } from '@/lib/incidents';
 
 export const SEVERITY_TONES: Record<IncidentSeverity, Tone> = {
   critical: 'critical',
@@ -47,7 +47,7 @@ export function SeverityBadge({ severity }: { severity: IncidentSeverity }): Rea
 }
 
 export function IssueStatusBadge({ status }: { status: IncidentStatus }): ReactNode {
-  return <Badge tone={STATUS_TONES[status]}>{STATUS_LABELS[status]}</Badge>;
+  return <Badge tone={STATUS_TONES[status]}>{INCIDENT_STATUS_LABELS[status]}</Badge>;
 }
 
 export function IssueIcon({

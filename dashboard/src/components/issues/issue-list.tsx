@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Tabs, TabsContent, TabsList, TabsTrigger } from '@/components/ui/tabs';
 import { formatNumber } from '@/lib/format';
 import { setUrlParams, useUrlParam } from '@/lib/hooks/use-url-params';
-import { STATUSES, UNRESOLVED_STATUSES } from '@/lib/incidents';
+import { INCIDENT_STATUSES, UNRESOLVED_STATUSES } from '@/lib/incidents';
 import { usePagedQuery } from '@/lib/query/use-paged-query';
 
 import { IssueFilters, useIssueFilters } from './issue-filters';
@@ -50,19 +50,19 @@ const STATUS_TABS: StatusTab[] = [
   {
     value: 'all',
     label: 'All',
-    statuses: STATUSES,
+    statuses: INCIDENT_STATUSES,
     emptyTitle: 'No issues yet',
   },
 ];
 
-function StatusTabList({ showsCounts }: { showsCounts: boolean }): ReactNode {
+function StatusTabList({ hasCounts }: { hasCounts: boolean }): ReactNode {
   const counts = useQuery(getIssueCountsOptions()).data;
   return (
     <TabsList aria-label="Status" className="max-w-full overflow-x-auto">
       {STATUS_TABS.map(({ value, label, statuses }) => (
         <TabsTrigger key={value} value={value}>
           {label}
-          {showsCounts && counts && (
+          {hasCounts && counts && (
             <span className="text-xs text-muted">
               {formatNumber(statuses.reduce((sum, status) => sum + counts[status], 0))}
             </span>
@@ -106,7 +106,7 @@ export function IssueList({ emptyAction }: { emptyAction: ReactNode }): ReactNod
     >
       <div className="flex flex-wrap items-center justify-between gap-2">
         {/* The counts cover the whole company, so they would contradict a filtered list. */}
-        <StatusTabList showsCounts={!isFiltered} />
+        <StatusTabList hasCounts={!isFiltered} />
         <SearchFilter label="Search issues" className="max-xl:grow" />
       </div>
       <IssueFilters filters={filters} />

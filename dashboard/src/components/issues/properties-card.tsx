@@ -31,12 +31,12 @@ function AssigneeControl({ issue }: { issue: IncidentResponse }): ReactNode {
     ...getUserOptions({ path: { id: assigneeId } }),
     enabled: Boolean(assigneeId),
   }).data;
-  const needsNewAssignee = !issue.resolvedAt && assignee && assignee.status !== 'active';
+  const isAssigneeInactive = !issue.resolvedAt && assignee && assignee.status !== 'active';
   return (
     <AssigneeField
       value={assigneeId}
       onChange={userId => mutate({ assigneeId: userId || null })}
-      error={needsNewAssignee ? 'This employee is no longer active. Choose another.' : undefined}
+      error={isAssigneeInactive ? 'This employee is no longer active. Choose another.' : undefined}
     />
   );
 }

@@ -4,7 +4,7 @@ import { useRouter } from 'next/navigation';
 import type { ReactNode } from 'react';
 import { type Control, Controller, useController, useForm } from 'react-hook-form';
 import { toast } from 'sonner';
-import { type InferType, mixed, object, string } from 'yup';
+import * as yup from 'yup';
 
 import { Dialog } from '@/components/ui/dialog';
 import { FormField } from '@/components/ui/form-field';
@@ -21,16 +21,16 @@ import { useInvalidateResources } from '@/lib/query/invalidation';
 import { AssigneeField } from './assignee-field';
 import { LazyIssueMap } from './lazy-issue-map';
 
-const ISSUE_SCHEMA = object({
+const issueSchema = yup.object({
   title: buildTextSchema(200).required('Enter a title.'),
   description: buildTextSchema(5000),
-  category: string().oneOf(CATEGORIES).required('Choose a category.'),
-  severity: string().oneOf(SEVERITIES).required(),
-  assigneeId: string().defined(),
-  position: mixed<Position>().required('Click the map to show where the issue is.'),
+  category: yup.string().oneOf(CATEGORIES).required('Choose a category.'),
+  severity: yup.string().oneOf(SEVERITIES).required(),
+  assigneeId: yup.string().defined(),
+  position: yup.mixed<Position>().required('Click the map to show where the issue is.'),
 });
 
-type IssueValues = InferType<typeof ISSUE_SCHEMA>;
+type IssueValues = yup.InferType<typeof issueSchema>;
 
 function PositionField({ control }: { control: Control<IssueValues> }): ReactNode {
   const { field, fieldState } = useController({ control, name: 'position' });
@@ -59,7 +59,7 @@ export function RaiseIssueDialog({ onClose }: { onClose: () => void }): ReactNod
   const invalidate = useInvalidateResources();
   const getRequestId = useRequestId();
   const form = useForm<IssueValues>({
-    resolver: yupResolver(ISSUE_SCHEMA),
+    resolver: yupResolver(issueSchema),
     defaultValues: { title: '', description: '', severity: 'medium', assigneeId: '' },
   });
   const { control } = form;

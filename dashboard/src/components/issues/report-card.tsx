@@ -24,7 +24,7 @@ function SosNotice({ acknowledgedAt }: { acknowledgedAt: string | null }): React
   );
 }
 
-/** What the reporter sent, and any reason to doubt it. */
+/** The issue's title, description, photos and evidence flags. */
 export function ReportCard({ issue }: { issue: IncidentResponse }): ReactNode {
   const timeZone = useTimeZone();
   const verb = issue.isRaisedByAdmin ? 'Raised' : 'Reported';

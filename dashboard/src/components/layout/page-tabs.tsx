@@ -7,7 +7,7 @@ import { useUrlOption } from '@/lib/hooks/use-url-params';
 interface PageTab {
   value: string;
   label: string;
-  /** The number of items that wait for an admin. */
+  /** The number of pending items, shown as a badge. */
   count?: number;
   filters?: ReactNode;
   content: ReactNode;

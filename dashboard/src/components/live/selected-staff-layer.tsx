@@ -32,7 +32,7 @@ const PatrolRouteLayer = memo(function PatrolRouteLayer({
   );
 });
 
-/** The guard's marker, route and trail: that of the patrol, or without one, of the last hour. */
+/** The marker, route and trail of `member`. Without a patrol, the trail covers the last hour. */
 export function SelectedStaffLayer({ member }: { member: StaffMember }): ReactNode {
   const map = useMap();
   const toLatLng = useToLatLng();
@@ -47,7 +47,7 @@ export function SelectedStaffLayer({ member }: { member: StaffMember }): ReactNo
   ).data;
   const trail = useMemo(() => points?.filter(isAccurateFix) ?? [], [points]);
 
-  // The padding clears the counts and the guard's card.
+  // The padding keeps the marker clear of LiveCounts and StaffCard.
   const panToMember = useEffectEvent(() => {
     map.panInside(toLatLng(member), { paddingTopLeft: [32, 104], paddingBottomRight: [32, 190] });
   });

@@ -7,7 +7,7 @@ import type { StaffMember } from '@/lib/live/staff';
 
 import { drawStaffMarkers, findMarkerAt, MARKER_RADIUS_PX, type StaffMarker } from './staff-canvas';
 
-/** Above Leaflet's marker pane (600), so that a checkpoint does not hide a guard. */
+/** Above Leaflet's marker pane (600), so that a checkpoint does not cover a staff marker. */
 export const STAFF_PANE_Z_INDEX = 610;
 const PANE_STYLE = { zIndex: STAFF_PANE_Z_INDEX, pointerEvents: 'none' } as const;
 
@@ -67,7 +67,7 @@ function StaffCanvas({ staff, onSelect }: StaffCanvasProps): ReactNode {
   return <canvas ref={canvasRef} aria-hidden className="leaflet-zoom-hide" />;
 }
 
-/** Draws all guards on one canvas: thousands of DOM markers would block the main thread. */
+/** Draws all staff on one canvas: thousands of DOM markers would block the main thread. */
 export function StaffCanvasLayer(props: StaffCanvasProps): ReactNode {
   return (
     <Pane name="staff" style={PANE_STYLE}>

@@ -26,7 +26,7 @@ export function drawStaffMarkers(context: CanvasRenderingContext2D, markers: Sta
   context.strokeStyle = 'white';
   context.lineWidth = hasLabels ? 2 : 1;
 
-  // Guards with no signal are drawn last, so that no other marker hides them.
+  // `noSignal` is the last status, so no other marker covers one that has it.
   for (const status of STAFF_STATUSES) {
     const color = style.getPropertyValue(`--color-${STAFF_STYLES[status].color}`);
     for (const { x, y, member } of markers.filter(marker => marker.member.status === status)) {

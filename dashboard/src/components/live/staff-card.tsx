@@ -112,7 +112,7 @@ interface OffDutyCardProps {
   onClose: () => void;
 }
 
-/** For a selected guard who is not on the map, as after a check-out or from an old alert. */
+/** For a selected user who is not in the on-duty list, as after a check-out or from an old alert. */
 export function OffDutyCard({ userId, isSiteFiltered, onClose }: OffDutyCardProps): ReactNode {
   const user = useQuery(getUserOptions({ path: { id: userId } })).data;
   return (

@@ -32,7 +32,7 @@ export function LocationTools(): ReactNode {
     movestart: () => setErrorMessage(undefined),
   });
 
-  function goToCoordinates(event: SyntheticEvent): void {
+  function centerOnCoordinates(event: SyntheticEvent): void {
     event.preventDefault();
     const position = parsePosition(text);
     if (position) {
@@ -42,14 +42,14 @@ export function LocationTools(): ReactNode {
     }
   }
 
-  function goToMyLocation(): void {
+  function centerOnBrowserPosition(): void {
     setIsLocating(true);
     map.locate({ setView: true, maxZoom: SITE_ZOOM });
   }
 
   return (
     <MapOverlay className="top-4 left-4 grid w-80 max-w-[calc(100%-2rem)] gap-2">
-      <form onSubmit={goToCoordinates} className="flex gap-2 *:shadow-card">
+      <form onSubmit={centerOnCoordinates} className="flex gap-2 *:shadow-card">
         <Input
           aria-label="Go to coordinates"
           placeholder="Go to coordinates"
@@ -61,7 +61,7 @@ export function LocationTools(): ReactNode {
           icon={LocateFixed}
           label="My location"
           isLoading={isLocating}
-          onClick={goToMyLocation}
+          onClick={centerOnBrowserPosition}
         />
       </form>
       <FormError message={errorMessage} />

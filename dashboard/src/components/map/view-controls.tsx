@@ -43,7 +43,7 @@ export function ViewControls({
   const handleFitKeyChange = useEffectEvent(fitView);
   useEffect(() => handleFitKeyChange(), [fitKey, canFit, toLatLng]);
 
-  // Leaflet notices only the window's resizing, not the sidebar's or a panel's.
+  // Leaflet listens for the window's resize event, which a sidebar or a panel does not fire.
   useEffect(() => {
     const observer = new ResizeObserver(() => map.invalidateSize());
     observer.observe(map.getContainer());

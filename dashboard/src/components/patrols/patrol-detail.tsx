@@ -24,7 +24,7 @@ const ReplayMap = dynamic(async () => (await import('./replay-map')).ReplayMap, 
 
 interface PatrolDetailProps {
   patrol: PatrolDetailResponse;
-  /** Called when the guard of an active patrol reports a position, which changes its distance. */
+  /** Called for each position message of an active patrol's user, which changes `distanceM`. */
   onNewPosition: () => void;
 }
 

@@ -73,7 +73,7 @@ export function ReplayMap({ patrol, incidents, points, frame, timeMs }: ReplayMa
   const zones = useZones().data;
   const extent = useMemo(() => [...points, ...patrol.checkpoints], [points, patrol.checkpoints]);
   const pointIndex = frame?.pointIndex ?? 0;
-  const passedPoints = useMemo(() => points.slice(0, pointIndex + 1), [points, pointIndex]);
+  const replayedPoints = useMemo(() => points.slice(0, pointIndex + 1), [points, pointIndex]);
   const visitCount = patrol.visits.filter(visit => Date.parse(visit.at) <= timeMs).length;
 
   return (
@@ -87,7 +87,7 @@ export function ReplayMap({ patrol, incidents, points, frame, timeMs }: ReplayMa
       {frame && (
         <>
           <TrailLayer positions={points} isFaded />
-          <TrailLayer positions={passedPoints} />
+          <TrailLayer positions={replayedPoints} />
           <TrailLayer positions={[points[pointIndex], frame.position]} />
           <PinMarker position={frame.position} label={patrol.userName} sizePx={30} isSelected>
             {getInitials(patrol.userName)}

@@ -52,7 +52,7 @@ function buildIncidentEntry(incident: IncidentResponse): TimelineEntry {
   };
 }
 
-/** List what the guard did on `patrol`, oldest first. */
+/** Return the start, visits, `incidents` and end of `patrol`, oldest first. */
 export function buildTimelineEntries(
   patrol: PatrolDetailResponse,
   incidents: IncidentResponse[],

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { getVisitedIds } from '@/lib/patrols/visits';
 
-/** The checkpoints with no valid visit, and the guard's reason for ending without them. */
+/** The checkpoints with no valid visit, and the patrol's `endReason`. */
 export function UnvisitedCheckpoints({ patrol }: { patrol: PatrolDetailResponse }): ReactNode {
   const visitedIds = getVisitedIds(patrol.visits);
   const checkpoints = patrol.checkpoints.filter(checkpoint => !visitedIds.has(checkpoint.id));

@@ -38,7 +38,7 @@ interface ReportBodyProps<Report> {
   children: (report: Report) => ReactNode;
 }
 
-/** Renders `children` for a report that has rows, and otherwise the state that says why not. */
+/** Renders `children` for a report that has rows, and otherwise its loading, error or empty state. */
 export function ReportBody<Report extends { rows: unknown[] }>({
   query: { data: report, error, isPlaceholderData, refetch },
   emptyState,

@@ -11,7 +11,7 @@ import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import * as yup from 'yup';
 
-import { ConfirmedAction } from '@/components/map-editor/confirmed-action';
+import { ConfirmButton } from '@/components/map-editor/confirm-button';
 import { EditorPanel } from '@/components/map-editor/editor-panel';
 import { FitView } from '@/components/map-editor/fit-view';
 import { useSaveRecord } from '@/components/map-editor/use-save-record';
@@ -66,7 +66,7 @@ export function RouteEditor({ route, checkpoints, onClose }: RouteEditorProps): 
   });
 
   const actions = route && (
-    <ConfirmedAction
+    <ConfirmButton
       icon={Archive}
       label="Archive route"
       dialogTitle={`Archive ${route.name}?`}

@@ -37,7 +37,7 @@ interface RoutesPanelProps {
   onSelect: (route?: RouteResponse) => void;
 }
 
-function NextAction({ checkpoints, onSelect }: RoutesPanelProps): ReactNode {
+function EmptyStateAction({ checkpoints, onSelect }: RoutesPanelProps): ReactNode {
   const hasSites = useSites().length > 0;
   if (hasSites && checkpoints.length > 0) {
     return <Button onClick={() => onSelect()}>Build a route</Button>;
@@ -54,28 +54,30 @@ function NextAction({ checkpoints, onSelect }: RoutesPanelProps): ReactNode {
 export function RoutesPanel({ checkpoints, onSelect }: RoutesPanelProps): ReactNode {
   const routesQuery = useRoutes();
   const [highlightedId, setHighlightedId] = useState<string>();
-  const shownRoute =
+  const visibleRoute =
     routesQuery.data?.find(({ id }) => id === highlightedId) ?? routesQuery.data?.at(0);
-  const shownIds = shownRoute?.checkpointIds ?? [];
+  const visibleCheckpointIds = visibleRoute?.checkpointIds ?? [];
   const emptyState = (
     <EmptyState
       icon={Route}
       title="No routes yet"
       description="A route is the list of checkpoints that a guard visits on one patrol."
-      action={<NextAction checkpoints={checkpoints} onSelect={onSelect} />}
+      action={<EmptyStateAction checkpoints={checkpoints} onSelect={onSelect} />}
     />
   );
   return (
     <>
-      <CheckpointLayer checkpoints={checkpoints.filter(({ id }) => !shownIds.includes(id))} />
-      <RouteLayer checkpoints={resolveCheckpoints(shownIds, checkpoints)} />
+      <CheckpointLayer
+        checkpoints={checkpoints.filter(({ id }) => !visibleCheckpointIds.includes(id))}
+      />
+      <RouteLayer checkpoints={resolveCheckpoints(visibleCheckpointIds, checkpoints)} />
       <SidePanel>
         <div className="border-b p-4">
           <SearchFilter label="Find a route" className="w-full" />
         </div>
         <RecordList
           query={routesQuery}
-          highlightedId={shownRoute?.id}
+          highlightedId={visibleRoute?.id}
           onHighlight={route => setHighlightedId(route.id)}
           emptyState={emptyState}
           describeRecord={route => describeRoute(route, checkpoints)}

@@ -6,7 +6,7 @@ import { Tooltip } from '@/components/ui/tooltip';
 
 import { useSetupSteps } from './use-setup-steps';
 
-/** Leads a new company from one set-up page to the next. */
+/** Links to the first incomplete set-up step. */
 export function NextStepLink({ isCollapsed }: { isCollapsed: boolean }): ReactNode {
   const steps = useSetupSteps();
   if (!steps) {

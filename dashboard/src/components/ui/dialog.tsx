@@ -39,7 +39,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   // Radix restores focus only to a Dialog.Trigger, and this dialog has none.
-  const [opener] = useState(() => document.activeElement);
+  const [previousFocusElement] = useState(() => document.activeElement);
   // Escape is easy to press twice when closing a menu, so it must not discard typed text.
   const [hasTypedText, setHasTypedText] = useState(false);
   return (
@@ -52,7 +52,9 @@ export function Dialog({
             onInteractOutside={closesOnOutsideClick ? undefined : event => event.preventDefault()}
             onInput={() => setHasTypedText(true)}
             onEscapeKeyDown={hasTypedText ? event => event.preventDefault() : undefined}
-            onCloseAutoFocus={() => opener instanceof HTMLElement && opener.focus()}
+            onCloseAutoFocus={() =>
+              previousFocusElement instanceof HTMLElement && previousFocusElement.focus()
+            }
             className={mergeClassNames(
               'floating-panel relative m-auto w-full min-w-0 p-6',
               SIZE_CLASSES[size],

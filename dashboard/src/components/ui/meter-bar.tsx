@@ -8,7 +8,7 @@ interface MeterBarProps {
   className?: string;
 }
 
-/** Decorative: the figure must stand beside it as text. */
+/** Hidden from screen readers, so the caller must also render the value as text. */
 export function MeterBar({ percent, isWarning, className }: MeterBarProps): ReactNode {
   return (
     <span

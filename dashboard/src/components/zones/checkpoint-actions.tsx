@@ -6,7 +6,7 @@ import {
 import { Archive, RefreshCw } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-import { ConfirmedAction } from '@/components/map-editor/confirmed-action';
+import { ConfirmButton } from '@/components/map-editor/confirm-button';
 import { useRoutes } from '@/lib/query/configuration';
 
 import { PrintCodesButton } from './print-codes-button';
@@ -27,7 +27,7 @@ export function CheckpointActions({ checkpoint, onArchived }: CheckpointActionsP
   return (
     <>
       <PrintCodesButton checkpointId={id} />
-      <ConfirmedAction
+      <ConfirmButton
         icon={RefreshCw}
         label="Replace QR code"
         dialogTitle={`Replace the QR code of ${name}?`}
@@ -36,7 +36,7 @@ export function CheckpointActions({ checkpoint, onArchived }: CheckpointActionsP
         resource="checkpoints"
         sendRequest={() => rotateCheckpointToken({ path: { id } })}
       />
-      <ConfirmedAction
+      <ConfirmButton
         icon={Archive}
         label="Archive checkpoint"
         dialogTitle={`Archive ${name}?`}

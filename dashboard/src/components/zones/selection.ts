@@ -8,23 +8,23 @@ import type {
 import { getSitePlanExtent, getZoneExtent } from '@/lib/map-geometry';
 
 /** The open editor. Without `record`, it adds a new one. */
-export type Selection =
+export type EditorSelection =
   | { tab: 'zones'; record?: ZoneResponse }
   | { tab: 'checkpoints'; record?: CheckpointResponse }
   | { tab: 'plans'; record?: SitePlanResponse };
 
-export interface SelectionProps {
-  selection: Selection | undefined;
-  onSelect: (selection: Selection | undefined) => void;
+export interface EditorSelectionProps {
+  selection: EditorSelection | undefined;
+  onSelect: (selection: EditorSelection | undefined) => void;
 }
 
-export const TABS: { value: Selection['tab']; label: string; addLabel: string }[] = [
+export const EDITOR_TABS: { value: EditorSelection['tab']; label: string; addLabel: string }[] = [
   { value: 'zones', label: 'Zones', addLabel: 'Add zone' },
   { value: 'checkpoints', label: 'Checkpoints', addLabel: 'Add checkpoint' },
   { value: 'plans', label: 'Plans', addLabel: 'Add site plan' },
 ];
 
-export function getSelectionExtent({ tab, record }: Selection): Position[] {
+export function getSelectionExtent({ tab, record }: EditorSelection): Position[] {
   if (!record) {
     return [];
   }

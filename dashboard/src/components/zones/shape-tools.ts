@@ -19,12 +19,12 @@ interface DrawingToolProps {
 
 export function DrawingTool({ kind, shape, onChange }: DrawingToolProps): null {
   const map = useMap();
-  const reportShape = useEffectEvent(onChange);
+  const handleChange = useEffectEvent(onChange);
 
   useEffect(() => {
     function handleCreate({ layer }: { layer: Layer }): void {
       layer.remove();
-      reportShape(layer);
+      handleChange(layer);
     }
 
     map.on('pm:create', handleCreate);
@@ -68,7 +68,7 @@ export function EditableShape({
   onChange,
 }: EditableShapeProps): null {
   const map = useMap();
-  const reportShape = useEffectEvent(onChange);
+  const handleChange = useEffectEvent(onChange);
 
   useEffect(() => {
     const latLngs = parsePositions(coordinates).map(({ lat, lng }): LatLngTuple => [
@@ -85,7 +85,7 @@ export function EditableShape({
       removeLayerBelowMinVertexCount: false,
       limitMarkersToCount: MAX_VISIBLE_HANDLES,
     });
-    layer.on('pm:edit', () => reportShape(layer));
+    layer.on('pm:edit', () => handleChange(layer));
     return () => {
       layer.off('pm:edit');
       layer.pm.disable();

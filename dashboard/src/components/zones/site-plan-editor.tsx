@@ -13,7 +13,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useMap } from 'react-leaflet';
 import * as yup from 'yup';
 
-import { ConfirmedAction } from '@/components/map-editor/confirmed-action';
+import { ConfirmButton } from '@/components/map-editor/confirm-button';
 import { EditorPanel } from '@/components/map-editor/editor-panel';
 import { MAP_EDIT_OPTIONS, serializeLatLngs } from '@/components/map-editor/map-positions';
 import { useFitOnInput } from '@/components/map-editor/use-fit-on-input';
@@ -95,7 +95,7 @@ export function SitePlanEditor({ plan, onClose }: SitePlanEditorProps): ReactNod
   }
 
   const actions = plan && (
-    <ConfirmedAction
+    <ConfirmButton
       icon={Trash2}
       label="Remove site plan"
       dialogTitle={`Remove ${plan.name}?`}

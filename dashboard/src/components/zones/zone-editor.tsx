@@ -4,7 +4,7 @@ import { Archive } from 'lucide-react';
 import { type ReactNode, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { ConfirmedAction } from '@/components/map-editor/confirmed-action';
+import { ConfirmButton } from '@/components/map-editor/confirm-button';
 import { EditorPanel } from '@/components/map-editor/editor-panel';
 import { useSaveRecord } from '@/components/map-editor/use-save-record';
 import { SelectField, SwitchField, TextField } from '@/components/ui/form-inputs';
@@ -55,7 +55,7 @@ export function ZoneEditor({ zone, onClose }: ZoneEditorProps): ReactNode {
   }, [kind, setValue, zone]);
 
   const actions = zone && (
-    <ConfirmedAction
+    <ConfirmButton
       icon={Archive}
       label="Archive zone"
       dialogTitle={`Archive ${zone.name}?`}

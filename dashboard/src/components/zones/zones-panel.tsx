@@ -13,7 +13,7 @@ import { setUrlParams, useUrlOption } from '@/lib/hooks/use-url-params';
 import { useCheckpoints, useSitePlans, useZones } from '@/lib/query/configuration';
 import { VERIFICATION_TEXTS, ZONE_KIND_TEXTS } from '@/lib/zones/options';
 
-import { type Selection, TABS } from './selection';
+import { EDITOR_TABS, type EditorSelection } from './selection';
 
 const ZONE_TILES: Record<ZoneKind, Pick<RowContent, 'icon' | 'tone'>> = {
   site: { icon: LandPlot, tone: 'info' },
@@ -22,7 +22,7 @@ const ZONE_TILES: Record<ZoneKind, Pick<RowContent, 'icon' | 'tone'>> = {
 };
 
 const EMPTY_STATES: Record<
-  Selection['tab'],
+  EditorSelection['tab'],
   { icon: LucideIcon; title: string; description: string; actionLabel: string }
 > = {
   zones: {
@@ -64,8 +64,12 @@ function describeSitePlan(): RowContent {
   return { icon: Image, tone: 'neutral', description: 'Shown under every map' };
 }
 
-export function ZonesPanel({ onSelect }: { onSelect: (selection: Selection) => void }): ReactNode {
-  const tab = useUrlOption('tab', TABS) ?? 'zones';
+export function ZonesPanel({
+  onSelect,
+}: {
+  onSelect: (selection: EditorSelection) => void;
+}): ReactNode {
+  const tab = useUrlOption('tab', EDITOR_TABS) ?? 'zones';
   const { actionLabel, ...emptyStateProps } = EMPTY_STATES[tab];
   const action = <Button onClick={() => onSelect({ tab })}>{actionLabel}</Button>;
   const emptyState = <EmptyState {...emptyStateProps} action={action} />;
@@ -106,7 +110,7 @@ export function ZonesPanel({ onSelect }: { onSelect: (selection: Selection) => v
       >
         <div className="grid grid-cols-1 gap-3 border-b p-4">
           <TabsList aria-label="Sections">
-            {TABS.map(({ value, label }) => (
+            {EDITOR_TABS.map(({ value, label }) => (
               <TabsTrigger key={value} value={value}>
                 {label}
               </TabsTrigger>

@@ -8,12 +8,12 @@ import { ZoneLayer } from '@/components/map/zone-layer';
 import { useCheckpoints, useZones } from '@/lib/query/configuration';
 
 import { CheckpointEditor } from './checkpoint-editor';
-import { getSelectionExtent, type SelectionProps } from './selection';
+import { type EditorSelectionProps, getSelectionExtent } from './selection';
 import { SitePlanEditor } from './site-plan-editor';
 import { ZoneEditor } from './zone-editor';
 import { ZonesPanel } from './zones-panel';
 
-function PanelContent({ selection, onSelect }: SelectionProps): ReactNode {
+function PanelContent({ selection, onSelect }: EditorSelectionProps): ReactNode {
   const closeEditor = (): void => onSelect(undefined);
   switch (selection?.tab) {
     case 'zones':
@@ -27,7 +27,7 @@ function PanelContent({ selection, onSelect }: SelectionProps): ReactNode {
   }
 }
 
-interface ZonesWorkspaceProps extends SelectionProps {
+interface ZonesWorkspaceProps extends EditorSelectionProps {
   /** The map moves to each new value. */
   importedPositions: Position[] | undefined;
 }

@@ -1,8 +1,8 @@
 import type { AlertResponse, AlertType } from '@beatline/api-client';
 
-import { formatShortDateTime, getLocalDate, type Instant } from '../format';
-import { getIssuePath, getLiveStaffPath, getPatrolPath } from '../paths';
-import { isDelayedUpload } from '../upload-delay';
+import { formatShortDateTime, getLocalDate, type Instant } from '@/lib/format';
+import { getIssuePath, getLiveStaffPath, getPatrolPath } from '@/lib/paths';
+import { isDelayedUpload } from '@/lib/upload-delay';
 
 export const ALERT_TYPE_OPTIONS: { value: AlertType; label: string }[] = [
   { value: 'sos', label: 'SOS' },
@@ -58,7 +58,7 @@ export function getAlertText(alert: AlertResponse, timeZone: string, now: Instan
   }
 }
 
-/** Return the path of the page that says most about `alert`. */
+/** Return the path of the most specific record that `alert` references. */
 export function getAlertPath(alert: AlertResponse, timeZone: string): string {
   if (alert.incidentId) {
     return getIssuePath(alert.incidentId);

@@ -1,6 +1,6 @@
 import type { AlertResponse } from '@beatline/api-client';
 
-/** Picks the alerts to announce. One alert can arrive from the socket and in any number of lists. */
+/** Deduplicates alerts for announcement. One can arrive from the socket and in any number of lists. */
 export class NewAlertTracker {
   private readonly seenIds = new Set<string>();
   /** Older alerts only move into the list as others are acknowledged. Null before the first list. */

@@ -8,11 +8,11 @@ import {
 } from '@tanstack/react-query';
 import { toast } from 'sonner';
 
-import { getErrorMessage } from '../errors';
-import { useInvalidateResources } from '../query/invalidation';
+import { getErrorMessage } from '@/lib/errors';
+import { useInvalidateResources } from '@/lib/query/invalidation';
 
 const FEED_SIZE = 50;
-/** Finds an alert whose live message was lost although the socket stayed open. */
+/** Recovers an alert whose live message was lost although the socket stayed open. */
 const REFETCH_INTERVAL_MS = 30_000;
 
 /** The newest alerts that match `query`. */

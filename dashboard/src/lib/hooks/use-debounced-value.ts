@@ -5,8 +5,8 @@ export const TYPING_DEBOUNCE_MS = 200;
 export function useDebouncedValue<Value>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), TYPING_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
+    const timerId = setTimeout(() => setDebouncedValue(value), TYPING_DEBOUNCE_MS);
+    return () => clearTimeout(timerId);
   }, [value]);
   return debouncedValue;
 }

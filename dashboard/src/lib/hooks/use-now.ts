@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 export function useNow(intervalMs = 60_000): number {
   const [nowMs, setNowMs] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), intervalMs);
-    return () => clearInterval(timer);
+    const timerId = setInterval(() => setNowMs(Date.now()), intervalMs);
+    return () => clearInterval(timerId);
   }, [intervalMs]);
   return nowMs;
 }

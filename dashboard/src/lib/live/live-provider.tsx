@@ -2,7 +2,8 @@ import type { LiveMessage } from '@beatline/api-client';
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
 
-import { getQueryTags, invalidateTag } from '../query/invalidation';
+import { getQueryTags, invalidateTag } from '@/lib/query/invalidation';
+
 import { connectLiveSocket } from './live-socket';
 import { createRefreshThrottle } from './refresh-throttle';
 
@@ -51,14 +52,14 @@ function startLiveUpdates(
     },
   });
 
-  const pollTimer = setInterval(() => {
+  const pollTimerId = setInterval(() => {
     if (status !== 'connected') {
       POLLED_TAGS.forEach(requestRefresh);
     }
   }, POLL_INTERVAL_MS);
 
   return () => {
-    clearInterval(pollTimer);
+    clearInterval(pollTimerId);
     disconnect();
   };
 }

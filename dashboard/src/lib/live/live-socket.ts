@@ -18,16 +18,16 @@ export interface LiveSocketOptions {
 /** Keep a socket connected until the returned function is called. */
 export function connectLiveSocket(options: LiveSocketOptions): () => void {
   let socket: ReturnType<LiveSocketOptions['createSocket']> | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timerId: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
   function restartTimer(callback: () => void, delayMs: number): void {
-    clearTimeout(timer);
-    timer = setTimeout(callback, delayMs);
+    clearTimeout(timerId);
+    timerId = setTimeout(callback, delayMs);
   }
 
   function closeSocket(): void {
-    clearTimeout(timer);
+    clearTimeout(timerId);
     if (socket) {
       socket.onmessage = null;
       socket.onclose = null;

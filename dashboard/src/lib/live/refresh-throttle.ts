@@ -5,31 +5,31 @@ const COOLDOWN_FACTOR = 10;
 /**
  * Throttle `refreshTag` for each tag. The first request runs at once, and those that follow merge
  * into one run after a cooldown. The cooldown grows with the time that the refresh took, so an
- * expensive list or a loaded server is asked less often.
+ * expensive list or a loaded server gets fewer requests.
  */
 export function createRefreshThrottle(
   refreshTag: (tag: string) => Promise<void>,
 ): (tag: string) => void {
-  const busyTags = new Set<string>();
+  const throttledTags = new Set<string>();
   const pendingTags = new Set<string>();
 
-  function releaseTag(tag: string): void {
-    busyTags.delete(tag);
+  function endCooldown(tag: string): void {
+    throttledTags.delete(tag);
     if (pendingTags.delete(tag)) {
       requestRefresh(tag);
     }
   }
 
   function requestRefresh(tag: string): void {
-    if (busyTags.has(tag)) {
+    if (throttledTags.has(tag)) {
       pendingTags.add(tag);
       return;
     }
-    busyTags.add(tag);
+    throttledTags.add(tag);
     const startMs = Date.now();
     void refreshTag(tag).finally(() => {
       const cooldownMs = Math.max(MIN_COOLDOWN_MS, (Date.now() - startMs) * COOLDOWN_FACTOR);
-      setTimeout(() => releaseTag(tag), Math.min(cooldownMs, MAX_COOLDOWN_MS));
+      setTimeout(() => endCooldown(tag), Math.min(cooldownMs, MAX_COOLDOWN_MS));
     });
   }
 

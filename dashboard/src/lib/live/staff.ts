@@ -19,9 +19,11 @@ export function buildStaffMembers(
   signalCutoffMs: number,
 ): StaffMember[] {
   return staff.map(member => {
-    const streamed = positionsByUserId.get(member.userId);
+    const streamedPosition = positionsByUserId.get(member.userId);
     const position =
-      streamed && Date.parse(streamed.at) >= Date.parse(member.at) ? streamed : member;
+      streamedPosition && Date.parse(streamedPosition.at) >= Date.parse(member.at)
+        ? streamedPosition
+        : member;
     const dutyStatus = member.patrol ? 'onPatrol' : 'onDuty';
     return {
       ...member,

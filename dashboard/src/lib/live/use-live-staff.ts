@@ -31,18 +31,18 @@ function sortByName(page: ListPage<LiveStaffResponse>): LiveStaffResponse[] {
 function useStreamedPositions(): ReadonlyMap<string, LivePosition> {
   const [positions, setPositions] = useState<ReadonlyMap<string, LivePosition>>(new Map());
   const latestPositions = useRef(new Map<string, LivePosition>());
-  const flushTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const flushTimerId = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useLiveMessages(message => {
     if (message.type === 'position') {
       latestPositions.current.set(message.position.userId, message.position);
-      flushTimer.current ??= setTimeout(() => {
-        flushTimer.current = undefined;
+      flushTimerId.current ??= setTimeout(() => {
+        flushTimerId.current = undefined;
         setPositions(new Map(latestPositions.current));
       }, POSITION_BATCH_INTERVAL_MS);
     }
   });
-  useEffect(() => () => clearTimeout(flushTimer.current), []);
+  useEffect(() => () => clearTimeout(flushTimerId.current), []);
   return positions;
 }
 

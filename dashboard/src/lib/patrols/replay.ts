@@ -1,9 +1,9 @@
 import type { LocationPointResponse, Position } from '@beatline/api-client';
 
-import { unwrapLongitude } from '../map-geometry';
+import { unwrapLongitude } from '@/lib/map-geometry';
 
 export const MAX_ACCURACY_M = 50;
-/** Over a longer interval between two fixes, the guard's position is unknown. */
+/** Over a longer interval between two fixes, the position is not interpolated. */
 const MAX_INTERPOLATION_MS = 2 * 60_000;
 
 export interface ReplayPoint extends LocationPointResponse {

@@ -10,7 +10,7 @@ test("an input is read in the company's time zone", () => {
   expect(parseTimeInput('2025-06-03T00:30', 'checkInAt', context)).toBe('2025-06-02T19:00:00.000Z');
 });
 
-test.each(['', '2025-03-30T02:30'])('the input "%s" names no instant', text => {
+test.each(['', '2025-03-30T02:30'])('the input "%s" is not parsed', text => {
   expect(parseTimeInput(text, 'checkInAt', BERLIN)).toBeUndefined();
 });
 

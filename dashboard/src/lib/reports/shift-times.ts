@@ -22,13 +22,13 @@ export function formatTimeInput(instant: string | null | undefined, timeZone: st
   return instant ? formatInstant(instant, timeZone, INPUT_PATTERN) : '';
 }
 
-/** The instant that `text` names, or undefined if it is incomplete or skipped by a clock change. */
+/** Parse `text` as an instant. Undefined if it is incomplete or skipped by a clock change. */
 export function parseTimeInput(
   text: string,
   name: TimeFieldName,
   { timeZone, initialTimes }: ShiftTimeContext,
 ): string | undefined {
-  // When the clocks go back, one text names two instants. An unedited field keeps its own.
+  // A local time is ambiguous when daylight saving ends, so an unedited field keeps its instant.
   const initialInstant = initialTimes?.[name];
   if (initialInstant && text === formatTimeInput(initialInstant, timeZone)) {
     return startOfMinute(initialInstant).toISOString();

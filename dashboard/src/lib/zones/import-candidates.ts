@@ -16,7 +16,7 @@ export interface ImportCandidate {
   /** A zone's outer ring, or a checkpoint's one position. */
   positions: Position[];
   hasHole: boolean;
-  /** Why it cannot be imported, in the admin's words. */
+  /** The user-facing reason that the candidate is invalid. */
   errorMessage?: string;
 }
 

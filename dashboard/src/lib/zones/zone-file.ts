@@ -73,7 +73,7 @@ function parsePreview(fileName: string, content: Uint8Array): ImportPreview {
   }
 }
 
-/** Rejects with an error whose message names the cause in the admin's words. */
+/** Rejects with a ZoneFileError if `file` is too large, malformed or has no candidates. */
 export async function readZoneFile(file: File): Promise<ImportPreview> {
   if (file.size > MAX_FILE_SIZE_BYTES) {
     throw new ZoneFileError('This file is larger than 5 MB. Split it and try again.');

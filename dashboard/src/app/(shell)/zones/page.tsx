@@ -10,7 +10,7 @@ import { MapSkeleton } from '@/components/map/map-skeleton';
 import { Button } from '@/components/ui/button';
 import { ZoneImportDialog } from '@/components/zones/import/zone-import-dialog';
 import { PrintCodesButton } from '@/components/zones/print-codes-button';
-import { type Selection, TABS } from '@/components/zones/selection';
+import { EDITOR_TABS, type EditorSelection } from '@/components/zones/selection';
 import { useUrlParam } from '@/lib/hooks/use-url-params';
 
 const ZonesWorkspace = dynamic(
@@ -20,8 +20,8 @@ const ZonesWorkspace = dynamic(
 
 export default function ZonesPage(): ReactNode {
   const tabValue = useUrlParam('tab');
-  const tab = TABS.find(({ value }) => value === tabValue) ?? TABS[0];
-  const [selection, setSelection] = useState<Selection>();
+  const tab = EDITOR_TABS.find(({ value }) => value === tabValue) ?? EDITOR_TABS[0];
+  const [selection, setSelection] = useState<EditorSelection>();
   const [isImportOpen, setIsImportOpen] = useState(false);
   const [importedPositions, setImportedPositions] = useState<Position[]>();
 

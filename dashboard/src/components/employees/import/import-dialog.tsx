@@ -21,26 +21,26 @@ export function ImportDialog({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   function renderStep(): ReactNode {
-    const outcome = creation.data ?? preview.data;
+    const result = creation.data ?? preview.data;
     if (preview.isPending) {
       return <ValidationProgress />;
     }
-    if (!outcome) {
+    if (!result) {
       return <FileStep error={preview.error} onSelect={preview.mutate} />;
     }
     if (creation.isPending) {
-      return <CreationProgress rowCount={outcome.rows.length} />;
+      return <CreationProgress rowCount={result.rows.length} />;
     }
     return (
       <PreviewStep
-        outcome={outcome}
+        result={result}
         error={creation.error}
         onBack={() => {
           preview.reset();
           creation.reset();
         }}
         onConfirm={() =>
-          creation.mutate(outcome.file, {
+          creation.mutate(result.file, {
             onSettled: () => void invalidate('users', 'assignments'),
           })
         }

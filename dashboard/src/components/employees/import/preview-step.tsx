@@ -12,7 +12,7 @@ import { UserLabel } from '@/components/ui/user-label';
 import { formatCount, NO_VALUE } from '@/lib/format';
 
 import { ROLE_LABELS } from '../employee-options';
-import { getImportErrorMessage, type ImportOutcome } from './use-import-request';
+import { type FileImportResult, getImportErrorMessage } from './use-import-request';
 
 const PAGE_SIZE = 6;
 
@@ -37,17 +37,17 @@ const ERROR_COLUMNS: Column<ImportRowError>[] = [
   { header: 'Problem', renderCell: error => error.message, className: 'wrap-anywhere' },
 ];
 
-function ErrorList({ outcome }: { outcome: ImportOutcome }): ReactNode {
+function ErrorList({ result }: { result: FileImportResult }): ReactNode {
   return (
     <>
       <Notice tone="danger" role="alert">
-        {outcome.file.name} has a problem in {formatCount(outcome.errors.length, 'row')}, so nobody
+        {result.file.name} has a problem in {formatCount(result.errors.length, 'row')}, so nobody
         was added. Correct the file, then choose it again.
       </Notice>
       <ClientDataTable
         label="Problems"
         columns={ERROR_COLUMNS}
-        rows={outcome.errors}
+        rows={result.errors}
         getRowKey={error => String(error.rowNumber)}
         pageSize={PAGE_SIZE}
         emptyState={null}
@@ -56,18 +56,18 @@ function ErrorList({ outcome }: { outcome: ImportOutcome }): ReactNode {
   );
 }
 
-function RowList({ outcome }: { outcome: ImportOutcome }): ReactNode {
-  const adminCount = outcome.rows.filter(row => row.role === 'admin').length;
+function RowList({ result }: { result: FileImportResult }): ReactNode {
+  const adminCount = result.rows.filter(row => row.role === 'admin').length;
   return (
     <>
       <Notice tone="success" icon={CircleCheck} role="status">
-        {outcome.file.name} is ready: {formatCount(outcome.rows.length, 'employee')}
+        {result.file.name} is ready: {formatCount(result.rows.length, 'employee')}
         {adminCount > 0 && `, including ${formatCount(adminCount, 'admin')} with full access`}.
       </Notice>
       <ClientDataTable
         label="Employees to import"
         columns={ROW_COLUMNS}
-        rows={outcome.rows}
+        rows={result.rows}
         getRowKey={row => String(row.rowNumber)}
         pageSize={PAGE_SIZE}
         emptyState={null}
@@ -77,24 +77,24 @@ function RowList({ outcome }: { outcome: ImportOutcome }): ReactNode {
 }
 
 interface PreviewStepProps {
-  outcome: ImportOutcome;
+  result: FileImportResult;
   error: Error | null;
   onBack: () => void;
   onConfirm: () => void;
 }
 
-export function PreviewStep({ outcome, error, onBack, onConfirm }: PreviewStepProps): ReactNode {
-  const isValid = outcome.errors.length === 0;
+export function PreviewStep({ result, error, onBack, onConfirm }: PreviewStepProps): ReactNode {
+  const isValid = result.errors.length === 0;
   return (
     <div className="grid gap-4">
-      {isValid ? <RowList outcome={outcome} /> : <ErrorList outcome={outcome} />}
+      {isValid ? <RowList result={result} /> : <ErrorList result={result} />}
       {error && <FormError message={getImportErrorMessage(error)} />}
       <DialogFooter>
         <Button variant={isValid ? 'secondary' : 'primary'} onClick={onBack}>
           Choose another file
         </Button>
         {isValid && (
-          <Button onClick={onConfirm}>Import {formatCount(outcome.rows.length, 'employee')}</Button>
+          <Button onClick={onConfirm}>Import {formatCount(result.rows.length, 'employee')}</Button>
         )}
       </DialogFooter>
     </div>

@@ -10,12 +10,12 @@ const IMPORT_TIMEOUT_MS = 300_000;
 
 class FileTooLargeError extends Error {}
 
-export interface ImportOutcome extends ImportResult {
+export interface FileImportResult extends ImportResult {
   /** A copy in memory of the bytes that were sent, unaffected by later changes on disk. */
   file: File;
 }
 
-async function sendFile(source: File, isDryRun: boolean): Promise<ImportOutcome> {
+async function sendFile(source: File, isDryRun: boolean): Promise<FileImportResult> {
   if (source.size > MAX_FILE_SIZE_BYTES) {
     throw new FileTooLargeError(`size must be at most ${MAX_FILE_SIZE_BYTES}, got ${source.size}`);
   }
@@ -32,7 +32,7 @@ export function useImportRequest({
   isDryRun,
 }: {
   isDryRun: boolean;
-}): UseMutationResult<ImportOutcome, Error, File> {
+}): UseMutationResult<FileImportResult, Error, File> {
   return useMutation({ mutationFn: file => sendFile(file, isDryRun), gcTime: 0 });
 }
 

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/badge';
 import { StatCard, StatGrid } from '@/components/ui/stat-card';
 import type { Tone } from '@/components/ui/tones';
 import { formatNumber } from '@/lib/format';
-import { computeChange, formatChange, formatPercent } from '@/lib/reports/figures';
+import { computeChange, formatChange, formatPercent } from '@/lib/reports/metrics';
 
 interface Metric {
   field: keyof EfficiencyFigures;

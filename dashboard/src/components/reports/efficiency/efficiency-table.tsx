@@ -9,7 +9,7 @@ import type { Column } from '@/components/ui/data-table';
 import { MeterBar } from '@/components/ui/meter-bar';
 import { formatDistance, formatNumber, NO_VALUE } from '@/lib/format';
 import { SEVERITIES, SEVERITY_LABELS } from '@/lib/incidents';
-import { formatPercent } from '@/lib/reports/figures';
+import { formatPercent } from '@/lib/reports/metrics';
 
 import { buildEmployeeColumn } from '../employee-column';
 import { useEmployeePath } from '../use-report-params';
@@ -47,7 +47,7 @@ function IncidentCountsCell({ counts }: { counts: SeverityCounts }): ReactNode {
   );
 }
 
-const FIGURE_COLUMNS: Column<EfficiencyRow>[] = [
+const METRIC_COLUMNS: Column<EfficiencyRow>[] = [
   {
     header: 'Patrols',
     className: 'text-right',
@@ -94,7 +94,7 @@ export function EfficiencyTable({ rows }: { rows: EfficiencyRow[] }): ReactNode 
     <ClientDataTable
       label="Patrol efficiency by employee"
       rows={rows}
-      columns={[buildEmployeeColumn(getPatrolsPath), ...FIGURE_COLUMNS]}
+      columns={[buildEmployeeColumn(getPatrolsPath), ...METRIC_COLUMNS]}
       getRowKey={row => row.userId}
       initialSortOrder={{ header: 'Coverage', direction: 'descending' }}
       onRowClick={row => router.push(getPatrolsPath(row.userId))}

@@ -38,10 +38,10 @@ function IncidentMarkers({ incidents }: IncidentMapProps): ReactNode {
 
   useEffect(() => {
     const markers = layerGroup();
-    const mostSevereLast = incidents.toSorted(
+    const incidentsBySeverity = incidents.toSorted(
       (left, right) => SEVERITIES.indexOf(right.severity) - SEVERITIES.indexOf(left.severity),
     );
-    for (const incident of mostSevereLast) {
+    for (const incident of incidentsBySeverity) {
       const position = getPosition(incident);
       const { color, radiusPx } = SEVERITY_MARKERS[incident.severity];
       const style = {

@@ -8,10 +8,10 @@ import { formatNumber, formatOptionalDuration } from '@/lib/format';
 import {
   CATEGORIES,
   CATEGORY_LABELS,
+  INCIDENT_STATUS_LABELS,
+  INCIDENT_STATUSES,
   SEVERITIES,
   SEVERITY_LABELS,
-  STATUS_LABELS,
-  STATUSES,
 } from '@/lib/incidents';
 
 import { CountList } from '../count-list';
@@ -91,8 +91,8 @@ export function IncidentBreakdown({ totals }: { totals: IncidentTotals }): React
       />
       <CountCard
         title="By status"
-        keys={STATUSES}
-        labels={STATUS_LABELS}
+        keys={INCIDENT_STATUSES}
+        labels={INCIDENT_STATUS_LABELS}
         counts={totals.statusCounts}
       />
     </div>

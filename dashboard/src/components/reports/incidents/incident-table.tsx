@@ -7,7 +7,7 @@ import { IssueReporterCell, IssueTitleCell } from '@/components/issues/issue-cel
 import { ClientDataTable } from '@/components/ui/client-data-table';
 import type { Column } from '@/components/ui/data-table';
 import { formatOptionalDuration } from '@/lib/format';
-import { SEVERITIES, STATUSES } from '@/lib/incidents';
+import { INCIDENT_STATUSES, SEVERITIES } from '@/lib/incidents';
 import { getIssuePath } from '@/lib/paths';
 
 const COLUMNS: Column<IncidentReportRow>[] = [
@@ -25,7 +25,7 @@ const COLUMNS: Column<IncidentReportRow>[] = [
   {
     header: 'Status',
     renderCell: row => <IssueStatusBadge status={row.status} />,
-    getSortValue: row => STATUSES.indexOf(row.status),
+    getSortValue: row => INCIDENT_STATUSES.indexOf(row.status),
   },
   {
     header: 'Reported',

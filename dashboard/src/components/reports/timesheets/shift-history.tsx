@@ -57,7 +57,7 @@ function CorrectionEntry({ correction }: { correction: CorrectionResponse }): Re
   );
 }
 
-/** Every correction of the shift, newest first, and what the phone recorded. */
+/** Every correction of the shift, newest first, and its captured times. */
 export function ShiftHistory({ shift }: { shift: TimesheetRow }): ReactNode {
   const { shiftId, capturedCheckInAt, capturedCheckOutAt } = shift;
   const timeZone = useTimeZone();

@@ -5,7 +5,7 @@ import type { Tone } from '@/components/ui/tones';
 interface StatusText {
   label: string;
   tone: Tone;
-  /** What the admin should know before correcting the shift. */
+  /** Shown above the correction form. */
   hint?: string;
 }
 

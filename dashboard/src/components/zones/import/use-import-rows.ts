@@ -20,7 +20,7 @@ interface ImportResult {
 interface ImportRows {
   rows: ImportRow[];
   updateRow: (id: string, changes: Partial<ImportRow>) => void;
-  /** It is safe to call again. */
+  /** Idempotent: each row keeps its id. */
   importSelectedRows: () => Promise<ImportResult>;
 }
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { computeChange, formatChange, formatPercent } from './figures';
+import { computeChange, formatChange, formatPercent } from './metrics';
 
 test.each([
   [75, '75%'],
@@ -11,7 +11,7 @@ test.each([
   expect(formatPercent(percent)).toBe(expected);
 });
 
-test('there is no change against a period without a figure', () => {
+test('the change from a missing previous value is null', () => {
   expect(computeChange(90, null)).toBeNull();
 });
 

@@ -8,7 +8,7 @@ export function formatPercent(percent: number | null): string {
   return percent === null ? NO_VALUE : `${formatDecimal(percent)}%`;
 }
 
-/** The difference to one decimal, or null if either period has no figure. */
+/** Return `value` minus `previousValue` to one decimal, or null if either is missing. */
 export function computeChange(value: number | null, previousValue?: number | null): number | null {
   if (value === null || previousValue === null || previousValue === undefined) {
     return null;
@@ -20,7 +20,7 @@ export function formatChange(change: number, isPercent: boolean): string {
   if (change === 0) {
     return 'No change';
   }
-  const size = Math.abs(change);
-  const pointUnit = size === 1 ? ' pt' : ' pts';
-  return `${change > 0 ? '+' : '−'}${formatDecimal(size)}${isPercent ? pointUnit : ''}`;
+  const magnitude = Math.abs(change);
+  const pointUnit = magnitude === 1 ? ' pt' : ' pts';
+  return `${change > 0 ? '+' : '−'}${formatDecimal(magnitude)}${isPercent ? pointUnit : ''}`;
 }

@@ -6,7 +6,7 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { type Resource, useInvalidateResources } from '@/lib/query/invalidation';
 
-interface ConfirmedActionProps {
+interface ConfirmButtonProps {
   icon: LucideIcon;
   label: string;
   dialogTitle: string;
@@ -18,7 +18,7 @@ interface ConfirmedActionProps {
 }
 
 /** An icon button for an action that cannot be undone. */
-export function ConfirmedAction(props: ConfirmedActionProps): ReactNode {
+export function ConfirmButton(props: ConfirmButtonProps): ReactNode {
   const invalidate = useInvalidateResources();
   const [isOpen, setIsOpen] = useState(false);
 
