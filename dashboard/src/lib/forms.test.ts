@@ -1,14 +1,18 @@
-import { createFormControl } from 'react-hook-form';
+import { createFormControl, type FieldValues } from 'react-hook-form';
 import { expect, test } from 'vitest';
 
 import { setServerErrors } from './forms';
 
-function buildError(status, data) {
+function buildError(status?: number, data?: unknown): unknown {
   return { isAxiosError: true, response: status && { status, data } };
 }
 
-function getFormMessage(error, path, fieldsByCode = {}) {
-  const form = createFormControl({ defaultValues: { employeeId: '' } });
+function getFormMessage(
+  error: unknown,
+  path: string,
+  fieldsByCode: Record<string, string> = {},
+): string | undefined {
+  const form = createFormControl<FieldValues>({ defaultValues: { employeeId: '' } });
   setServerErrors(form, error, fieldsByCode);
   return form.getFieldState(path).error?.message;
 }
@@ -37,7 +41,7 @@ test('an error code can be attached to a field', () => {
 });
 
 test.each([
-  ['a network failure', buildError(undefined, undefined)],
+  ['a network failure', buildError()],
   ["a proxy's error page", buildError(502, '<html>Bad gateway</html>')],
 ])('%s says that the server is unreachable', (_, error) => {
   expect(getFormMessage(error, 'root')).toContain("Can't reach the server");

@@ -1,15 +1,24 @@
+import type { AlertResponse, AlertType } from '@beatline/api-client';
 import { expect, test } from 'vitest';
 
-import { getAlertText } from './alert-text';
+import { buildAlert } from '@/lib/testing/builders';
+
+import { type AlertText, getAlertText } from './alert-text';
 
 const AT = '2027-01-09T09:39:00Z';
 
-function describeAlert(fields) {
-  const alert = { userName: 'Asha', subjectName: 'Yard', at: AT, raisedAt: AT, ...fields };
+function describeAlert(fields: Partial<AlertResponse>): AlertText {
+  const alert = buildAlert({
+    userName: 'Asha',
+    subjectName: 'Yard',
+    at: AT,
+    raisedAt: AT,
+    ...fields,
+  });
   return getAlertText(alert, 'Europe/Berlin', AT);
 }
 
-test.each([
+test.each<[AlertType, string, string]>([
   ['zoneEnter', 'Asha entered Yard', '10:39'],
   ['zoneExit', 'Asha left Yard', '10:39'],
   ['sos', 'SOS from Asha', 'Sent 10:39'],
@@ -17,17 +26,17 @@ test.each([
   ['missedPatrol', 'Yard round missed', 'Asha · due by 10:39'],
   ['overduePatrol', 'Yard patrol overdue', 'Asha · not ended by 10:39'],
   ['signalLost', 'No signal from Asha', 'Yard · 10:39'],
-])('%s reads "%s"', (type, title, detail) => {
+])('%s has the title "%s"', (type, title, detail) => {
   expect(describeAlert({ type })).toEqual({ title, detail });
 });
 
-test('a restricted zone is named as one', () => {
+test('the detail marks a restricted zone', () => {
   expect(describeAlert({ type: 'zoneEnter', isRestrictedZone: true }).detail).toBe(
     'Restricted zone · 10:39',
   );
 });
 
-test.each(['zoneEnter', 'zoneExit', 'sos', 'criticalIncident'])(
+test.each<AlertType>(['zoneEnter', 'zoneExit', 'sos', 'criticalIncident'])(
   '%s from a delayed upload shows both times',
   type => {
     const { detail } = describeAlert({ type, at: '2027-01-08T22:10:00Z' });

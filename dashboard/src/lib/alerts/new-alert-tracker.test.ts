@@ -1,13 +1,17 @@
 import { expect, test } from 'vitest';
 
+import { buildAlert } from '@/lib/testing/builders';
+
 import { NewAlertTracker } from './new-alert-tracker';
 
-const [OLDEST, EXISTING, NEW, NEWEST] = [1, 2, 3, 4].map(minute => ({
-  id: `alert-${minute}`,
-  raisedAt: `2027-01-09T10:0${minute}:00Z`,
-}));
+const [OLDEST, EXISTING, NEW, NEWEST] = [1, 2, 3, 4].map(minute =>
+  buildAlert({
+    id: `alert-${minute}`,
+    raisedAt: `2027-01-09T10:0${minute}:00Z`,
+  }),
+);
 
-function createLoadedTracker() {
+function createLoadedTracker(): NewAlertTracker {
   const tracker = new NewAlertTracker();
   tracker.trackList([EXISTING]);
   return tracker;
@@ -17,20 +21,22 @@ test('alerts that were open when the dashboard loaded are not new', () => {
   expect(new NewAlertTracker().trackList([EXISTING])).toEqual([]);
 });
 
+test('an unseen alert from the socket is new', () => {
+  expect(createLoadedTracker().trackMessage(NEW)).toEqual([NEW]);
+});
+
 test('an alert from the socket is not new again in a list', () => {
   const tracker = createLoadedTracker();
+  tracker.trackMessage(NEW);
 
-  const results = [tracker.trackMessage(NEW), tracker.trackList([NEW, EXISTING])];
-
-  expect(results).toEqual([[NEW], []]);
+  expect(tracker.trackList([NEW, EXISTING])).toEqual([]);
 });
 
 test('an alert from a list is not new again from the socket', () => {
   const tracker = createLoadedTracker();
+  tracker.trackList([NEW, EXISTING]);
 
-  const results = [tracker.trackList([NEW, EXISTING]), tracker.trackMessage(NEW)];
-
-  expect(results).toEqual([[NEW], []]);
+  expect(tracker.trackMessage(NEW)).toEqual([]);
 });
 
 test('an alert missed by the socket is new although a later one was received', () => {

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, type Mock, test, vi } from 'vitest';
 
 import {
   CONNECT_TIMEOUT_MS,
@@ -7,17 +7,31 @@ import {
   MAX_RECONNECT_DELAY_MS,
 } from './live-socket';
 
-const HEARTBEAT_EVENT = { data: '{"type":"heartbeat"}' };
+const HEARTBEAT_EVENT = new MessageEvent('message', { data: '{"type":"heartbeat"}' });
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-function connectFakeSocket() {
-  const sockets = [];
+class FakeSocket {
+  onmessage: ((event: MessageEvent) => void) | null = null;
+  onclose: (() => void) | null = null;
+  close = vi.fn();
+}
+
+interface FakeConnection {
+  sockets: FakeSocket[];
+  onConnect: Mock;
+  onDisconnect: Mock;
+  disconnect: () => void;
+}
+
+function connectFakeSocket(): FakeConnection {
+  const sockets: FakeSocket[] = [];
   const callbacks = { onMessage: vi.fn(), onConnect: vi.fn(), onDisconnect: vi.fn() };
-  function createSocket() {
-    sockets.push({ close: vi.fn() });
-    return sockets.at(-1);
+  function createSocket(): FakeSocket {
+    const socket = new FakeSocket();
+    sockets.push(socket);
+    return socket;
   }
   const disconnect = connectLiveSocket({ createSocket, ...callbacks });
   vi.advanceTimersToNextTimer();
@@ -27,8 +41,8 @@ function connectFakeSocket() {
 test('a connection is reported once, on its first message', () => {
   const { sockets, onConnect } = connectFakeSocket();
 
-  sockets[0].onmessage(HEARTBEAT_EVENT);
-  sockets[0].onmessage(HEARTBEAT_EVENT);
+  sockets[0].onmessage?.(HEARTBEAT_EVENT);
+  sockets[0].onmessage?.(HEARTBEAT_EVENT);
 
   expect(onConnect).toHaveBeenCalledOnce();
 });
@@ -43,7 +57,7 @@ test('a socket that never answers is reported as disconnected', () => {
 
 test('a socket whose heartbeats stop is closed', () => {
   const { sockets } = connectFakeSocket();
-  sockets[0].onmessage(HEARTBEAT_EVENT);
+  sockets[0].onmessage?.(HEARTBEAT_EVENT);
 
   vi.advanceTimersByTime(HEARTBEAT_TIMEOUT_MS);
 
@@ -55,7 +69,7 @@ test('the reconnection delay doubles up to its maximum', () => {
 
   const delaysMs = Array.from({ length: 5 }, () => {
     const closedAtMs = Date.now();
-    sockets.at(-1).onclose();
+    sockets.at(-1)?.onclose?.();
     vi.advanceTimersToNextTimer();
     return Date.now() - closedAtMs;
   });
@@ -65,7 +79,7 @@ test('the reconnection delay doubles up to its maximum', () => {
 
 test('no socket is opened after disconnecting', () => {
   const { sockets, disconnect } = connectFakeSocket();
-  sockets[0].onclose();
+  sockets[0].onclose?.();
 
   disconnect();
   vi.runAllTimers();

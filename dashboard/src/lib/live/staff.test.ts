@@ -1,22 +1,22 @@
 import { expect, test } from 'vitest';
 
+import { buildLiveStaff, buildPatrolSummary } from '@/lib/testing/builders';
+
 import { buildStaffMembers, describeActivity, searchStaff } from './staff';
 
-const MEMBER = {
-  userId: 'user',
+const MEMBER = buildLiveStaff({
   name: 'Zoë Müller',
   employeeId: 'G-1042',
   at: '2027-01-09T10:00:00Z',
   lat: 1,
-  patrol: null,
-};
-const PATROL = { routeName: 'Yard', visitedCount: 3, checkpointCount: 6 };
+});
+const PATROL = buildPatrolSummary({ routeName: 'Yard', visitedCount: 3, checkpointCount: 6 });
 
 test.each([
   ['2027-01-09T10:00:00.500000Z', 2],
   ['2027-01-09T09:59:59Z', 1],
 ])('the newer of the listed position and one streamed at %s is used', (at, expectedLat) => {
-  const positions = new Map([['user', { at, lat: 2 }]]);
+  const positions = new Map([[MEMBER.userId, { ...MEMBER, at, lat: 2 }]]);
 
   const [member] = buildStaffMembers([MEMBER], positions, 0);
 
@@ -26,9 +26,9 @@ test.each([
 test.each([
   ['On duty', null, -1],
   ['Yard · 3 of 6', PATROL, -1],
-  ['On patrol', { routeName: null }, -1],
+  ['On patrol', buildPatrolSummary({ routeName: null }), -1],
   ['No signal', PATROL, 0],
-])('the activity reads "%s"', (expected, patrol, cutoffOffsetMs) => {
+])('the activity is described as "%s"', (expected, patrol, cutoffOffsetMs) => {
   const signalCutoffMs = Date.parse(MEMBER.at) + cutoffOffsetMs;
 
   const [member] = buildStaffMembers([{ ...MEMBER, patrol }], new Map(), signalCutoffMs);
@@ -41,5 +41,5 @@ test.each([
   ['g-10', 1],
   ['Asha', 0],
 ])('a search for "%s" finds %d', (search, expectedCount) => {
-  expect(searchStaff([MEMBER], search)).toHaveLength(expectedCount);
+  expect(searchStaff([{ ...MEMBER, status: 'onDuty' }], search)).toHaveLength(expectedCount);
 });

@@ -1,9 +1,12 @@
+import type { LocationPointResponse } from '@beatline/api-client';
 import { expect, test } from 'vitest';
+
+import { buildLocationPoint } from '@/lib/testing/builders';
 
 import { buildReplayPoints, getReplayFrame } from './replay';
 
-function buildPoint(seconds, lng, accuracyM = 5) {
-  return { at: new Date(seconds * 1000).toISOString(), lat: 0, lng, accuracyM };
+function buildPoint(seconds: number, lng: number, accuracyM = 5): LocationPointResponse {
+  return buildLocationPoint({ at: new Date(seconds * 1000).toISOString(), lng, accuracyM });
 }
 
 const POINTS = buildReplayPoints([buildPoint(10, 1), buildPoint(40, 2), buildPoint(640, 3)]);
@@ -27,7 +30,7 @@ test('interpolation crosses the antimeridian by the short arc', () => {
   expect(getReplayFrame(points, 15_000)?.position.lng).toBeCloseTo(180);
 });
 
-test('fixes worse than 50 m are left out', () => {
+test('points with accuracyM above 50 are excluded', () => {
   const points = buildReplayPoints([buildPoint(0, 1, 50), buildPoint(30, 2, 51)]);
 
   expect(points.map(point => point.lng)).toEqual([1]);

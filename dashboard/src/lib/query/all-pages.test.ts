@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { fetchAllPages } from './all-pages';
+import { fetchAllPages, type ListPage } from './all-pages';
 
 test('pages are fetched until there is no cursor', async () => {
-  const pages = {
+  const pages: Record<string, ListPage<number>> = {
     first: { items: [1, 2], nextCursor: 'second' },
     second: { items: [3], nextCursor: null },
   };

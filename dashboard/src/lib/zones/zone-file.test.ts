@@ -1,10 +1,14 @@
-import { strToU8, zipSync } from 'fflate';
-import { JSDOM } from 'jsdom';
-import { expect, test } from 'vitest';
+// @vitest-environment jsdom
 
+import { strToU8, zipSync } from 'fflate';
+import { File as NodeFile } from 'node:buffer';
+import { expect, test, vi } from 'vitest';
+
+import type { ImportCandidate } from './import-candidates';
 import { readZoneFile } from './zone-file';
 
-globalThis.DOMParser = new JSDOM().window.DOMParser;
+// jsdom supplies DOMParser, but its File has no arrayBuffer().
+vi.stubGlobal('File', NodeFile);
 
 const RING = [
   [11, 48],
@@ -19,15 +23,15 @@ const PLACEMARKS = `
   </LinearRing></outerBoundaryIs></Polygon></Placemark>
   <Placemark><name>Gate</name><Point><coordinates>11,48,0</coordinates></Point></Placemark>`;
 
-function buildKml(content) {
+function buildKml(content: string): string {
   return `<kml xmlns="http://www.opengis.net/kml/2.2"><Document>${content}</Document></kml>`;
 }
 
-async function readCandidates(content, fileName) {
+async function readCandidates(content: BlobPart, fileName: string): Promise<ImportCandidate[]> {
   return (await readZoneFile(new File([content], fileName))).candidates;
 }
 
-function readGeoJson(root) {
+function readGeoJson(root: object): Promise<ImportCandidate[]> {
   return readCandidates(JSON.stringify(root), 'site.geojson');
 }
 
@@ -41,7 +45,7 @@ test('a KML polygon is a zone and a point is a checkpoint', async () => {
 test('a KMZ archive gives the candidates of its KML', async () => {
   const archive = zipSync({ 'doc.kml': strToU8(buildKml(PLACEMARKS)), 'icon.png': strToU8('x') });
 
-  expect(await readCandidates(archive, 'site.kmz')).toHaveLength(2);
+  expect(await readCandidates(new Uint8Array(archive), 'site.kmz')).toHaveLength(2);
 });
 
 test('a byte order mark is ignored', async () => {
@@ -95,7 +99,7 @@ test('a file of 5 MB is read', async () => {
   expect(await readCandidates(content, 'site.json')).toHaveLength(1);
 });
 
-test('a file above 5 MB is refused', async () => {
+test('a file above 5 MB is rejected', async () => {
   const content = JSON.stringify(POLYGON).padEnd(5 * 1024 * 1024 + 1);
 
   await expect(readCandidates(content, 'site.json')).rejects.toThrow('5 MB');
