@@ -17,29 +17,79 @@ export interface StaffMarker extends Point {
   member: StaffMember;
 }
 
-export function drawStaffMarkers(context: CanvasRenderingContext2D, markers: StaffMarker[]): void {
-  const style = getComputedStyle(document.documentElement);
-  const hasLabels = markers.length <= MAX_LABELLED_MARKER_COUNT;
-  context.font = `600 10px ${style.getPropertyValue('--font-sans')}`;
+function getCssVariable(name: string): string {
+  return getComputedStyle(document.documentElement).getPropertyValue(name);
+}
+
+function drawCircle(
+  context: CanvasRenderingContext2D,
+  { x, y }: Point,
+  radiusPx: number,
+  color: string,
+): void {
+  context.fillStyle = color;
+  context.strokeStyle = 'white';
+  context.beginPath();
+  context.arc(x, y, radiusPx, 0, 2 * Math.PI);
+  context.fill();
+  context.stroke();
+}
+
+function drawLabelledMarkers(
+  context: CanvasRenderingContext2D,
+  markers: StaffMarker[],
+  color: string,
+): void {
+  context.font = `600 10px ${getCssVariable('--font-sans')}`;
   context.textAlign = 'center';
   context.textBaseline = 'middle';
-  context.strokeStyle = 'white';
-  context.lineWidth = hasLabels ? 2 : 1;
+  context.lineWidth = 2;
+  for (const marker of markers) {
+    drawCircle(context, marker, MARKER_RADIUS_PX, color);
+    context.fillStyle = 'white';
+    context.fillText(getInitials(marker.member.name), marker.x, marker.y + 1);
+  }
+}
 
+function createDotSprite(color: string): HTMLCanvasElement {
+  const sprite = document.createElement('canvas');
+  const centerPx = DOT_RADIUS_PX + 1;
+  sprite.width = Math.ceil(2 * centerPx * devicePixelRatio);
+  sprite.height = sprite.width;
+  const context = sprite.getContext('2d');
+  if (context) {
+    context.scale(devicePixelRatio, devicePixelRatio);
+    drawCircle(context, { x: centerPx, y: centerPx }, DOT_RADIUS_PX, color);
+  }
+  return sprite;
+}
+
+/** Copying a sprite to whole device pixels is several times faster than rasterising each circle. */
+function drawDots(context: CanvasRenderingContext2D, markers: StaffMarker[], color: string): void {
+  const sprite = createDotSprite(color);
+  const offsetPx = sprite.width / 2;
+  context.save();
+  context.resetTransform();
+  for (const { x, y } of markers) {
+    context.drawImage(
+      sprite,
+      Math.round(x * devicePixelRatio - offsetPx),
+      Math.round(y * devicePixelRatio - offsetPx),
+    );
+  }
+  context.restore();
+}
+
+/** `context` must be scaled to CSS pixels. */
+export function drawStaffMarkers(context: CanvasRenderingContext2D, markers: StaffMarker[]): void {
+  const drawMarkers = markers.length <= MAX_LABELLED_MARKER_COUNT ? drawLabelledMarkers : drawDots;
   // `noSignal` is the last status, so no other marker covers one that has it.
   for (const status of STAFF_STATUSES) {
-    const color = style.getPropertyValue(`--color-${STAFF_STYLES[status].color}`);
-    for (const { x, y, member } of markers.filter(marker => marker.member.status === status)) {
-      context.fillStyle = color;
-      context.beginPath();
-      context.arc(x, y, hasLabels ? MARKER_RADIUS_PX : DOT_RADIUS_PX, 0, 2 * Math.PI);
-      context.fill();
-      context.stroke();
-      if (hasLabels) {
-        context.fillStyle = 'white';
-        context.fillText(getInitials(member.name), x, y + 1);
-      }
-    }
+    drawMarkers(
+      context,
+      markers.filter(marker => marker.member.status === status),
+      getCssVariable(`--color-${STAFF_STYLES[status].color}`),
+    );
   }
 }
 

@@ -2,19 +2,26 @@ import type { MissedCheckpoint } from '@beatline/api-client';
 import { getEfficiencyReportOptions } from '@beatline/api-client/queries';
 import { useQuery } from '@tanstack/react-query';
 import { Footprints, MapPinCheck } from 'lucide-react';
+import dynamic from 'next/dynamic';
 import type { ReactNode } from 'react';
 
 import { ClearFiltersButton } from '@/components/filters/clear-filters-button';
-import { Card, CardHeader } from '@/components/ui/card';
 import { SetupChecklist } from '@/components/setup/setup-checklist';
+import { Card, CardHeader } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Skeleton } from '@/components/ui/skeleton';
 
 import { CountList } from '../count-list';
 import { REPORT_QUERY_OPTIONS, ReportBody } from '../report-body';
 import { useReportFilters } from '../use-report-params';
-import { DailyChart } from './daily-chart';
 import { EfficiencyStats } from './efficiency-stats';
 import { EfficiencyTable } from './efficiency-table';
+
+// The sidebar prefetches this page everywhere, and evaluating recharts would stall the live map.
+const DailyChart = dynamic(async () => (await import('./daily-chart')).DailyChart, {
+  ssr: false,
+  loading: () => <Skeleton className="min-h-67 rounded-card" />,
+});
 
 function MissedCheckpointsCard({ checkpoints }: { checkpoints: MissedCheckpoint[] }): ReactNode {
   const items = checkpoints.map(checkpoint => ({
