@@ -8,8 +8,9 @@ import { Button } from '@/components/ui/button';
 import type { Column } from '@/components/ui/data-table';
 import { TwoLineCell } from '@/components/ui/two-line-cell';
 import { UserLabel } from '@/components/ui/user-label';
-import { formatElapsed, formatShortDateTime, NO_VALUE } from '@/lib/format';
+import { formatShortDateTime, NO_VALUE } from '@/lib/format';
 import { useTimeZone } from '@/lib/session';
+import { formatShiftDuration } from '@/lib/shift-duration';
 
 import { AttendanceSelfie } from './attendance-selfie';
 import { ZoneStatus } from './zone-status';
@@ -56,7 +57,7 @@ export function buildShiftColumns(onOpen: (shift: ShiftResponse) => void): Colum
       header: 'Duration',
       className: 'whitespace-nowrap max-lg:hidden',
       renderCell: shift =>
-        shift.checkOutAt ? formatElapsed(shift.checkInAt, shift.checkOutAt) : NO_VALUE,
+        shift.checkOutAt ? formatShiftDuration(shift.checkInAt, shift.checkOutAt) : NO_VALUE,
     },
     { header: 'Flags', renderCell: shift => <FlagBadges flags={shift.flags} /> },
     {

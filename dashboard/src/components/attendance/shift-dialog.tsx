@@ -13,12 +13,12 @@ import {
   formatAccuracy,
   formatCoordinates,
   formatDateTime,
-  formatElapsed,
   formatLongDate,
   formatShortDateTime,
 } from '@/lib/format';
 import { getPosition } from '@/lib/map-geometry';
 import { useTimeZone } from '@/lib/session';
+import { formatShiftDuration } from '@/lib/shift-duration';
 import { isDelayedUpload } from '@/lib/upload-delay';
 
 import { AttendanceSelfie } from './attendance-selfie';
@@ -83,7 +83,9 @@ function describeShift(
   timeZone: string,
 ): string {
   const description = `${siteName} · ${formatLongDate(checkInAt, timeZone)}`;
-  return checkOutAt ? `${description} · ${formatElapsed(checkInAt, checkOutAt)}` : description;
+  return checkOutAt
+    ? `${description} · ${formatShiftDuration(checkInAt, checkOutAt)}`
+    : description;
 }
 
 export function ShiftDialog({
