@@ -1,8 +1,10 @@
-import { expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 
 import { getCheckOutError, parseTimeInput } from './shift-times';
 
 const BERLIN = { timeZone: 'Europe/Berlin', maxShiftHours: 16 };
+
+afterEach(() => void vi.unstubAllEnvs());
 
 test("an input is read in the company's time zone", () => {
   const context = { ...BERLIN, timeZone: 'Asia/Kolkata' };
@@ -17,6 +19,7 @@ test.each(['', '2025-03-30T02:30'])('the input "%s" is not parsed', text => {
 test.each(['2025-10-26T00:30:00.000Z', '2025-10-26T01:30:00.000Z'])(
   'an unedited input in the repeated hour keeps the instant %s',
   checkInAt => {
+    vi.stubEnv('TZ', BERLIN.timeZone);
     const context = { ...BERLIN, initialTimes: { checkInAt, checkOutAt: null } };
 
     expect(parseTimeInput('2025-10-26T02:30', 'checkInAt', context)).toBe(checkInAt);

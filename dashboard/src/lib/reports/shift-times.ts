@@ -1,7 +1,7 @@
 // Converts between instants and the values of datetime-local inputs, in the company's time zone.
 
 import { tz } from '@date-fns/tz';
-import { differenceInMinutes, isValid, parse, startOfMinute } from 'date-fns';
+import { differenceInMinutes, isValid, parse } from 'date-fns';
 
 import { formatInstant } from '@/lib/format';
 
@@ -31,7 +31,7 @@ export function parseTimeInput(
   // A local time is ambiguous when daylight saving ends, so an unedited field keeps its instant.
   const initialInstant = initialTimes?.[name];
   if (initialInstant && text === formatTimeInput(initialInstant, timeZone)) {
-    return startOfMinute(initialInstant).toISOString();
+    return new Date(new Date(initialInstant).setUTCSeconds(0, 0)).toISOString();
   }
   const date = parse(text, INPUT_PATTERN, 0, { in: tz(timeZone) });
   const instant = isValid(date) ? new Date(date.getTime()).toISOString() : undefined;
