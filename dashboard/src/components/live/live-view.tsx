@@ -35,7 +35,7 @@ export function LiveView(): ReactNode {
       <div className="@container relative min-h-0 min-w-0 flex-1 max-md:flex-3">
         <LiveMap
           siteId={siteId}
-          staff={matchingStaff ?? []}
+          staff={matchingStaff}
           selectedMember={selectedMember}
           onSelect={selectUser}
         />

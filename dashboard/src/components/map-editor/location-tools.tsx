@@ -3,6 +3,7 @@ import { type ReactNode, type SyntheticEvent, useState } from 'react';
 import { useMap, useMapEvents } from 'react-leaflet';
 
 import { MapOverlay } from '@/components/map/map-overlay';
+import { useIsWorldView } from '@/components/map/use-is-world-view';
 import { FormError } from '@/components/ui/form-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Input } from '@/components/ui/input';
@@ -11,8 +12,6 @@ import { useZones } from '@/lib/query/configuration';
 import { parsePosition } from '@/lib/zones/coordinates';
 
 const SITE_ZOOM = 16;
-// Below this zoom a site is too small to draw.
-const MIN_DRAWING_ZOOM = 6;
 
 /** Moves the map to typed coordinates or to the browser's position. */
 export function LocationTools(): ReactNode {
@@ -21,9 +20,8 @@ export function LocationTools(): ReactNode {
   const [isLocating, setIsLocating] = useState(false);
   const hasNoZones = useZones().data?.length === 0;
   const map = useMap();
-  const [zoom, setZoom] = useState(() => map.getZoom());
+  const isWorldView = useIsWorldView();
   useMapEvents({
-    zoomend: () => setZoom(map.getZoom()),
     locationfound: () => setIsLocating(false),
     locationerror: () => {
       setIsLocating(false);
@@ -65,7 +63,7 @@ export function LocationTools(): ReactNode {
         />
       </form>
       <FormError message={errorMessage} />
-      {hasNoZones && zoom < MIN_DRAWING_ZOOM && !errorMessage && (
+      {hasNoZones && isWorldView && !errorMessage && (
         <Notice>Find your site first: type its coordinates, or use your location.</Notice>
       )}
     </MapOverlay>

@@ -4,13 +4,15 @@
 import 'leaflet/dist/leaflet.css';
 import './map.css';
 
+import type { Position } from '@beatline/api-client';
 import type { ReactNode } from 'react';
-import { MapContainer, ScaleControl } from 'react-leaflet';
+import { MapContainer } from 'react-leaflet';
 
 import { getCentralMeridian, getSitePlanExtent, getZoneExtent } from '@/lib/map-geometry';
-import { useSitePlans, useSites } from '@/lib/query/configuration';
+import { useSitePlans, useSites, useZones } from '@/lib/query/configuration';
 
 import { BackgroundLayers } from './background-layers';
+import { MapScale } from './map-scale';
 import { CentralMeridianContext } from './projection';
 import { ViewControls, type ViewControlsProps } from './view-controls';
 
@@ -24,6 +26,16 @@ interface BaseMapProps extends Partial<ViewControlsProps> {
   children?: ReactNode;
 }
 
+/** The extent of the sites or, once it is known that there are none, of the site plans. */
+function useCompanyExtent(): Position[] {
+  const areZonesPending = useZones().isPending;
+  const sites = useSites();
+  const sitePlans = useSitePlans().data ?? [];
+  return areZonesPending || sites.length > 0
+    ? sites.flatMap(getZoneExtent)
+    : sitePlans.flatMap(getSitePlanExtent);
+}
+
 /** Fills its parent. Without `fitPositions`, it shows the company's sites and site plans. */
 export function BaseMap({
   label,
@@ -33,11 +45,9 @@ export function BaseMap({
   hiddenSitePlanId,
   children,
 }: BaseMapProps): ReactNode {
-  const sites = useSites();
+  const companyExtent = useCompanyExtent();
   const sitePlans = useSitePlans().data ?? [];
   const hasOwnExtent = fitPositions.length > 0;
-  const companyExtent =
-    sites.length > 0 ? sites.flatMap(getZoneExtent) : sitePlans.flatMap(getSitePlanExtent);
   const extent = hasOwnExtent ? fitPositions : companyExtent;
 
   return (
@@ -62,7 +72,7 @@ export function BaseMap({
               fitPadding={fitPadding}
             />
             <BackgroundLayers sitePlans={sitePlans.filter(plan => plan.id !== hiddenSitePlanId)} />
-            <ScaleControl position="bottomleft" imperial={false} />
+            <MapScale />
             {children}
           </CentralMeridianContext>
         </MapContainer>
