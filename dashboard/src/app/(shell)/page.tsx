@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { SearchFilter } from '@/components/filters/search-filter';
 import { SiteFilter } from '@/components/filters/site-filter';
 import { Page } from '@/components/layout/page';
-import { LiveBadge } from '@/components/live/connection-badges';
+import { LiveBadge } from '@/components/live/live-badge';
 import { LiveView } from '@/components/live/live-view';
 
 export default function LiveMapPage(): ReactNode {

@@ -3,10 +3,10 @@ import Link from 'next/link';
 import type { ReactNode } from 'react';
 
 import { AlertMenu } from '@/components/alerts/alert-menu';
-import { DisconnectedBadge } from '@/components/live/connection-badges';
 import { Button } from '@/components/ui/button';
 import { mergeClassNames } from '@/lib/class-names';
 
+import { ConnectionBanner } from './connection-banner';
 import { DocumentTitle } from './document-title';
 import { NavigationDrawer } from './navigation-drawer';
 
@@ -47,7 +47,6 @@ export function Page({
           )}
           <h1 className="truncate text-lg font-semibold">{title}</h1>
           {badge}
-          <DisconnectedBadge />
         </div>
         {actions && (
           <div className="flex flex-wrap items-center gap-2 max-md:order-last max-md:w-full md:justify-end">
@@ -56,6 +55,7 @@ export function Page({
         )}
         <AlertMenu />
       </header>
+      <ConnectionBanner />
       <div
         className={mergeClassNames(
           'relative min-h-0 flex-1',
