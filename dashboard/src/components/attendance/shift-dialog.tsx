@@ -2,11 +2,13 @@ import type { AttendanceResponse, ShiftResponse } from '@beatline/api-client';
 import { getShiftOptions } from '@beatline/api-client/queries';
 import { useQuery } from '@tanstack/react-query';
 import dynamic from 'next/dynamic';
+import Link from 'next/link';
 import type { ReactNode } from 'react';
 
 import { FlagNotices } from '@/components/flags/flag-notices';
 import { MapSkeleton } from '@/components/map/map-skeleton';
-import { Dialog } from '@/components/ui/dialog';
+import { Button } from '@/components/ui/button';
+import { Dialog, DialogFooter } from '@/components/ui/dialog';
 import { ErrorState } from '@/components/ui/error-state';
 import { Skeleton } from '@/components/ui/skeleton';
 import {
@@ -15,6 +17,7 @@ import {
   formatDateTime,
   formatLongDate,
   formatShortDateTime,
+  getLocalDate,
 } from '@/lib/format';
 import { getPosition } from '@/lib/map-geometry';
 import { useTimeZone } from '@/lib/session';
@@ -78,6 +81,18 @@ function ShiftDetails({ shift }: { shift: ShiftResponse }): ReactNode {
   );
 }
 
+function TimesheetLink({ shift }: { shift: ShiftResponse }): ReactNode {
+  const date = getLocalDate(shift.checkInAt, useTimeZone());
+  const query = { tab: 'timesheets', userId: shift.userId, from: date, to: date };
+  return (
+    <DialogFooter className="pt-4">
+      <Button asChild variant={shift.status === 'missingCheckOut' ? 'primary' : 'secondary'}>
+        <Link href={{ pathname: '/reports/', query }}>Open in the timesheet</Link>
+      </Button>
+    </DialogFooter>
+  );
+}
+
 function describeShift(
   { siteName, checkInAt, checkOutAt }: ShiftResponse,
   timeZone: string,
@@ -88,13 +103,13 @@ function describeShift(
     : description;
 }
 
-export function ShiftDialog({
-  shiftId,
-  onClose,
-}: {
+interface ShiftDialogProps {
   shiftId: string;
+  hasTimesheetLink?: boolean;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function ShiftDialog({ shiftId, hasTimesheetLink, onClose }: ShiftDialogProps): ReactNode {
   const timeZone = useTimeZone();
   const {
     data: shift,
@@ -116,6 +131,7 @@ export function ShiftDialog({
       ) : (
         error && <ErrorState error={error} onRetry={refetch} />
       )}
+      {shift && hasTimesheetLink && <TimesheetLink shift={shift} />}
     </Dialog>
   );
 }

@@ -16,13 +16,15 @@ export interface NavigationEntry {
   label: string;
   href: string;
   icon: LucideIcon;
+  /** A page outside `href` for which the entry is also current. */
+  childHref?: string;
 }
 
 export const NAVIGATION_GROUPS: { label: string; entries: NavigationEntry[] }[] = [
   {
     label: 'Operations',
     entries: [
-      { label: 'Live map', href: '/', icon: Radar },
+      { label: 'Live map', href: '/', icon: Radar, childHref: '/alerts/' },
       { label: 'Patrols', href: '/patrols/', icon: Footprints },
       { label: 'Attendance', href: '/attendance/', icon: CalendarCheck },
       { label: 'Issues', href: '/issues/', icon: ClipboardList },

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { AlertMenu } from '@/components/alerts/alert-menu';
 import { Button } from '@/components/ui/button';
 import { mergeClassNames } from '@/lib/class-names';
+import { restoreUrlParams, useStoreUrlParams } from '@/lib/url-param-history';
 
 import { ConnectionBanner } from './connection-banner';
 import { DocumentTitle } from './document-title';
@@ -32,6 +33,7 @@ export function Page({
   className,
   children,
 }: PageProps): ReactNode {
+  useStoreUrlParams();
   return (
     <>
       <DocumentTitle title={title} />
@@ -40,7 +42,7 @@ export function Page({
           <NavigationDrawer />
           {parent && (
             <Button asChild variant="secondary" size="icon">
-              <Link href={parent.href} aria-label={`Back to ${parent.label}`}>
+              <Link href={restoreUrlParams(parent.href)} aria-label={`Back to ${parent.label}`}>
                 <ArrowLeft />
               </Link>
             </Button>

@@ -26,7 +26,9 @@ interface SidebarLinkProps extends Omit<SidebarProps, 'footer'> {
 }
 
 function SidebarLink({ entry, count = 0, isCollapsed, onNavigate }: SidebarLinkProps): ReactNode {
-  const isCurrent = usePathname().split('/')[1] === entry.href.split('/')[1];
+  const pathname = usePathname();
+  const isCurrent =
+    pathname === entry.childHref || pathname.split('/')[1] === entry.href.split('/')[1];
   const link = (
     <Link
       href={entry.href}

@@ -1,17 +1,14 @@
 import {
-  archiveRoute,
   type CheckpointResponse,
   createRoute,
   type RouteResponse,
   updateRoute,
 } from '@beatline/api-client';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { Archive } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import * as yup from 'yup';
 
-import { ConfirmButton } from '@/components/map-editor/confirm-button';
 import { EditorPanel } from '@/components/map-editor/editor-panel';
 import { FitView } from '@/components/map-editor/fit-view';
 import { useSaveRecord } from '@/components/map-editor/use-save-record';
@@ -21,6 +18,7 @@ import { useSites } from '@/lib/query/configuration';
 import { buildRecordOptions, getOnlyRecordId } from '@/lib/record-options';
 
 import { CheckpointPicker } from './checkpoint-picker';
+import { RouteActions } from './route-actions';
 import { resolveCheckpoints } from './route-checkpoints';
 
 const DEFAULT_EXPECTED_MINUTES = 30;
@@ -65,24 +63,11 @@ export function RouteEditor({ route, checkpoints, onClose }: RouteEditorProps): 
     update: options => updateRoute({ ...options, timeout: UPDATE_TIMEOUT_MS }),
   });
 
-  const actions = route && (
-    <ConfirmButton
-      icon={Archive}
-      label="Archive route"
-      dialogTitle={`Archive ${route.name}?`}
-      dialogDescription="Its schedules end and its upcoming rounds are cancelled. Past patrols are kept."
-      successMessage={`${route.name} archived`}
-      resource="routes"
-      sendRequest={() => archiveRoute({ path: { id: route.id } })}
-      onDone={onClose}
-    />
-  );
-
   return (
     <EditorPanel
       title={route ? 'Edit route' : 'New route'}
       form={form}
-      actions={actions}
+      actions={route && <RouteActions route={route} onArchived={onClose} />}
       onSave={saveRoute}
       onClose={onClose}
     >

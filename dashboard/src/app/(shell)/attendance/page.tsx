@@ -15,8 +15,8 @@ import { SiteFilter } from '@/components/filters/site-filter';
 import { StatusFilter } from '@/components/filters/status-filter';
 import { FlagFilter, SHIFT_FLAG_OPTIONS } from '@/components/flags/flag-filter';
 import { Page } from '@/components/layout/page';
-import { DataTable } from '@/components/ui/data-table';
 import { SetupChecklist } from '@/components/setup/setup-checklist';
+import { DataTable } from '@/components/ui/data-table';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { SelectOption } from '@/components/ui/select';
 import { formatLongDate } from '@/lib/format';
@@ -80,7 +80,11 @@ export default function AttendancePage(): ReactNode {
         }
       />
       {shiftId && (
-        <ShiftDialog shiftId={shiftId} onClose={() => setUrlParams({ shiftId: undefined })} />
+        <ShiftDialog
+          shiftId={shiftId}
+          hasTimesheetLink
+          onClose={() => setUrlParams({ shiftId: undefined })}
+        />
       )}
     </Page>
   );
