@@ -2,20 +2,18 @@ import { Building2, Map as MapIcon, ShieldCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { FormError, FormField } from '@/components/ui/form-field';
+import { FormField } from '@/components/ui/form-field';
 import { TextField } from '@/components/ui/form-inputs';
 import { Input } from '@/components/ui/input';
 import { Notice } from '@/components/ui/notice';
-import { mergeClassNames } from '@/lib/class-names';
 import { useCompany } from '@/lib/session';
 
 import { EmailSection } from './email-section';
+import { SaveBar } from './save-bar';
 import type { SettingsValues } from './settings-schema';
 import { SettingsSection } from './settings-section';
 import { TimeZonePicker } from './time-zone-picker';
-import { useSettingsForm } from './use-settings-form';
+import type { SettingsForm } from './use-settings-form';
 
 function CompanySection({ control }: { control: Control<SettingsValues> }): ReactNode {
   const { code } = useCompany();
@@ -79,9 +77,7 @@ function SafetySection({ control }: { control: Control<SettingsValues> }): React
   );
 }
 
-export function CompanySettingsForm(): ReactNode {
-  const { form, saveSettings } = useSettingsForm();
-  const { isDirty, isSubmitting, errors } = form.formState;
+export function CompanySettingsForm({ form, saveSettings }: SettingsForm): ReactNode {
   return (
     <form
       noValidate
@@ -103,29 +99,7 @@ export function CompanySettingsForm(): ReactNode {
         />
       </SettingsSection>
       <EmailSection />
-      <Card
-        className={mergeClassNames(
-          'grid gap-3 px-5 py-3',
-          isDirty && 'sticky bottom-0 border-primary shadow-floating',
-        )}
-      >
-        <FormError message={errors.root?.message} />
-        <div className="flex items-center gap-2">
-          <p className="flex-1 text-muted">
-            {isDirty ? 'You have unsaved changes.' : 'Everything is saved.'}
-          </p>
-          <Button
-            variant="secondary"
-            disabled={!isDirty || isSubmitting}
-            onClick={() => form.reset(undefined, { keepDirtyValues: false })}
-          >
-            Discard
-          </Button>
-          <Button type="submit" disabled={!isDirty} isLoading={isSubmitting}>
-            Save changes
-          </Button>
-        </div>
-      </Card>
+      <SaveBar form={form} />
     </form>
   );
 }

@@ -5,6 +5,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { toast } from 'sonner';
 
 import { setServerErrors } from '@/lib/forms';
+import { useUnloadWarning } from '@/lib/hooks/use-unload-warning';
 import { useCompany } from '@/lib/session';
 
 import { getSettingsValues, settingsSchema, type SettingsValues } from './settings-schema';
@@ -12,7 +13,7 @@ import { getSettingsValues, settingsSchema, type SettingsValues } from './settin
 // A change of time zone moves every future assignment, which can outlast the default timeout.
 const SAVE_TIMEOUT_MS = 300_000;
 
-interface SettingsForm {
+export interface SettingsForm {
   form: UseFormReturn<SettingsValues>;
   saveSettings: (values: SettingsValues) => Promise<void>;
 }
@@ -26,6 +27,8 @@ export function useSettingsForm(): SettingsForm {
     values: getSettingsValues(company),
     resetOptions: { keepDirtyValues: true },
   });
+  const { isDirty, isSubmitting } = form.formState;
+  useUnloadWarning(isDirty && !isSubmitting);
 
   async function saveSettings(values: SettingsValues): Promise<void> {
     try {
@@ -33,6 +36,7 @@ export function useSettingsForm(): SettingsForm {
         body: values,
         timeout: SAVE_TIMEOUT_MS,
       });
+      form.reset(getSettingsValues(savedCompany), { keepDirtyValues: false });
       if (savedCompany.tileUrl && savedCompany.tileUrl !== company.tileUrl) {
         // Only a page load adds the new host to the Content-Security-Policy.
         window.location.reload();
@@ -40,7 +44,6 @@ export function useSettingsForm(): SettingsForm {
       }
       // The time zone affects the result of every query that takes a date.
       await queryClient.invalidateQueries();
-      form.reset(getSettingsValues(savedCompany), { keepDirtyValues: false });
       toast.success('Settings saved');
     } catch (error) {
       setServerErrors(form, error);
