@@ -23,7 +23,7 @@ export function DeactivationConfirmation({
   return (
     <ConfirmDialog
       title={`Deactivate ${userName}?`}
-      description="They are signed out and can't sign in. Their open shift and recurring schedules end, and their upcoming rounds are cancelled. Their records are kept."
+      description="They will be signed out and unable to sign in. Their open shift and recurring schedules will end, and their upcoming rounds will be cancelled. Their records are kept."
       confirmLabel="Deactivate"
       onConfirm={confirmDeactivation}
       onClose={onClose}

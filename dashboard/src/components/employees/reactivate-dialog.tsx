@@ -19,7 +19,7 @@ export function ReactivateDialog({ user, onClose }: EmployeeDialogProps): ReactN
   return (
     <ConfirmDialog
       title={`Reactivate ${user.name}?`}
-      description="They can sign in again with their last password. Their old schedules don't come back, so give them new rounds on the Schedule page."
+      description="They will be able to sign in with their last password. Their old schedules don't come back, so give them new rounds on the Schedule page."
       confirmLabel="Reactivate"
       variant="primary"
       onConfirm={confirmReactivation}

@@ -25,7 +25,7 @@ export function ResetPasswordDialog({ user, onClose }: EmployeeDialogProps): Rea
   return (
     <ConfirmDialog
       title={`Reset the password of ${user.name}?`}
-      description="They are signed out everywhere, and you get a temporary password to give them. Anything waiting to sync stays on their phone until they sign in again."
+      description="They will be signed out everywhere, and you will get a temporary password to give them. Anything waiting to sync stays on their phone until they sign in again."
       confirmLabel="Reset password"
       variant="primary"
       closesOnSuccess={false}

@@ -81,7 +81,13 @@ function CustomRangeForm({ range, onSelect }: RangeInputProps): ReactNode {
 }
 
 /** Sets the URL parameters `from` and `to`. An undefined `range` means any date. */
-export function DateRangeFilter({ range }: { range: DateRange | undefined }): ReactNode {
+export function DateRangeFilter({
+  range,
+  className,
+}: {
+  range: DateRange | undefined;
+  className?: string;
+}): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   function selectRange(selectedRange: DateRange): void {
@@ -91,7 +97,7 @@ export function DateRangeFilter({ range }: { range: DateRange | undefined }): Re
 
   const rangeText = range ? formatDateRange(range) : 'Any date';
   const trigger = (
-    <Button variant="secondary" aria-label={`Dates: ${rangeText}`}>
+    <Button variant="secondary" aria-label={`Dates: ${rangeText}`} className={className}>
       <Calendar />
       {rangeText}
     </Button>

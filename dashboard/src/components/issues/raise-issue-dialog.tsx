@@ -45,7 +45,7 @@ function PositionField({ control }: { control: Control<IssueValues> }): ReactNod
           aria-label="Location"
           aria-describedby={controlProps['aria-describedby']}
           data-invalid={fieldState.invalid}
-          className="grid min-h-72 flex-1 overflow-hidden rounded-control border data-[invalid=true]:border-danger [&_.leaflet-container]:cursor-crosshair! [&_.leaflet-interactive]:cursor-crosshair!"
+          className="grid min-h-72 flex-1 overflow-hidden rounded-control border data-[invalid=true]:border-danger-text [&_.leaflet-container]:cursor-crosshair! [&_.leaflet-interactive]:cursor-crosshair!"
         >
           <LazyIssueMap position={field.value ?? null} onChange={field.onChange} />
         </div>

@@ -41,7 +41,7 @@ export function CheckpointLayer({
         isSelected={checkpoint.id === selectedId}
         onClick={onSelect && (() => onSelect(checkpoint.id))}
       >
-        <QrCode />
+        <QrCode className="stroke-2!" />
       </PinMarker>
     </Fragment>
   ));

@@ -35,7 +35,10 @@ function SiteActivityForm({ onClose }: { onClose: () => void }): ReactNode {
       </FormField>
       <div className="space-y-1.5">
         <p className="font-medium">Dates</p>
-        <DateRangeFilter range={{ from, to }} />
+        <DateRangeFilter
+          range={{ from, to }}
+          className="w-full justify-start border-border-strong/60 px-3 font-normal"
+        />
       </div>
       <DialogFooter>
         <Button variant="secondary" onClick={onClose}>

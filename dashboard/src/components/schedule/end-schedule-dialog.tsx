@@ -23,7 +23,7 @@ export function EndScheduleDialog({
   return (
     <ConfirmDialog
       title="End this schedule?"
-      description={`Its upcoming rounds of ${schedule.routeName} for ${schedule.userName} are cancelled. Past rounds and one that is due now are kept. This can't be undone.`}
+      description={`Its upcoming rounds of ${schedule.routeName} for ${schedule.userName} will be cancelled. Past rounds and one that is due now are kept. This can't be undone.`}
       confirmLabel="End schedule"
       cancelLabel="Keep schedule"
       onConfirm={endSchedule}

@@ -34,7 +34,9 @@ export function EmptyState({
       <IconTile icon={icon} tone={tone} className="mb-3 size-11 rounded-card" />
       <p className="text-base font-semibold">{title}</p>
       {description && <p className="mt-1 max-w-sm text-balance text-muted">{description}</p>}
-      {action && <div className="mt-4 flex flex-wrap justify-center gap-2">{action}</div>}
+      {action && (
+        <div className="mt-4 flex flex-wrap justify-center gap-2 empty:hidden">{action}</div>
+      )}
     </div>
   );
 }

@@ -13,7 +13,8 @@ export function UserLabel({
 }: AvatarProps & { detail?: ReactNode }): ReactNode {
   return (
     <span className={mergeClassNames('flex min-w-0 items-center gap-3 text-left', className)}>
-      <Avatar name={name} tone={tone} />
+      {/* A narrow table needs the width for the name. */}
+      <Avatar name={name} tone={tone} className="max-lg:in-[table]:hidden" />
       <span className="min-w-0">
         <span className="block truncate font-medium" title={name}>
           {name}

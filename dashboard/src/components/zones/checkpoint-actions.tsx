@@ -22,7 +22,7 @@ export function CheckpointActions({ checkpoint, onArchived }: CheckpointActionsP
     .filter(route => route.checkpointIds.includes(id))
     .map(route => route.name);
   const routeNotice =
-    routeNames.length > 0 ? `It leaves these routes: ${routeNames.join(', ')}. ` : '';
+    routeNames.length > 0 ? `It will be removed from these routes: ${routeNames.join(', ')}. ` : '';
 
   return (
     <>
@@ -31,7 +31,7 @@ export function CheckpointActions({ checkpoint, onArchived }: CheckpointActionsP
         icon={RefreshCw}
         label="Replace QR code"
         dialogTitle={`Replace the QR code of ${name}?`}
-        dialogDescription="The code that hangs there now, and any copy of it, stops working as soon as each phone syncs. Print the new one and put it up."
+        dialogDescription="The code that hangs there now, and any copy of it, will stop working as soon as each phone syncs. Print the new one and put it up."
         successMessage="QR code replaced. Print the new one."
         resource="checkpoints"
         sendRequest={() => rotateCheckpointToken({ path: { id } })}
@@ -40,7 +40,7 @@ export function CheckpointActions({ checkpoint, onArchived }: CheckpointActionsP
         icon={Archive}
         label="Archive checkpoint"
         dialogTitle={`Archive ${name}?`}
-        dialogDescription={`Guards can no longer check in at it. ${routeNotice}Past visits are kept.`}
+        dialogDescription={`Guards will no longer be able to check in at it. ${routeNotice}Past visits are kept.`}
         successMessage={`${name} archived`}
         resource="checkpoints"
         sendRequest={() => archiveCheckpoint({ path: { id } })}

@@ -99,7 +99,7 @@ export function SitePlanEditor({ plan, onClose }: SitePlanEditorProps): ReactNod
       icon={Trash2}
       label="Remove site plan"
       dialogTitle={`Remove ${plan.name}?`}
-      dialogDescription="It disappears from every map, on guards' phones too. Zones and checkpoints stay."
+      dialogDescription="It will disappear from every map, on guards' phones too. Zones and checkpoints stay."
       successMessage={`${plan.name} removed`}
       resource="site-plans"
       sendRequest={() => deleteSitePlan({ path: { id: plan.id } })}

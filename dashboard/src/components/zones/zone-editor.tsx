@@ -28,8 +28,8 @@ interface ZoneEditorProps {
 function describeArchiving({ kind }: ZoneResponse): string {
   const consequence =
     kind === 'site'
-      ? 'Guards can no longer check in here. Its routes stay until you archive them too.'
-      : 'It leaves every map and raises no more alerts.';
+      ? 'Guards will no longer be able to check in here. Its routes stay until you archive them too.'
+      : 'It will disappear from every map and raise no more alerts.';
   return `${consequence} Past records are kept.`;
 }
 

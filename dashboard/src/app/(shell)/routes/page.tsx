@@ -5,14 +5,14 @@ import dynamic from 'next/dynamic';
 import { type ReactNode, useState } from 'react';
 
 import { Page } from '@/components/layout/page';
-import { MapSkeleton } from '@/components/map/map-skeleton';
+import { MapPageSkeleton } from '@/components/map/map-page-skeleton';
 import type { RouteSelection } from '@/components/routes/routes-workspace';
 import { Button } from '@/components/ui/button';
 import { useCheckpoints, useSites } from '@/lib/query/configuration';
 
 const RoutesWorkspace = dynamic(
   async () => (await import('@/components/routes/routes-workspace')).RoutesWorkspace,
-  { ssr: false, loading: MapSkeleton },
+  { ssr: false, loading: MapPageSkeleton },
 );
 
 export default function RoutesPage(): ReactNode {

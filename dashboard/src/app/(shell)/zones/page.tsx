@@ -6,7 +6,7 @@ import dynamic from 'next/dynamic';
 import { type ReactNode, useState } from 'react';
 
 import { Page } from '@/components/layout/page';
-import { MapSkeleton } from '@/components/map/map-skeleton';
+import { MapPageSkeleton } from '@/components/map/map-page-skeleton';
 import { Button } from '@/components/ui/button';
 import { ZoneImportDialog } from '@/components/zones/import/zone-import-dialog';
 import { PrintCodesButton } from '@/components/zones/print-codes-button';
@@ -15,7 +15,7 @@ import { useUrlParam } from '@/lib/hooks/use-url-params';
 
 const ZonesWorkspace = dynamic(
   async () => (await import('@/components/zones/zones-workspace')).ZonesWorkspace,
-  { ssr: false, loading: MapSkeleton },
+  { ssr: false, loading: MapPageSkeleton },
 );
 
 export default function ZonesPage(): ReactNode {

@@ -11,16 +11,43 @@ import { computeChange, formatChange, formatPercent } from '@/lib/reports/metric
 interface Metric {
   field: keyof EfficiencyFigures;
   label: string;
+  /** The caption when there is no previous value to compare with. */
+  description: string;
   icon: LucideIcon;
   isPercent: boolean;
   isLowerBetter?: boolean;
 }
 
 const METRICS: Metric[] = [
-  { field: 'patrolCount', label: 'Patrols', icon: Footprints, isPercent: false },
-  { field: 'coveragePercent', label: 'Checkpoint coverage', icon: MapPinCheck, isPercent: true },
-  { field: 'onTimePercent', label: 'On time', icon: Timer, isPercent: true },
-  { field: 'missedCount', label: 'Missed', icon: CalendarX, isPercent: false, isLowerBetter: true },
+  {
+    field: 'patrolCount',
+    label: 'Patrols',
+    description: 'started in this period',
+    icon: Footprints,
+    isPercent: false,
+  },
+  {
+    field: 'coveragePercent',
+    label: 'Checkpoint coverage',
+    description: 'of route checkpoints visited',
+    icon: MapPinCheck,
+    isPercent: true,
+  },
+  {
+    field: 'onTimePercent',
+    label: 'On time',
+    description: 'of finished patrols with a route',
+    icon: Timer,
+    isPercent: true,
+  },
+  {
+    field: 'missedCount',
+    label: 'Missed',
+    description: 'rounds not started in time',
+    icon: CalendarX,
+    isPercent: false,
+    isLowerBetter: true,
+  },
 ];
 
 function getChangeTone(metric: Metric, change: number): Tone {
@@ -31,12 +58,17 @@ function getChangeTone(metric: Metric, change: number): Tone {
   return isImprovement ? 'success' : 'warning';
 }
 
-function getCaption(value: number | null, change: number | null, dayCount: number): string {
+function getCaption(
+  metric: Metric,
+  value: number | null,
+  change: number | null,
+  dayCount: number,
+): string {
   const period = dayCount === 1 ? 'the day before' : `the ${dayCount} days before`;
   if (value === null) {
     return 'no finished patrol with a route';
   }
-  return change === null ? `no figure for ${period}` : `against ${period}`;
+  return change === null ? metric.description : `against ${period}`;
 }
 
 function MetricCard({ metric, report }: { metric: Metric; report: EfficiencyReport }): ReactNode {
@@ -54,7 +86,7 @@ function MetricCard({ metric, report }: { metric: Metric; report: EfficiencyRepo
           </Badge>
         )
       }
-      caption={getCaption(value, change, report.days.length)}
+      caption={getCaption(metric, value, change, report.days.length)}
     />
   );
 }

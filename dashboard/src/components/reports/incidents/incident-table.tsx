@@ -13,7 +13,7 @@ import { getIssuePath } from '@/lib/paths';
 const COLUMNS: Column<IncidentReportRow>[] = [
   {
     header: 'Incident',
-    className: 'w-full max-w-0 min-w-44',
+    className: 'w-full max-w-0 min-w-40',
     renderCell: row => <IssueTitleCell issue={row} />,
     getSortValue: row => row.title,
   },

@@ -52,7 +52,7 @@ export function TimesheetTab(): ReactNode {
 
   return (
     <Tabs value={view} onValueChange={value => setUrlParams({ view: value })}>
-      <div className="mb-4 flex flex-wrap items-center gap-2">
+      <div className="mb-4 flex items-center gap-2 max-md:flex-wrap">
         <TabsList aria-label="Timesheet view" className="mr-auto">
           {TIMESHEET_VIEWS.map(({ value, label }) => (
             <TabsTrigger key={value} value={value}>
@@ -63,10 +63,10 @@ export function TimesheetTab(): ReactNode {
             </TabsTrigger>
           ))}
         </TabsList>
-        <div className="flex gap-2">
+        <div className="flex min-w-0 gap-2">
           <FlagFilter options={SHIFT_FLAG_OPTIONS} />
           <Button onClick={() => setIsAdding(true)}>
-            <Plus />
+            <Plus className="max-lg:hidden" />
             Add shift
           </Button>
         </div>

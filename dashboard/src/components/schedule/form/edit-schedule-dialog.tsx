@@ -54,7 +54,7 @@ export function EditScheduleDialog({ scheduleId, onClose }: EditScheduleDialogPr
   return (
     <Dialog
       title="Edit schedule"
-      description="Only upcoming rounds change. Cancelled and reassigned ones stay so."
+      description="Only upcoming rounds change. Cancelled and reassigned ones don't come back."
       onClose={onClose}
     >
       {renderContent()}

@@ -78,17 +78,17 @@ export function WeekGrid({ weekStart, weeks, ...actions }: WeekGridProps): React
       role="group"
       aria-label="Week table"
       tabIndex={0}
-      className="isolate min-h-0 scroll-pt-9 scroll-pl-48 overflow-auto -outline-offset-2"
+      className="isolate min-h-0 scroll-pt-9 scroll-pl-38 overflow-auto -outline-offset-2 lg:scroll-pl-48"
     >
       <table
         aria-label="Rounds by employee and day"
-        className="w-full min-w-278 table-fixed border-separate border-spacing-0 text-left"
+        className="w-full min-w-256 table-fixed border-separate border-spacing-0 text-left lg:min-w-278"
       >
         <thead className="sticky top-0 z-20 bg-background text-xs text-muted">
           <tr>
             <th
               scope="col"
-              className="sticky left-0 h-9 w-48 bg-background px-4 font-medium 2xl:w-64"
+              className="sticky left-0 h-9 w-38 bg-background px-4 font-medium lg:w-48 2xl:w-64"
             >
               Employee
             </th>

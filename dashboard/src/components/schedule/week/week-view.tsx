@@ -70,6 +70,8 @@ export function WeekView({ onAdd }: { onAdd: (preset: SchedulePreset) => void })
     group => getGroupKey(group) === selection?.groupKey,
   );
 
+  const hasNoAssignments = Boolean(weeks?.length) && weeks?.every(week => week.groups.length === 0);
+
   function renderContent(): ReactNode {
     if (!weeks) {
       return <ListPlaceholder error={error} onRetry={onRetry} />;
@@ -107,6 +109,11 @@ export function WeekView({ onAdd }: { onAdd: (preset: SchedulePreset) => void })
         </Notice>
       )}
       {renderContent()}
+      {hasNoAssignments && (
+        <p className="border-t px-4 py-3 text-muted">
+          These employees have no rounds in this week. Choose Schedule rounds to add some.
+        </p>
+      )}
       {pagination && <Pagination {...pagination} />}
       {selectedWeek && selectedGroup && (
         <GroupDialog

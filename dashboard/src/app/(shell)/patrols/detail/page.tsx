@@ -7,6 +7,7 @@ import Link from 'next/link';
 import type { ReactNode } from 'react';
 
 import { Page } from '@/components/layout/page';
+import { MapPageSkeleton } from '@/components/map/map-page-skeleton';
 import { PatrolDetail } from '@/components/patrols/patrol-detail';
 import { PatrolStatusBadge } from '@/components/patrols/patrol-status-badge';
 import { Button } from '@/components/ui/button';
@@ -21,9 +22,17 @@ export default function PatrolDetailPage(): ReactNode {
   const {
     data: patrol,
     error,
+    isLoading,
     refetch,
   } = useQuery({ ...getPatrolOptions({ path: { id } }), enabled: Boolean(id), staleTime: 0 });
 
+  if (isLoading) {
+    return (
+      <Page title="Patrol" parent={PARENT} isFullBleed>
+        <MapPageSkeleton />
+      </Page>
+    );
+  }
   if (!patrol) {
     return (
       <Page title="Patrol" parent={PARENT}>
