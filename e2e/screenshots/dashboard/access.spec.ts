@@ -1,7 +1,14 @@
 import { resetPassword } from '@beatline/api-client';
 
 import { submitDashboardSignIn } from '../../support';
-import { captureLoaded, clickButton, test, VIEWPORTS_WITH_PHONE } from './support';
+import {
+  captureDashboard,
+  captureLoaded,
+  clickButton,
+  PHONE_VIEWPORT,
+  test,
+  VIEWPORTS_WITH_PHONE,
+} from './support';
 
 test('sign-in', async ({ page, company }) => {
   await page.goto('/admin/sign-in/');
@@ -34,6 +41,19 @@ test('shell-not-found', async ({ page, browserErrors }) => {
   await captureLoaded(page, 'shell-not-found');
   // The first entry is this page's own 404 status.
   browserErrors.shift();
+});
+
+test('shell-loading', async ({ demoPage: page }) => {
+  await page.route('/me', () => undefined);
+  await page.goto('/admin/');
+  await captureDashboard(page, 'shell-loading');
+});
+
+test('shell-drawer', async ({ demoPage: page }) => {
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await page.goto('/admin/');
+  await clickButton(page, 'Open menu');
+  await captureLoaded(page, 'shell-drawer', [PHONE_VIEWPORT]);
 });
 
 test('shell-offline', async ({ demoPage: page }) => {

@@ -4,7 +4,7 @@ import {
   selectEmployeeFile,
   selectRowAction,
 } from '../../support';
-import { captureLoaded, clickButton, test } from './support';
+import { captureDashboard, captureLoaded, clickButton, test } from './support';
 
 const MINUTES_PER_WEEK = 7 * 24 * 60;
 
@@ -57,6 +57,14 @@ test('employees-dialogs', async ({ adminPage: page }) => {
   await captureLoaded(page, 'employees-delete-data');
 });
 
+test('employees-edit-offline', async ({ demoPage: page }) => {
+  await page.goto('/admin/employees/');
+  await selectRowAction(page, 'Asha Nair', 'Edit');
+  await page.route('/users/*', route => route.abort());
+  await clickButton(page, 'Save changes');
+  await captureLoaded(page, 'employees-edit-offline');
+});
+
 test('employees-import', async ({ adminPage: page }) => {
   const lines = Array.from({ length: 20 }, (_, index) => `N-${index},Ines Vale,Officer,Night team`);
   await page.goto('/admin/employees/');
@@ -68,7 +76,7 @@ test('employees-import', async ({ adminPage: page }) => {
   await selectEmployeeFile(page, lines);
   await captureLoaded(page, 'employees-import-preview');
   await page.route('/users/import?*', async route => {
-    await captureLoaded(page, 'employees-import-progress');
+    await captureDashboard(page, 'employees-import-progress');
     await route.continue();
   });
   await clickButton(page, 'Import 20 employees');

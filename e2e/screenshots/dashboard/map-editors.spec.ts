@@ -1,4 +1,4 @@
-import { getRecordRow, selectZoneFile } from '../../support';
+import { getRecordRow, selectZoneFile, waitForPageContent } from '../../support';
 import { captureLoaded, clickButton, test } from './support';
 
 const ZONE_FILE_CONTENT = `<kml>
@@ -18,6 +18,7 @@ test('zones-permission-denied', async ({ adminPage: page }) => {
 
 test('zones-editor', async ({ demoPage: page }) => {
   await page.goto('/admin/zones/');
+  await waitForPageContent(page);
   await clickButton(page, 'Add zone');
   await clickButton(page, 'Save');
   await captureLoaded(page, 'zones-new-invalid');

@@ -32,6 +32,20 @@ test('alerts-controls', async ({ adminPage: page, company }) => {
   await captureLoaded(page, 'alerts-acknowledge');
 });
 
+test('patrol-running', async ({ demoPage: page }) => {
+  await page.goto('/admin/patrols/?status=active');
+  await page.getByRole('table').getByRole('link').first().click();
+  await page.getByRole('link', { name: 'Follow live' }).waitFor();
+  await captureLoaded(page, 'patrol-running');
+});
+
+test('attendance-no-check-out', async ({ demoPage: page }) => {
+  await page.goto('/admin/attendance/?status=missingCheckOut');
+  await clickButton(page, /^Open the shift/);
+  await page.getByRole('link', { name: 'Open in the timesheet' }).waitFor();
+  await captureLoaded(page, 'attendance-no-check-out');
+});
+
 test('attendance-dialogs', async ({ demoPage: page }) => {
   await page.goto('/admin/attendance/?status=closed');
   await clickButton(page, /^Dates: /);
@@ -40,6 +54,7 @@ test('attendance-dialogs', async ({ demoPage: page }) => {
   await captureLoaded(page, 'filter-employee');
   await page.keyboard.press('Escape');
   await clickButton(page, /^Open the shift/);
+  await page.getByRole('link', { name: 'Open in the timesheet' }).waitFor();
   await captureLoaded(page, 'attendance-shift');
   await clickButton(page, /^Check-in selfie/);
   await captureLoaded(page, 'attendance-selfie');
@@ -52,6 +67,26 @@ test('issues-dialogs', async ({ demoPage: page }) => {
   await selectOption(page, 'Category', 'Equipment');
   await clickButton(page, 'Raise issue');
   await captureLoaded(page, 'issues-raise-invalid');
+});
+
+test('issue-sos', async ({ adminPage: page, company }) => {
+  await createZone(company.admin);
+  await sendSos(company.staff);
+  await page.goto('/admin/');
+  await page.getByRole('link', { name: 'Locate' }).click();
+  await page.getByRole('heading', { name: 'Details' }).waitFor();
+  await captureLoaded(page, 'issue-sos', VIEWPORTS_WITH_PHONE);
+});
+
+test('reports-efficiency-week', async ({ demoPage: page }) => {
+  await page.goto('/admin/reports/');
+  await clickButton(page, /^Dates: /);
+  await clickButton(page, 'Last 7 days');
+  await page.getByText('against the 7 days before').first().waitFor();
+  await page.mouse.move(0, 0);
+  await captureLoaded(page, 'reports-efficiency-week');
+  await page.getByRole('row').last().scrollIntoViewIfNeeded();
+  await captureLoaded(page, 'reports-efficiency-table');
 });
 
 test('reports-dialogs', async ({ demoPage: page }) => {

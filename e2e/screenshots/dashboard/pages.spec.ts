@@ -4,7 +4,7 @@ import { listIssues, listPatrols } from '@beatline/api-client';
 
 import { expect, type TestUser, waitForPageContent } from '../../support';
 import { lengthenResponseTexts, prepareDisconnection, suspendDataRequests } from './networkStates';
-import { captureDashboard, captureLoaded, fitMaps, test, VIEWPORTS_WITH_PHONE } from './support';
+import { captureDashboard, captureLoaded, test, VIEWPORTS_WITH_PHONE } from './support';
 
 async function findPatrolId({ client }: TestUser): Promise<string | undefined> {
   const { data } = await listPatrols({ client, query: { status: 'completed' } });
@@ -48,7 +48,7 @@ for (const { name, path, viewports, findId } of PAGES) {
     await page.goto(await getDemoUrl(demoAdmin));
     await waitForPageContent(page);
     await captureLoaded(page, `${name}-full`, viewports);
-    await fitMaps(page);
+
     await disconnect();
     await page.getByRole('status').filter({ hasText: 'Offline' }).waitFor();
     await captureDashboard(page, `${name}-offline`, viewports);
@@ -74,5 +74,30 @@ for (const { name, path, viewports, findId } of PAGES) {
     await captureDashboard(page, `${name}-loading`, viewports);
     failRequests();
     await captureLoaded(page, `${name}-error`, viewports);
+  });
+}
+
+const UNMATCHED_FILTERS = 'search=unmatched&from=2020-01-01&to=2020-01-07';
+const FILTERED_PAGE_NAMES = [
+  'live-map',
+  'alerts',
+  'patrols',
+  'attendance',
+  'issues',
+  'reports-efficiency',
+  'zones',
+  'schedule-week',
+  'schedule-recurring',
+  'employees',
+  'audit-log',
+];
+
+for (const { name, path, viewports } of PAGES.filter(page =>
+  FILTERED_PAGE_NAMES.includes(page.name),
+)) {
+  test(`${name}-no-match`, async ({ demoPage: page }) => {
+    await page.goto(`${path}${path.includes('?') ? '&' : '?'}${UNMATCHED_FILTERS}`);
+    await waitForPageContent(page);
+    await captureLoaded(page, `${name}-no-match`, viewports);
   });
 }

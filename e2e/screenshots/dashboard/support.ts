@@ -3,13 +3,15 @@ import type { Cookie, Page } from '@playwright/test';
 
 import { expect, signInToApi, test as baseTest, type TestUser } from '../../support';
 import { captureScreenshots } from '../captureScreenshots';
+import { trackRequests, waitForNetworkIdle } from './networkIdle';
 
 export const VIEWPORTS = [
   { width: 1440, height: 900 },
   { width: 768, height: 900 },
 ];
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
 /** For sign-in and the live map, which also work on a phone. */
-export const VIEWPORTS_WITH_PHONE = [...VIEWPORTS, { width: 390, height: 844 }];
+export const VIEWPORTS_WITH_PHONE = [...VIEWPORTS, PHONE_VIEWPORT];
 
 const DEMO_CREDENTIALS = {
   companyCode: demo.company.code,
@@ -39,6 +41,11 @@ export const test = baseTest.extend<{ demoPage: Page }, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
+  page: async ({ page }, use) => {
+    trackRequests(page);
+    await use(page);
+  },
+
   demoPage: async ({ page, demoCookies }, use) => {
     await page.context().addCookies(demoCookies);
     await use(page);
@@ -47,7 +54,9 @@ export const test = baseTest.extend<{ demoPage: Page }, WorkerFixtures>({
 });
 
 /** A map keeps its zoom when resized, whereas a page loaded at that size fits it. */
-export async function fitMaps(page: Page): Promise<void> {
+async function fitMaps(page: Page): Promise<void> {
+  // Leaflet reads its container's new size in the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   for (const button of await page.getByLabel('Fit to view').all()) {
     await button.dispatchEvent('click');
   }
@@ -59,6 +68,7 @@ export async function captureDashboard(
   viewports = VIEWPORTS,
 ): Promise<void> {
   await captureScreenshots(page, `dashboard/${name}`, { viewports, onResize: () => fitMaps(page) });
+  await fitMaps(page);
 }
 
 /** Captures `page` once its data and images have loaded. */
@@ -68,9 +78,7 @@ export async function captureLoaded(
   viewports = VIEWPORTS,
 ): Promise<void> {
   await expect(page.locator('[data-skeleton]')).toHaveCount(0);
-  await page.waitForFunction(() =>
-    Array.from(document.images).every(image => image.complete || image.loading === 'lazy'),
-  );
+  await waitForNetworkIdle(page);
   await captureDashboard(page, name, viewports);
 }
 
