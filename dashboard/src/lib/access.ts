@@ -21,14 +21,22 @@ function getReturnPath(): string {
 // Several requests fail at once when access ends, and each further navigation would abort the first.
 let isOpeningAuthPage = false;
 
-function openAuthPage(path: string, params: Record<string, string> = {}): void {
-  if (isOpeningAuthPage) {
-    return;
-  }
+function replacePage(url: string): void {
   isOpeningAuthPage = true;
   // An admin with unsaved input can decline to leave.
   setTimeout(() => (isOpeningAuthPage = false), NAVIGATION_TIMEOUT_MS);
-  window.location.replace(`${path}?${new URLSearchParams({ next: getReturnPath(), ...params })}`);
+  window.location.replace(url);
+}
+
+/** Whether the admin is signing out or being redirected, so that access errors are expected. */
+export function isSessionEnding(): boolean {
+  return isOpeningAuthPage;
+}
+
+function openAuthPage(path: string, params: Record<string, string> = {}): void {
+  if (!isOpeningAuthPage) {
+    replacePage(`${path}?${new URLSearchParams({ next: getReturnPath(), ...params })}`);
+  }
 }
 
 export function openReturnPath(): void {
@@ -56,13 +64,16 @@ export function redirectOnAccessError(error: unknown): void {
 
 /** Only the server can clear the HttpOnly cookie, so a failed request leaves the admin signed in. */
 export async function signOut(): Promise<void> {
+  // Requests fail from here on. Their redirect would send the next admin to this admin's page.
+  isOpeningAuthPage = true;
   try {
     await logOut();
   } catch (error) {
     if (getErrorCode(error) !== 'unauthenticated') {
+      isOpeningAuthPage = false;
       toast.error('You are still signed in', { description: getErrorMessage(error) });
       return;
     }
   }
-  window.location.replace(SIGN_IN_PATH);
+  replacePage(SIGN_IN_PATH);
 }

@@ -2,6 +2,7 @@ import type { LiveMessage } from '@beatline/api-client';
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
 
+import { isSessionEnding } from '@/lib/access';
 import { getQueryTags, invalidateTag } from '@/lib/query/invalidation';
 
 import { connectLiveSocket } from './live-socket';
@@ -34,6 +35,9 @@ function startLiveUpdates(
       onStatusChange(status);
     },
     onDisconnect: () => {
+      if (isSessionEnding()) {
+        return;
+      }
       // If access has ended (close code 1008 or a refused handshake), GET /me fails and redirects.
       requestRefresh('auth');
       status = 'disconnected';
