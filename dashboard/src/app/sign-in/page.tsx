@@ -9,9 +9,12 @@ import { Skeleton } from '@/components/ui/skeleton';
 export default function SignInPage(): ReactNode {
   return (
     <AuthPage title="Sign in" description="For company admins. Guards use the phone app.">
-      <Suspense fallback={<Skeleton className="h-80" />}>
+      <Suspense fallback={<Skeleton className="h-70.5" />}>
         <SignInForm />
       </Suspense>
+      <p className="mt-4 text-xs text-muted">
+        Forgotten your password? Another admin can reset it.
+      </p>
     </AuthPage>
   );
 }

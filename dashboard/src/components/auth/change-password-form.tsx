@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as yup from 'yup';
 
-import { Button } from '@/components/ui/button';
-import { FormError } from '@/components/ui/form-field';
 import { TextField } from '@/components/ui/form-inputs';
 import { redirectOnAccessError } from '@/lib/access';
 import { getFieldErrors } from '@/lib/errors';
 import { setServerErrors } from '@/lib/forms';
+
+import { AuthForm } from './auth-form';
 
 const passwordSchema = yup.object({
   currentPassword: yup.string().required('Enter the password that you signed in with.'),
@@ -42,7 +42,6 @@ export function ChangePasswordForm({
     resolver: yupResolver(passwordSchema),
     defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
   });
-  const { errors, isReady, isSubmitting, isSubmitSuccessful } = form.formState;
 
   async function savePassword({ currentPassword, newPassword }: PasswordChange): Promise<void> {
     try {
@@ -63,36 +62,29 @@ export function ChangePasswordForm({
   }
 
   return (
-    <form method="post" noValidate onSubmit={form.handleSubmit(savePassword)}>
-      {/* The page is prerendered, and hydration would discard text typed before it. */}
-      <fieldset disabled={!isReady} className="grid gap-4">
-        <FormError message={errors.root?.message} />
-        <TextField
-          control={form.control}
-          name="currentPassword"
-          label={currentPasswordLabel}
-          type="password"
-          autoComplete="current-password"
-        />
-        <TextField
-          control={form.control}
-          name="newPassword"
-          label="New password"
-          hint="At least 8 characters."
-          type="password"
-          autoComplete="new-password"
-        />
-        <TextField
-          control={form.control}
-          name="confirmation"
-          label="Repeat new password"
-          type="password"
-          autoComplete="new-password"
-        />
-        <Button type="submit" className="mt-2 h-10" isLoading={isSubmitting || isSubmitSuccessful}>
-          Save password
-        </Button>
-      </fieldset>
-    </form>
+    <AuthForm form={form} submitLabel="Save password" onSubmit={savePassword}>
+      <TextField
+        control={form.control}
+        name="currentPassword"
+        label={currentPasswordLabel}
+        type="password"
+        autoComplete="current-password"
+      />
+      <TextField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        hint="At least 8 characters."
+        type="password"
+        autoComplete="new-password"
+      />
+      <TextField
+        control={form.control}
+        name="confirmation"
+        label="Repeat new password"
+        type="password"
+        autoComplete="new-password"
+      />
+    </AuthForm>
   );
 }

@@ -4,13 +4,14 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as yup from 'yup';
 
-import { Button } from '@/components/ui/button';
 import { FormError } from '@/components/ui/form-field';
 import { TextField } from '@/components/ui/form-inputs';
 import { openChangePassword, openReturnPath } from '@/lib/access';
 import { ERROR_MESSAGES } from '@/lib/error-messages';
 import { setServerErrors } from '@/lib/forms';
 import { useUrlOption } from '@/lib/hooks/use-url-params';
+
+import { AuthForm } from './auth-form';
 
 const SIGN_OUT_REASONS = [{ value: 'account_inactive' }, { value: 'forbidden' }];
 
@@ -26,7 +27,6 @@ export function SignInForm(): ReactNode {
     resolver: yupResolver(signInSchema),
     defaultValues: { companyCode: '', employeeId: '', password: '' },
   });
-  const { errors, isSubmitted, isSubmitting, isSubmitSuccessful } = form.formState;
 
   async function signIn(body: LoginRequest): Promise<void> {
     try {
@@ -42,19 +42,16 @@ export function SignInForm(): ReactNode {
   }
 
   return (
-    <form method="post" noValidate className="grid gap-4" onSubmit={form.handleSubmit(signIn)}>
-      <FormError
-        message={
-          signOutReason && !isSubmitted ? ERROR_MESSAGES[signOutReason] : errors.root?.message
-        }
-      />
+    <AuthForm form={form} submitLabel="Sign in" onSubmit={signIn}>
+      {signOutReason && !form.formState.isSubmitted && (
+        <FormError message={ERROR_MESSAGES[signOutReason]} />
+      )}
       <TextField
         control={form.control}
         name="companyCode"
         label="Company code"
         autoComplete="organization"
         spellCheck={false}
-        autoFocus
       />
       <TextField
         control={form.control}
@@ -70,10 +67,6 @@ export function SignInForm(): ReactNode {
         type="password"
         autoComplete="current-password"
       />
-      <Button type="submit" className="mt-2 h-10" isLoading={isSubmitting || isSubmitSuccessful}>
-        Sign in
-      </Button>
-      <p className="text-xs text-muted">Forgotten your password? Another admin can reset it.</p>
-    </form>
+    </AuthForm>
   );
 }
