@@ -1,9 +1,15 @@
 import * as yup from 'yup';
 
+import { formatNumber } from './format';
+
 const MAX_PHONE_NUMBER_LENGTH = 40;
 
 export function buildTextSchema(maxLength: number): yup.StringSchema<string> {
-  return yup.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`).defined();
+  return yup
+    .string()
+    .trim()
+    .max(maxLength, `Use ${formatNumber(maxLength)} characters or fewer.`)
+    .defined();
 }
 
 export const MAX_NAME_LENGTH = 200;
@@ -13,7 +19,7 @@ export const nameSchema = buildTextSchema(MAX_NAME_LENGTH).required('Enter a nam
 export function buildNumberSchema(
   min: number,
   max: number,
-  message = `Enter a number from ${min} to ${max}.`,
+  message = `Enter ${formatNumber(min)} to ${formatNumber(max)}.`,
 ): yup.NumberSchema<number> {
   return yup.number().typeError(message).min(min, message).max(max, message).required(message);
 }

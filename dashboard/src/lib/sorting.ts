@@ -28,3 +28,7 @@ export function sortRows<Row>(
     return sign * compareText(String(left), String(right));
   });
 }
+
+export function sortByName<Row extends { name: string }>(rows: readonly Row[]): Row[] {
+  return sortRows(rows, row => row.name, 'ascending');
+}

@@ -36,7 +36,7 @@ export function IssueMap({ position, onChange }: IssueMapProps): ReactNode {
     ? []
     : getZoneExtent({ center: position, radiusM: VISIBLE_RADIUS_M, polygon: null });
   return (
-    <BaseMap label="Location of the issue" fitPositions={extent}>
+    <BaseMap label="Location of the issue" hasWheelZoom={Boolean(onChange)} fitPositions={extent}>
       {zones && <ZoneLayer zones={zones} />}
       {position && (
         <PinMarker position={position} label="Issue" variant="danger" sizePx={30}>

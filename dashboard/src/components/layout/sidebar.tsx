@@ -35,7 +35,7 @@ function SidebarLink({ entry, count = 0, isCollapsed, onNavigate }: SidebarLinkP
       onClick={onNavigate}
       aria-current={isCurrent ? 'page' : undefined}
       className={mergeClassNames(
-        'relative flex h-10 items-center gap-2.5 rounded-control px-3 font-medium transition-colors',
+        'relative flex h-10 items-center gap-2.5 rounded-control px-3 font-medium transition-colors [@media(height<47rem)]:h-8',
         isCurrent
           ? 'bg-primary-tint/70 text-primary-text'
           : 'text-muted hover:bg-subtle hover:text-foreground',

@@ -22,6 +22,8 @@ interface BaseMapProps extends Partial<ViewControlsProps> {
   label: string;
   /** A site plan to leave out, because the caller draws it. */
   hiddenSitePlanId?: string;
+  /** Turn it off in a page that scrolls. */
+  hasWheelZoom?: boolean;
   /** react-leaflet layers. */
   children?: ReactNode;
 }
@@ -43,6 +45,7 @@ export function BaseMap({
   fitKey = '',
   fitPadding,
   hiddenSitePlanId,
+  hasWheelZoom = true,
   children,
 }: BaseMapProps): ReactNode {
   const companyExtent = useCompanyExtent();
@@ -62,6 +65,7 @@ export function BaseMap({
           minZoom={1}
           maxZoom={MAX_ZOOM}
           zoomSnap={0.1}
+          scrollWheelZoom={hasWheelZoom}
           zoomControl={false}
           attributionControl={false}
         >

@@ -17,6 +17,8 @@ export const TIMESHEET_VIEWS = [
   { value: 'attention', label: 'Need attention' },
 ] as const;
 
+export const REPORT_FILTER_PARAMS = ['from', 'to', 'siteId', 'userId', 'flag'];
+
 export function useReportName(): (typeof REPORT_TABS)[number]['value'] {
   return useUrlOption('tab', REPORT_TABS) ?? 'efficiency';
 }

@@ -10,11 +10,16 @@ export function UserLabel({
   detail,
   tone,
   className,
-}: AvatarProps & { detail?: ReactNode }): ReactNode {
+  avatarClassName,
+}: AvatarProps & { detail?: ReactNode; avatarClassName?: string }): ReactNode {
   return (
     <span className={mergeClassNames('flex min-w-0 items-center gap-3 text-left', className)}>
       {/* A narrow table needs the width for the name. */}
-      <Avatar name={name} tone={tone} className="max-lg:in-[table]:hidden" />
+      <Avatar
+        name={name}
+        tone={tone}
+        className={mergeClassNames('max-lg:in-[table]:hidden', avatarClassName)}
+      />
       <span className="min-w-0">
         <span className="block truncate font-medium" title={name}>
           {name}

@@ -84,9 +84,12 @@ export function CheckpointEditor({ checkpoint, onClose }: CheckpointEditorProps)
     create: createCheckpoint,
     update: updateCheckpoint,
   });
-  useMapEvent('click', ({ latlng }) =>
-    setValue('position', serializeLatLngs([latlng]), MAP_EDIT_OPTIONS),
-  );
+  useMapEvent('click', ({ latlng }) => {
+    setValue('position', serializeLatLngs([latlng]), MAP_EDIT_OPTIONS);
+    if (!form.getValues('name')) {
+      form.setFocus('name');
+    }
+  });
 
   const draft = { id: DRAFT_ID, name: 'This checkpoint', radiusM: Number(radiusM) || 0 };
   return (

@@ -30,6 +30,12 @@ test.each<[AlertType, string, string]>([
   expect(describeAlert({ type })).toEqual({ title, detail });
 });
 
+test('the title does not repeat the noun in a route name', () => {
+  const { title } = describeAlert({ type: 'missedPatrol', subjectName: 'Night round' });
+
+  expect(title).toBe('Night round missed');
+});
+
 test('the detail marks a restricted zone', () => {
   expect(describeAlert({ type: 'zoneEnter', isRestrictedZone: true }).detail).toBe(
     'Restricted zone · 10:39',

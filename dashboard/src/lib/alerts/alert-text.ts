@@ -19,6 +19,12 @@ export interface AlertText {
   detail: string;
 }
 
+/** A `routeName` such as "Night round" already has its noun. */
+function appendRouteNoun(routeName: string | null, noun: 'round' | 'patrol'): string {
+  const name = routeName ?? 'Scheduled';
+  return /\b(round|patrol)\b/i.test(name) ? name : `${name} ${noun}`;
+}
+
 /** Describe `alert`. A time that is not on the day of `now` includes its date. */
 export function getAlertText(alert: AlertResponse, timeZone: string, now: Instant): AlertText {
   const { userName, subjectName } = alert;
@@ -42,12 +48,12 @@ export function getAlertText(alert: AlertResponse, timeZone: string, now: Instan
       };
     case 'missedPatrol':
       return {
-        title: `${subjectName ?? 'Scheduled'} round missed`,
+        title: `${appendRouteNoun(subjectName, 'round')} missed`,
         detail: `${userName} · due by ${time}`,
       };
     case 'overduePatrol':
       return {
-        title: `${subjectName ?? 'Scheduled'} patrol overdue`,
+        title: `${appendRouteNoun(subjectName, 'patrol')} overdue`,
         detail: `${userName} · not ended by ${time}`,
       };
     case 'signalLost':

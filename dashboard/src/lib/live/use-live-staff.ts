@@ -5,7 +5,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 import type { ListPage } from '@/lib/query/all-pages';
 import { useCompany } from '@/lib/session';
-import { sortRows } from '@/lib/sorting';
+import { sortByName } from '@/lib/sorting';
 
 import { useLiveMessages } from './live-provider';
 import { buildStaffMembers, type StaffMember } from './staff';
@@ -23,8 +23,8 @@ export interface LiveStaff {
   onRetry: () => void;
 }
 
-function sortByName(page: ListPage<LiveStaffResponse>): LiveStaffResponse[] {
-  return sortRows(page.items, member => member.name, 'ascending');
+function selectSortedStaff(page: ListPage<LiveStaffResponse>): LiveStaffResponse[] {
+  return sortByName(page.items);
 }
 
 /** Each user's last streamed position. Messages are batched, so their rate does not set the render rate. */
@@ -49,7 +49,7 @@ function useStreamedPositions(): ReadonlyMap<string, LivePosition> {
 export function useLiveStaff(siteId: string | undefined): LiveStaff {
   const { data, error, refetch } = useQuery({
     ...listLiveStaffOptions({ query: { siteId } }),
-    select: sortByName,
+    select: selectSortedStaff,
     refetchInterval: REFETCH_INTERVAL_MS,
     // Positions are streamed only while this hook is mounted, so a cached list is out of date.
     staleTime: 0,

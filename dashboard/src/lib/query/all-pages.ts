@@ -12,7 +12,7 @@ export interface PageQuery {
   cursor?: string;
 }
 
-type PageFetcher<Item> = (
+export type PageFetcher<Item> = (
   page: PageQuery,
   signal?: AbortSignal,
 ) => Promise<{ data: ListPage<Item> }>;
@@ -36,7 +36,7 @@ export async function fetchAllPages<Item>(
 export function useAllPages<Item>(
   queryKey: QueryKey,
   fetchPage: PageFetcher<Item>,
-  options: { enabled?: boolean } = {},
+  options: { enabled?: boolean; select?: (items: Item[]) => Item[] } = {},
 ): UseQueryResult<Item[]> {
   return useQuery({
     ...options,

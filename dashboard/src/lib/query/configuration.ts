@@ -14,13 +14,23 @@ import {
   listSitePlansQueryKey,
   listZonesQueryKey,
 } from '@beatline/api-client/queries';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useAllPages } from './all-pages';
+import { sortByName } from '@/lib/sorting';
+
+import { type PageFetcher, useAllPages } from './all-pages';
+
+/** The server's order puts "Gate 10" before "Gate 2". */
+function useNamedRecords<Item extends { name: string }>(
+  queryKey: QueryKey,
+  fetchPage: PageFetcher<Item>,
+): UseQueryResult<Item[]> {
+  return useAllPages(queryKey, fetchPage, { select: sortByName });
+}
 
 export function useZones(): UseQueryResult<ZoneResponse[]> {
-  return useAllPages(listZonesQueryKey(), (query, signal) => listZones({ query, signal }));
+  return useNamedRecords(listZonesQueryKey(), (query, signal) => listZones({ query, signal }));
 }
 
 /** The zones of kind `site`. Empty while the zones load. */
@@ -30,15 +40,17 @@ export function useSites(): ZoneResponse[] {
 }
 
 export function useSitePlans(): UseQueryResult<SitePlanResponse[]> {
-  return useAllPages(listSitePlansQueryKey(), (query, signal) => listSitePlans({ query, signal }));
+  return useNamedRecords(listSitePlansQueryKey(), (query, signal) =>
+    listSitePlans({ query, signal }),
+  );
 }
 
 export function useCheckpoints(): UseQueryResult<CheckpointResponse[]> {
-  return useAllPages(listCheckpointsQueryKey(), (query, signal) =>
+  return useNamedRecords(listCheckpointsQueryKey(), (query, signal) =>
     listCheckpoints({ query, signal }),
   );
 }
 
 export function useRoutes(): UseQueryResult<RouteResponse[]> {
-  return useAllPages(listRoutesQueryKey(), (query, signal) => listRoutes({ query, signal }));
+  return useNamedRecords(listRoutesQueryKey(), (query, signal) => listRoutes({ query, signal }));
 }

@@ -2,6 +2,7 @@
 
 import type { ReactNode } from 'react';
 
+import { ClearFiltersButton } from '@/components/filters/clear-filters-button';
 import { DateRangeFilter } from '@/components/filters/date-range-filter';
 import { EmployeeFilter } from '@/components/filters/employee-filter';
 import { FilterBar } from '@/components/filters/filter-bar';
@@ -12,6 +13,7 @@ import { ExportButtons } from '@/components/reports/export-buttons';
 import { IncidentTab } from '@/components/reports/incidents/incident-tab';
 import { TimesheetTab } from '@/components/reports/timesheets/timesheet-tab';
 import {
+  REPORT_FILTER_PARAMS,
   REPORT_TABS,
   useReportFilters,
   useReportName,
@@ -37,6 +39,7 @@ export default function ReportsPage(): ReactNode {
             <DateRangeFilter range={{ from, to }} />
             <SiteFilter />
             <EmployeeFilter />
+            <ClearFiltersButton params={REPORT_FILTER_PARAMS} />
           </FilterBar>
         </div>
         <TabsContent value="efficiency">

@@ -13,7 +13,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 
 import { CountList } from '../count-list';
 import { REPORT_QUERY_OPTIONS, ReportBody } from '../report-body';
-import { useReportFilters } from '../use-report-params';
+import { REPORT_FILTER_PARAMS, useReportFilters } from '../use-report-params';
 import { EfficiencyStats } from './efficiency-stats';
 import { EfficiencyTable } from './efficiency-table';
 
@@ -53,7 +53,7 @@ export function EfficiencyTab(): ReactNode {
         icon={Footprints}
         title="No patrols in this period"
         description="Figures appear once a guard patrols or misses a round. Try other dates."
-        action={<ClearFiltersButton params={['from', 'to', 'siteId', 'userId']} />}
+        action={<ClearFiltersButton params={REPORT_FILTER_PARAMS} />}
       />
     </SetupChecklist>
   );

@@ -33,9 +33,6 @@ function IncidentMarkers({ incidents }: IncidentMapProps): ReactNode {
   const toLatLng = useToLatLng();
   const [renderer] = useState(() => canvas({ pane: 'markerPane', tolerance: 3 }));
 
-  // The wheel scrolls the report instead.
-  useEffect(() => void map.scrollWheelZoom.disable(), [map]);
-
   useEffect(() => {
     const markers = layerGroup();
     const incidentsBySeverity = incidents.toSorted(
@@ -75,6 +72,7 @@ export function IncidentMap({ incidents }: IncidentMapProps): ReactNode {
   return (
     <BaseMap
       label="Map of the incidents"
+      hasWheelZoom={false}
       fitPositions={positions}
       fitKey={`${incidents.at(0)?.id}:${incidents.length}`}
     >

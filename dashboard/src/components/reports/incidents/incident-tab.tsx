@@ -12,7 +12,7 @@ import { SEVERITIES, SEVERITY_LABELS } from '@/lib/incidents';
 
 import { Legend } from '../legend';
 import { REPORT_QUERY_OPTIONS, ReportBody } from '../report-body';
-import { useReportFilters } from '../use-report-params';
+import { REPORT_FILTER_PARAMS, useReportFilters } from '../use-report-params';
 import { IncidentBreakdown, IncidentStats } from './incident-summary';
 import { IncidentTable } from './incident-table';
 import { SEVERITY_MARKERS } from './severity-markers';
@@ -38,7 +38,7 @@ export function IncidentTab(): ReactNode {
       icon={ShieldCheck}
       title="No incidents in this period"
       description="Nothing was reported. Try other dates."
-      action={<ClearFiltersButton params={['from', 'to', 'siteId', 'userId']} />}
+      action={<ClearFiltersButton params={REPORT_FILTER_PARAMS} />}
     />
   );
   return (

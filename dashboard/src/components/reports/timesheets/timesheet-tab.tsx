@@ -13,7 +13,12 @@ import { Tabs, TabsContent, TabsList, TabsTrigger } from '@/components/ui/tabs';
 import { setUrlParams } from '@/lib/hooks/use-url-params';
 
 import { REPORT_QUERY_OPTIONS, ReportBody } from '../report-body';
-import { TIMESHEET_VIEWS, useTimesheetFilters, useTimesheetView } from '../use-report-params';
+import {
+  REPORT_FILTER_PARAMS,
+  TIMESHEET_VIEWS,
+  useTimesheetFilters,
+  useTimesheetView,
+} from '../use-report-params';
 import { AddShiftDialog } from './add-shift-dialog';
 import { CorrectionDialog } from './correction-dialog';
 import { EmployeeTotalsTable } from './employee-totals-table';
@@ -21,7 +26,7 @@ import { ShiftTable } from './shift-table';
 import { TimesheetStats } from './timesheet-stats';
 
 function TimesheetEmptyState(): ReactNode {
-  const action = <ClearFiltersButton params={['from', 'to', 'siteId', 'userId', 'flag']} />;
+  const action = <ClearFiltersButton params={REPORT_FILTER_PARAMS} />;
   return useTimesheetView() === 'attention' ? (
     <EmptyState
       icon={CircleCheck}

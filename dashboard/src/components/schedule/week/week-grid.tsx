@@ -34,11 +34,11 @@ function DayCell({ week, date, today, onAdd, onSelectGroup }: DayCellProps): Rea
   return (
     <td
       className={mergeClassNames(
-        'group relative h-16 border-t border-l p-1.5 align-top',
+        'group relative h-16 border-t border-l p-1 align-top',
         date === today && 'bg-primary-tint/25',
       )}
     >
-      <div className="grid grid-cols-1 gap-1.5">
+      <div className="grid grid-cols-1 gap-1">
         {groups.map(group => (
           <GroupCard
             key={getGroupKey(group)}
@@ -51,7 +51,7 @@ function DayCell({ week, date, today, onAdd, onSelectGroup }: DayCellProps): Rea
         <button
           type="button"
           aria-label={`Add a round for ${week.name} on ${formatLocalDate(date, 'EEEE d MMMM')}`}
-          className="absolute inset-1.5 grid place-items-center rounded-lg border border-dashed border-border-strong text-muted opacity-0 group-hover:opacity-100 focus-visible:opacity-100"
+          className="absolute inset-1 grid place-items-center rounded-lg border border-dashed border-border-strong text-muted opacity-0 group-hover:opacity-100 focus-visible:opacity-100"
           onClick={() => onAdd({ userId: week.userId, date })}
         >
           <Plus className="size-4" />
@@ -78,17 +78,17 @@ export function WeekGrid({ weekStart, weeks, ...actions }: WeekGridProps): React
       role="group"
       aria-label="Week table"
       tabIndex={0}
-      className="isolate min-h-0 scroll-pt-9 scroll-pl-38 overflow-auto -outline-offset-2 lg:scroll-pl-48"
+      className="@container isolate min-h-0 scroll-pt-9 scroll-pl-36 overflow-auto -outline-offset-2"
     >
       <table
         aria-label="Rounds by employee and day"
-        className="w-full min-w-256 table-fixed border-separate border-spacing-0 text-left lg:min-w-278"
+        className="w-full min-w-245 table-fixed border-separate border-spacing-0 text-left"
       >
         <thead className="sticky top-0 z-20 bg-background text-xs text-muted">
           <tr>
             <th
               scope="col"
-              className="sticky left-0 h-9 w-38 bg-background px-4 font-medium lg:w-48 2xl:w-64"
+              className="sticky left-0 h-9 w-36 bg-background px-4 font-medium @min-[70rem]:w-48 @7xl:w-64"
             >
               Employee
             </th>
@@ -98,7 +98,7 @@ export function WeekGrid({ weekStart, weeks, ...actions }: WeekGridProps): React
                 ref={date === today ? scrollToColumn : undefined}
                 scope="col"
                 className={mergeClassNames(
-                  'border-l px-3.5 font-medium',
+                  'border-l px-3 font-medium',
                   date === today && 'bg-primary-tint font-semibold text-primary-text',
                 )}
               >
@@ -119,6 +119,7 @@ export function WeekGrid({ weekStart, weeks, ...actions }: WeekGridProps): React
                 <UserLabel
                   name={week.name}
                   detail={week.status === 'active' ? week.employeeId : 'Inactive'}
+                  avatarClassName="@max-[70rem]:hidden"
                 />
               </th>
               {dates.map(date => (

@@ -19,7 +19,7 @@ export const AUDITED_RESOURCES: AuditedResource[] = [
   { value: 'schedules', label: 'Schedules', noun: 'a schedule' },
   { value: 'assignments', label: 'Rounds', noun: 'a round' },
   { value: 'incidents', label: 'Issues', noun: 'an issue' },
-  { value: 'reports', label: 'Timesheets', noun: 'a timesheet correction' },
+  { value: 'reports', label: 'Timesheets', noun: 'a shift' },
   { value: 'company', label: 'Settings', noun: 'the company settings' },
 ];
 
@@ -37,7 +37,14 @@ const ACTION_VERBS: Record<AuditAction, string> = {
   updated: 'Changed',
 };
 
+/** The verbs of the buttons that make these changes, by resource and action. */
+const SPECIFIC_VERBS: Partial<Record<string, Partial<Record<AuditAction, string>>>> = {
+  incidents: { created: 'Raised' },
+  reports: { updated: 'Corrected', cancelled: 'Excluded' },
+  schedules: { archived: 'Ended' },
+};
+
 export function describeChange({ action, resource }: AuditEntryResponse): string {
   const noun = AUDITED_RESOURCES.find(({ value }) => value === resource)?.noun ?? 'a record';
-  return `${ACTION_VERBS[action]} ${noun}`;
+  return `${SPECIFIC_VERBS[resource]?.[action] ?? ACTION_VERBS[action]} ${noun}`;
 }
