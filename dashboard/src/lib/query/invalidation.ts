@@ -10,11 +10,23 @@ export function getQueryTags({ queryKey: [key] }: Query): string[] {
   return hasTags && Array.isArray(key.tags) ? key.tags : [];
 }
 
-export async function invalidateTag(queryClient: QueryClient, tag: string): Promise<void> {
+async function refetchTag(queryClient: QueryClient, tag: string): Promise<void> {
   const predicate = (query: Query): boolean => getQueryTags(query).includes(tag);
   // Invalidation alone reuses a first fetch in flight, whose response may predate the change.
   await queryClient.cancelQueries({ predicate, type: 'active' });
   await queryClient.invalidateQueries({ predicate });
+}
+
+const latestRefetchByTag = new Map<string, Promise<void>>();
+
+/** Resolves once the queries are refetched. A later call cancels this refetch, so it is awaited too. */
+export async function invalidateTag(queryClient: QueryClient, tag: string): Promise<void> {
+  latestRefetchByTag.set(tag, refetchTag(queryClient, tag));
+  let awaitedRefetch: Promise<void> | undefined;
+  while (awaitedRefetch !== latestRefetchByTag.get(tag)) {
+    awaitedRefetch = latestRefetchByTag.get(tag);
+    await awaitedRefetch;
+  }
 }
 
 /** A function that refetches the queries of `resources`. Await it after a mutation. */
