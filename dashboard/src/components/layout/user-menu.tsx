@@ -22,22 +22,19 @@ export function UserMenu({ isCollapsed }: { isCollapsed: boolean }): ReactNode {
   const trigger = (
     <button
       type="button"
-      aria-label={`Account of ${user.name}`}
+
       className={mergeClassNames(
         'flex w-full items-center gap-2.5 rounded-control text-left hover:bg-subtle',
         isCollapsed ? 'p-1' : 'p-2',
       )}
     >
       <Avatar name={user.name} />
-      {!isCollapsed && (
-        <>
-          <span className="min-w-0 flex-1">
-            <span className="block truncate font-semibold">{user.name}</span>
-            <span className="block text-xs text-muted">Admin</span>
-          </span>
-          <ChevronsUpDown className="size-4 text-muted" />
-        </>
-      )}
+      <span className="sr-only">Account of </span>
+      <span className={isCollapsed ? 'sr-only' : 'min-w-0 flex-1'}>
+        <span className="block truncate font-semibold">{user.name}</span>
+        <span className="block text-xs text-muted">Admin</span>
+      </span>
+      {!isCollapsed && <ChevronsUpDown className="size-4 text-muted" />}
     </button>
   );
 

@@ -23,13 +23,14 @@ export function WeekdayField({ control }: { control: Control<ScheduleValues> }):
           <Button
             key={number}
             variant="secondary"
-            aria-label={name}
+
             aria-pressed={field.value.includes(number)}
             className="gap-1 px-0 text-muted aria-pressed:border-transparent aria-pressed:bg-primary-tint aria-pressed:text-primary-text"
             onClick={() => toggleWeekday(number)}
           >
             {field.value.includes(number) && <Check />}
-            {name.slice(0, 3)}
+            <span aria-hidden>{name.slice(0, 3)}</span>
+            <span className="sr-only">{name}</span>
           </Button>
         ))}
       </div>
