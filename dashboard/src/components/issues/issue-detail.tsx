@@ -50,8 +50,9 @@ export function IssueDetail({ issue }: { issue: IncidentDetailResponse }): React
         <ActivityCard issue={issue} />
       </div>
       <div className="grid min-w-0 gap-4">
+        {issue.isSos && <LocationCard issue={issue} />}
         <PropertiesCard issue={issue} />
-        <LocationCard issue={issue} />
+        {!issue.isSos && <LocationCard issue={issue} />}
       </div>
     </div>
   );
