@@ -42,3 +42,13 @@ test('the employee filter searches and selects by keyboard', async ({ adminPage,
   await expect(adminPage.getByRole('row', { name: company.staff.name })).toBeVisible();
   await expect(adminPage.getByRole('row', { name: company.secondStaff.name })).toBeHidden();
 });
+
+test('a shift links to its row in the timesheet', async ({ adminPage, company }) => {
+  await adminPage.getByRole('button', { name: `Open the shift of ${company.staff.name}` }).click();
+
+  await adminPage.getByRole('link', { name: 'Open in the timesheet' }).click();
+
+  await expect(
+    adminPage.getByRole('button', { name: `Correct the shift of ${company.staff.name}` }),
+  ).toBeVisible();
+});

@@ -115,3 +115,13 @@ test('an unknown id shows that the issue was not found', async ({ adminPage }) =
 
   await expect(adminPage.getByText('Issue not found')).toBeVisible();
 });
+
+test("the back arrow keeps the list's filters", async ({ adminPage, company }) => {
+  await reportIncident(company.staff);
+  await adminPage.goto('/admin/issues/?status=all');
+  await adminPage.getByRole('table').getByRole('link').click();
+
+  await adminPage.getByRole('link', { name: 'Back to Issues' }).click();
+
+  await expect(adminPage).toHaveURL('/admin/issues/?status=all');
+});

@@ -32,3 +32,14 @@ test('the audit log has no accessibility violation', async ({ adminPage }) => {
   await expect(adminPage.getByRole('table')).toBeVisible();
   expect(await findAccessibilityViolations(adminPage)).toEqual([]);
 });
+
+test('unsaved settings persist across a visit to the audit log', async ({ adminPage }) => {
+  await adminPage.goto('/admin/settings/');
+  await adminPage.getByLabel('Maximum shift length').fill('13');
+
+  await adminPage.getByRole('tab', { name: 'Audit log' }).click();
+  await adminPage.getByRole('table', { name: 'Audit log' }).waitFor();
+  await adminPage.getByRole('tab', { name: 'Company' }).click();
+
+  await expect(adminPage.getByLabel('Maximum shift length')).toHaveValue('13');
+});
