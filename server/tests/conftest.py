@@ -1,5 +1,6 @@
 """Fixtures. Tests share one server and database; each test gets a company of its own."""
 
+import gc
 from contextlib import closing
 
 import pytest
@@ -19,6 +20,11 @@ from tests.support.captures import post_check_in, post_patrol_start
 from tests.support.clients import ClientFactory, read_json
 from tests.support.environment import build_settings, create_temporary_database, run_server
 from tests.support.shifts import assign_route
+
+
+def pytest_configure():
+    # With the default of 700 allocations, garbage collection takes about a tenth of the CPU time.
+    gc.set_threshold(50_000)
 
 
 def pytest_sessionstart():
