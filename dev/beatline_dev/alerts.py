@@ -1,6 +1,6 @@
 """Acknowledges the alerts that the seeded history raised, as an admin would have."""
 
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 import time_machine
 
@@ -8,7 +8,7 @@ from beatline_dev.api import MAX_PAGE_SIZE, ApiSession, Page
 from beatline_dev.demo import DemoModel
 
 OPEN_ALERT_COUNT = 1
-RESPONSE_TIME = timedelta(minutes=2)
+ACKNOWLEDGEMENT_DELAY = timedelta(minutes=2)
 
 
 class Alert(DemoModel):
@@ -16,8 +16,9 @@ class Alert(DemoModel):
     raised_at: datetime
 
 
-def acknowledge_past_alerts(admin: ApiSession, now: datetime) -> None:
-    newest_first = admin.get("/alerts", Page[Alert], limit=MAX_PAGE_SIZE).items
-    for alert in newest_first[OPEN_ALERT_COUNT:]:
-        with time_machine.travel(min(alert.raised_at + RESPONSE_TIME, now)):
+def acknowledge_past_alerts(admin: ApiSession) -> None:
+    now = datetime.now(UTC)
+    alerts_newest_first = admin.get("/alerts", Page[Alert], limit=MAX_PAGE_SIZE).items
+    for alert in alerts_newest_first[OPEN_ALERT_COUNT:]:
+        with time_machine.travel(min(alert.raised_at + ACKNOWLEDGEMENT_DELAY, now)):
             admin.post(f"/alerts/{alert.id}/acknowledge", {})

@@ -3,7 +3,6 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
-from itertools import groupby
 from typing import Generic, TypeVar
 
 import httpx
@@ -11,9 +10,8 @@ from pydantic_core import to_jsonable_python
 
 from beatline_dev.demo import DEMO, DemoCompany, DemoModel, DemoUser, derive_id
 from beatline_dev.photos import render_selfie
-from beatline_dev.timeline import LOCATION_POINTS_PATH, Capture
+from beatline_dev.timeline import Capture
 
-MAX_BATCH_SIZE = 500
 MAX_PAGE_SIZE = 200
 
 ItemT = TypeVar("ItemT", bound=DemoModel)
@@ -93,21 +91,3 @@ def sign_in(client: httpx.Client, company: DemoCompany, user: DemoUser) -> ApiSe
 def fetch_qr_tokens(admin: ApiSession) -> dict[str, str]:
     page = admin.get("/checkpoints", Page[CheckpointToken], limit=MAX_PAGE_SIZE)
     return {checkpoint.id: checkpoint.qr_token for checkpoint in page.items}
-
-
-def get_capture_time(capture: Capture) -> datetime:
-    return capture.at
-
-
-def merge_location_points(captures: list[Capture]) -> list[Capture]:
-    """Return `captures` with each run of location points replaced by batches."""
-    merged: list[Capture] = []
-    for path, group in groupby(captures, key=lambda capture: capture.path):
-        run = list(group)
-        if path != LOCATION_POINTS_PATH:
-            merged.extend(run)
-            continue
-        for offset in range(0, len(run), MAX_BATCH_SIZE):
-            batch = run[offset : offset + MAX_BATCH_SIZE]
-            merged.append(Capture(batch[-1].at, path, {"points": [point.body for point in batch]}))
-    return merged

@@ -18,12 +18,7 @@ from beatline.core.database import CompanySession, Database
 from beatline.core.settings import Settings
 from beatline.schedules.assignments import create_assignment
 from beatline.schedules.schemas import AssignmentCreate
-from beatline_dev.api import (
-    ApiSession,
-    fetch_qr_tokens,
-    get_capture_time,
-    sign_in,
-)
+from beatline_dev.api import ApiSession, fetch_qr_tokens, sign_in
 from beatline_dev.assignments import build_assignment_body
 from beatline_dev.backfill import retain_loaded_rows, store_captures
 from beatline_dev.demo import DEMO, ROUTES_BY_NAME, RosterEntry, derive_id
@@ -40,15 +35,17 @@ from beatline_dev.timeline import (
     build_check_out,
     build_location_points,
     build_patrol_captures,
+    get_capture_time,
     plan_patrol,
 )
 from beatline_dev.track import Track
 
-HISTORY_DURATION = timedelta(days=14)
-# Older shifts have only their first scheduled patrol, to keep the seed fast.
-FULL_HISTORY_DURATION = timedelta(days=7)
-PATROL_FIX_INTERVAL = timedelta(seconds=30)
-# Sparser than a phone's, to keep the seed fast, and within the company's signal-lost threshold.
+# A report opens on the last 14 days, and compares them with the 14 days before.
+HISTORY_DURATION = timedelta(days=28)
+RECENT_PATROL_MAX_AGE = timedelta(days=7)
+RECENT_PATROL_FIX_INTERVAL = timedelta(seconds=30)
+# Both are longer than a phone's, to keep the seed fast, and below the signal-lost threshold.
+OLD_PATROL_FIX_INTERVAL = timedelta(minutes=2)
 OFF_PATROL_FIX_INTERVAL = timedelta(minutes=10)
 MISSED_ASSIGNMENT_PROBABILITY = 0.05
 MISSING_CHECK_OUT_PROBABILITY = 0.03
@@ -75,11 +72,6 @@ def count_ended_slots(shift: Shift, now: datetime) -> int:
     return shift.get_slot_index(min(now, shift.end))
 
 
-def has_assignment(shift: Shift, slot_index: int, now: datetime) -> bool:
-    is_recent = now - shift.end <= FULL_HISTORY_DURATION
-    return slot_index in (SCHEDULED_SLOT_INDEXES if is_recent else SCHEDULED_SLOT_INDEXES[:1])
-
-
 def is_assignment_missed(shift: Shift, slot_index: int) -> bool:
     random = Random(derive_id(shift.staff.employee_id, shift.get_slot_start(slot_index)))
     return random.random() < MISSED_ASSIGNMENT_PROBABILITY
@@ -93,7 +85,7 @@ def list_past_patrols(now: datetime) -> list[tuple[RosterEntry, PatrolPlan]]:
         for staff in DEMO.simulated_staff
         for shift in list_shifts(staff, now - HISTORY_DURATION, now)
         for slot_index in range(count_ended_slots(shift, now))
-        if has_assignment(shift, slot_index, now) and not is_assignment_missed(shift, slot_index)
+        if slot_index in SCHEDULED_SLOT_INDEXES and not is_assignment_missed(shift, slot_index)
     ]
 
 
@@ -104,9 +96,13 @@ def is_check_out_missing(shift: Shift) -> bool:
     return random.random() < MISSING_CHECK_OUT_PROBABILITY
 
 
-def build_patrol_slot_points(shift: Shift, slot_index: int, plan: PatrolPlan) -> list[Capture]:
-    points = build_location_points(shift, slot_index, plan.track, PATROL_FIX_INTERVAL)
-    off_patrol_stride = OFF_PATROL_FIX_INTERVAL // PATROL_FIX_INTERVAL
+def build_patrol_slot_points(
+    shift: Shift, slot_index: int, plan: PatrolPlan, now: datetime
+) -> list[Capture]:
+    is_recent = now - plan.ended_at <= RECENT_PATROL_MAX_AGE
+    fix_interval = RECENT_PATROL_FIX_INTERVAL if is_recent else OLD_PATROL_FIX_INTERVAL
+    points = build_location_points(shift, slot_index, plan.track, fix_interval)
+    off_patrol_stride = OFF_PATROL_FIX_INTERVAL // fix_interval
     return [
         point
         for index, point in enumerate(points)
@@ -119,14 +115,14 @@ def prepare_slot(
 ) -> list[Capture]:
     """Create the slot's assignment, if it has one, and return the slot's captures."""
     staff, start = shift.staff, shift.get_slot_start(slot_index)
-    if has_assignment(shift, slot_index, task.now):
+    if slot_index in SCHEDULED_SLOT_INDEXES:
         body = AssignmentCreate.model_validate(build_assignment_body(staff, staff.route, start))
         create_assignment(session, body)
         if not is_assignment_missed(shift, slot_index):
             plan = plan_patrol(shift, slot_index, ROUTES_BY_NAME[staff.route])
             return [
                 *build_patrol_captures(plan, str(body.id), task.qr_tokens_by_id),
-                *build_patrol_slot_points(shift, slot_index, plan),
+                *build_patrol_slot_points(shift, slot_index, plan, task.now),
             ]
     return build_location_points(
         shift, slot_index, Track(start, DEMO.gate), OFF_PATROL_FIX_INTERVAL

@@ -39,7 +39,7 @@ def create_account_request(staff: ApiSession, now: datetime) -> None:
 
 
 def create_demo_data(settings: Settings) -> None:
-    click.echo("Seeding the demo companies with two weeks of history...")
+    click.echo("Seeding the demo companies with four weeks of history...")
     start_s = time.monotonic()
     now = datetime.now(UTC)
     app = create_app(settings)
@@ -58,7 +58,7 @@ def create_demo_data(settings: Settings) -> None:
     with run_local_server(app) as client:
         admin = sign_in(client, DEMO.company, DEMO.company.admin)
         create_incidents(admin, now)
-        acknowledge_past_alerts(admin, now)
+        acknowledge_past_alerts(admin)
         create_schedules(admin, now)
         create_demo_login_assignments(admin, now)
         create_account_request(sign_in(client, DEMO.company, DEMO.simulated_staff[-1]), now)

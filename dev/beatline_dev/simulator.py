@@ -13,8 +13,6 @@ from beatline_dev.api import (
     Page,
     RejectedRequestError,
     fetch_qr_tokens,
-    get_capture_time,
-    merge_location_points,
     sign_in,
 )
 from beatline_dev.assignments import (
@@ -30,6 +28,8 @@ from beatline_dev.timeline import (
     build_check_out,
     build_location_points,
     build_patrol_captures,
+    get_capture_time,
+    merge_location_points,
     plan_patrol,
 )
 

@@ -7,6 +7,7 @@ same period again replays it and duplicates nothing.
 from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from itertools import groupby
 from random import Random
 
 from beatline_dev.demo import (
@@ -22,6 +23,7 @@ from beatline_dev.roster import SHIFT_DURATION, SLOT_DURATION, Shift
 from beatline_dev.track import Track, compute_length_m
 
 LOCATION_POINTS_PATH = "/location-points"
+MAX_BATCH_SIZE = 500
 CHECKPOINT_PAUSE = timedelta(seconds=40)
 RETURN_SPEED_MPS = 1.1
 LATE_PATROL_PROBABILITY = 0.08
@@ -34,7 +36,7 @@ END_REASONS = [
     "Contractors had the area fenced off.",
     "I was on the radio to the gatehouse and walked past it.",
 ]
-BUS_STOP = PlanPoint(x=470, y=80)
+OFF_SITE_POINT = PlanPoint(x=470, y=80)
 
 
 @dataclass(frozen=True)
@@ -74,7 +76,7 @@ def build_check_out(shift: Shift) -> Capture:
     capture_id = derive_id("check-out", shift.staff.employee_id, shift.start)
     random = Random(capture_id)
     at = shift.end + timedelta(minutes=random.uniform(0.5, 4))
-    point = BUS_STOP if random.random() < OFF_SITE_CHECK_OUT_PROBABILITY else DEMO.gate
+    point = OFF_SITE_POINT if random.random() < OFF_SITE_CHECK_OUT_PROBABILITY else DEMO.gate
     body = {"id": capture_id, "type": "out", "at": at, **build_fix(point, random)}
     return Capture(at, "/attendance", body, "selfieUrl")
 
@@ -172,3 +174,21 @@ def build_location_points(
         }
         captures.append(Capture(at, LOCATION_POINTS_PATH, body))
     return captures
+
+
+def get_capture_time(capture: Capture) -> datetime:
+    return capture.at
+
+
+def merge_location_points(captures: list[Capture]) -> list[Capture]:
+    """Return `captures` with each run of location points replaced by batches."""
+    merged: list[Capture] = []
+    for path, group in groupby(captures, key=lambda capture: capture.path):
+        run = list(group)
+        if path != LOCATION_POINTS_PATH:
+            merged.extend(run)
+            continue
+        for offset in range(0, len(run), MAX_BATCH_SIZE):
+            batch = run[offset : offset + MAX_BATCH_SIZE]
+            merged.append(Capture(batch[-1].at, path, {"points": [point.body for point in batch]}))
+    return merged

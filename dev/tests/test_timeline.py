@@ -3,10 +3,14 @@ from itertools import pairwise
 
 import pytest
 
-from beatline_dev.api import merge_location_points
 from beatline_dev.demo import CHECKPOINTS_BY_NAME, DEMO
 from beatline_dev.roster import build_shift, find_shift
-from beatline_dev.timeline import build_location_points, build_patrol_captures, plan_patrol
+from beatline_dev.timeline import (
+    build_location_points,
+    build_patrol_captures,
+    merge_location_points,
+    plan_patrol,
+)
 
 SHIFT = build_shift(DEMO.simulated_staff[0], date(2026, 6, 3))
 for_each_route = pytest.mark.parametrize("route", DEMO.routes, ids=lambda route: route.name)
