@@ -8,7 +8,7 @@ from fastapi import Response
 
 from beatline.accounts.models import User
 from beatline.accounts.sessions import create_login_session, find_callers
-from beatline.captures.location_writer import LocationUpload, store_group
+from beatline.captures.location_writer import LiveUpload, store_group
 from beatline.captures.pipeline import Upload
 from beatline.core.clock import get_current_time
 from beatline.core.records import lock_record
@@ -35,12 +35,12 @@ def other_shift(other_staff_client, shift, check_in_at):
 
 @pytest.fixture
 def build_upload(database, check_in_at):
-    def build_location_upload(client, north_offsets_m):
+    def build_live_upload(client, north_offsets_m):
         [caller] = find_callers(database, [create_login_session(database, client.user).id])
         batch = LocationBatch(points=build_path(check_in_at, north_offsets_m))
-        return LocationUpload(Upload(caller, Response(), get_current_time(), None), batch.points)
+        return LiveUpload(Upload(caller, Response(), get_current_time(), None), batch.points)
 
-    return build_location_upload
+    return build_live_upload
 
 
 def get_stored_counts(responses):

@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.builders import build_path, build_point, get_past_time, offset_time, parse_time
 from tests.support.captures import post_check_in, post_check_out, post_points
-from tests.support.clients import read_json
+from tests.support.clients import read_error, read_json
 from tests.support.shifts import list_point_times
 
 pytestmark = pytest.mark.usefixtures("shift")
@@ -94,3 +94,26 @@ def test_staff_cannot_list_another_users_points(staff_client, other_staff_client
     response = other_staff_client.get("/location-points", params={"userId": staff_client.user_id})
 
     assert response.status_code == 404
+
+
+@pytest.mark.parametrize("content", [b"", b'{"points": [', b"[]", b"\xff"])
+def test_malformed_batch_is_rejected(staff_client, content):
+    response = staff_client.post("/location-points", content=content)
+
+    assert read_error(response) == (422, "validation_error")
+
+
+@pytest.mark.parametrize("point_count", [1, 100])
+def test_error_names_the_invalid_point(staff_client, check_in_at, point_count):
+    points = build_path(check_in_at, [0] * point_count)
+    points[0]["lat"] = 91
+
+    response = post_points(staff_client, points)
+
+    assert list(read_json(response, 422)["fields"]) == ["points.0.lat"]
+
+
+def test_chunked_batch_over_the_size_limit_is_rejected(staff_client):
+    response = staff_client.post("/location-points", content=iter([b" " * 600_000] * 2))
+
+    assert read_error(response) == (413, "payload_too_large")

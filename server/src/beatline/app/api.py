@@ -10,12 +10,13 @@ from beatline.app.error_handlers import add_error_handlers
 from beatline.app.routers import ROUTERS
 from beatline.core.errors import ErrorResponse, ValidationErrorResponse
 from beatline.live.schemas import LiveMessage
+from beatline.tracking.schemas import LocationBatch
 
 PUBLIC_PATHS = ("/health", "/auth/login", "/auth/dashboard-login")
 
 
 def complete_openapi_document(document: JsonSchemaValue) -> None:
-    """Add what FastAPI cannot infer from the routes: authentication and WebSocket messages."""
+    """Add what FastAPI cannot infer from the routes: authentication and two schemas."""
     components = document["components"]
     components["securitySchemes"] = {"bearerToken": {"type": "http", "scheme": "bearer"}}
     document["security"] = [{"bearerToken": []}]
@@ -23,10 +24,11 @@ def complete_openapi_document(document: JsonSchemaValue) -> None:
         for operation in document["paths"][path].values():
             operation["security"] = []
 
-    _, message_schemas = models_json_schema(
-        [(LiveMessage, "serialization")], ref_template="#/components/schemas/{model}"
+    _, extra_schemas = models_json_schema(
+        [(LiveMessage, "serialization"), (LocationBatch, "validation")],
+        ref_template="#/components/schemas/{model}",
     )
-    components["schemas"] = dict(sorted((message_schemas["$defs"] | components["schemas"]).items()))
+    components["schemas"] = dict(sorted((extra_schemas["$defs"] | components["schemas"]).items()))
 
 
 class BeatlineApi(FastAPI):

@@ -11,7 +11,6 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from beatline.accounts.sessions import find_callers
 from beatline.app.api import create_api
-from beatline.app.batch_limit import BatchLimitMiddleware
 from beatline.app.body_limit import BodyLimitMiddleware
 from beatline.app.dashboard import mount_dashboard
 from beatline.app.security_headers import SecurityHeadersMiddleware
@@ -42,7 +41,6 @@ async def open_resources(settings: Settings) -> AsyncIterator[dict[str, object]]
 def create_app(settings: Settings) -> FastAPI:
     app = create_api(lifespan=lambda _: open_resources(settings))
     app.add_middleware(GZipMiddleware, compresslevel=4)
-    app.add_middleware(BatchLimitMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(SecurityHeadersMiddleware)
     mount_dashboard(app, settings)

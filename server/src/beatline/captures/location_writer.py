@@ -7,43 +7,58 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from anyio import CapacityLimiter, to_thread
+from pydantic import ValidationError
 
 from beatline.accounts.capture_context import lock_available_uploaders
 from beatline.captures.pipeline import Upload, begin_capture, build_context
 from beatline.captures.timeline import ingest_points, ingest_points_of_users
 from beatline.core.coalescing import Coalescer
+from beatline.core.validation import build_field_error
 from beatline.tracking.bulk_inserts import UserPoints
-from beatline.tracking.schemas import LocationBatchResponse, LocationPointCreate
+from beatline.tracking.schemas import LocationBatch, LocationBatchResponse, LocationPointCreate
 
 logger = logging.getLogger(__name__)
 
-MAX_LIVE_POINT_COUNT = 10
+# About 20 points.
+MAX_LIVE_BODY_BYTES = 4096
 MAX_LIVE_POINT_AGE = timedelta(hours=1)
-# Keeps connections free for an SOS or a check-in while many phones upload their backlogs.
+# While many phones upload their backlogs, this keeps connections free for an SOS or a check-in.
+# It also bounds memory, because a parsed batch is several times the size of its JSON.
 MAX_SEPARATE_TRANSACTIONS = 4
 
 
 @dataclass(frozen=True, eq=False)
-class LocationUpload:
+class LiveUpload:
     upload: Upload
     points: Sequence[LocationPointCreate]
 
-    @property
-    def is_live(self) -> bool:
-        """A backlog is not live. It would delay the other uploads of a shared transaction."""
-        earliest_at = self.upload.received_at - MAX_LIVE_POINT_AGE
-        is_small = len(self.points) <= MAX_LIVE_POINT_COUNT
-        return is_small and all(point.at >= earliest_at for point in self.points)
+
+def parse_points(body: bytes) -> list[LocationPointCreate]:
+    try:
+        return LocationBatch.model_validate_json(body).points
+    except ValidationError as error:
+        raise build_field_error(error.errors()) from error
 
 
-def store_separately(location_upload: LocationUpload) -> LocationBatchResponse:
-    with begin_capture(location_upload.upload) as context:
-        return ingest_points(context, location_upload.points)
+def parse_live_upload(upload: Upload, body: bytes) -> LiveUpload | None:
+    """Return None for a backlog, which would delay the other uploads of a shared transaction."""
+    if len(body) > MAX_LIVE_BODY_BYTES:
+        return None
+    points = parse_points(body)
+    if any(upload.received_at - point.at > MAX_LIVE_POINT_AGE for point in points):
+        return None
+    return LiveUpload(upload, points)
+
+
+def store_separately(upload: Upload, body: bytes) -> LocationBatchResponse:
+    points = parse_points(body)
+    with begin_capture(upload) as context:
+        return ingest_points(context, points)
 
 
 def store_company_group(
-    group: Sequence[LocationUpload],
-) -> dict[LocationUpload, LocationBatchResponse]:
+    group: Sequence[LiveUpload],
+) -> dict[LiveUpload, LocationBatchResponse]:
     """Store one upload of each active user whose row is not locked. Omit the other uploads."""
     items_by_user_id = {item.upload.caller.user.id: item for item in group}
     caller = group[0].upload.caller
@@ -57,13 +72,13 @@ def store_company_group(
         return dict(zip(items, ingest_points_of_users(session, batches), strict=True))
 
 
-def store_group(group: Sequence[LocationUpload]) -> list[LocationBatchResponse | None]:
+def store_group(group: Sequence[LiveUpload]) -> list[LocationBatchResponse | None]:
     """Use one transaction for each company. The result is None for an upload that is not stored."""
     groups_by_company_id = defaultdict(list)
     for item in group:
         groups_by_company_id[item.upload.caller.company.id].append(item)
 
-    responses: dict[LocationUpload, LocationBatchResponse] = {}
+    responses: dict[LiveUpload, LocationBatchResponse] = {}
     for company_group in groups_by_company_id.values():
         try:
             responses |= store_company_group(company_group)
@@ -79,10 +94,10 @@ class LocationWriter:
         self._coalescer = Coalescer(store_group)
         self._limiter = CapacityLimiter(MAX_SEPARATE_TRANSACTIONS)
 
-    async def store_upload(self, location_upload: LocationUpload) -> LocationBatchResponse:
-        """Return once the transaction that holds the upload's points has committed."""
-        if location_upload.is_live:
-            response = await self._coalescer.process_item(location_upload)
+    async def store_batch(self, upload: Upload, body: bytes) -> LocationBatchResponse:
+        """Store `body`, the JSON of a `LocationBatch`. Return once its points are committed."""
+        if live_upload := parse_live_upload(upload, body):
+            response = await self._coalescer.process_item(live_upload)
             if response is not None:
                 return response
-        return await to_thread.run_sync(store_separately, location_upload, limiter=self._limiter)
+        return await to_thread.run_sync(store_separately, upload, body, limiter=self._limiter)

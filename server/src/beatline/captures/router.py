@@ -3,13 +3,14 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Request
+from starlette.requests import ClientDisconnect
 
 from beatline.attendance.models import Attendance
 from beatline.attendance.schemas import AttendanceCreate, AttendanceResponse
-from beatline.captures.location_writer import LocationUpload, LocationWriter
+from beatline.captures.location_writer import LocationWriter
 from beatline.captures.pipeline import AuthorizedUpload, Capture, process_capture
 from beatline.captures.shifts import record_attendance
-from beatline.core.json_route import FastJsonRoute
+from beatline.core.errors import ApiError
 from beatline.patrols import service as patrol_service
 from beatline.patrols.models import CheckpointVisit, Patrol
 from beatline.patrols.schemas import (
@@ -20,9 +21,14 @@ from beatline.patrols.schemas import (
     VisitResponse,
 )
 from beatline.patrols.visits import create_visit
-from beatline.tracking.schemas import LocationBatch, LocationBatchResponse
+from beatline.tracking.schemas import LocationBatchResponse
 
-router = APIRouter(tags=["captures"], route_class=FastJsonRoute)
+LOCATION_BATCH_BODY = {
+    "required": True,
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/LocationBatch"}}},
+}
+
+router = APIRouter(tags=["captures"])
 
 
 @router.post("/attendance", status_code=201)
@@ -75,9 +81,17 @@ def create_checkpoint_visit(body: VisitCreate, upload: AuthorizedUpload) -> Visi
     return process_capture(upload, capture, VisitResponse)
 
 
-@router.post("/location-points")
+async def read_body(request: Request) -> bytes:
+    try:
+        return await request.body()
+    except ClientDisconnect as error:
+        raise ApiError(400, "bad_request", "The connection closed before the body ended") from error
+
+
+# FastAPI would parse a declared body on the event loop, before `LocationWriter` can queue it.
+@router.post("/location-points", openapi_extra={"requestBody": LOCATION_BATCH_BODY})
 async def create_location_points(
-    body: LocationBatch, upload: AuthorizedUpload, request: Request
+    upload: AuthorizedUpload, request: Request
 ) -> LocationBatchResponse:
     location_writer: LocationWriter = request.state.location_writer
-    return await location_writer.store_upload(LocationUpload(upload, body.points))
+    return await location_writer.store_batch(upload, await read_body(request))
