@@ -51,6 +51,4 @@ def create_app_from_environment() -> FastAPI:
     app = create_app(Settings())
     # Keeps full garbage collections, which pause every request, off the objects loaded so far.
     gc.freeze()
-    # With the default of 700 allocations, one location batch starts several collections.
-    gc.set_threshold(20_000)
     return app
