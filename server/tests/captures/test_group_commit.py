@@ -129,11 +129,14 @@ def test_failed_group_stores_nothing(
     assert list_point_times(other_staff_client) == [check_in_at]
 
 
-def test_concurrent_replays_store_each_point_once(staff_client, other_staff_client, check_in_at):
-    points = build_path(check_in_at, [10, 20])
+@pytest.mark.parametrize("point_count", [2, 100], ids=["live", "backlog"])
+def test_concurrent_replays_store_each_point_once(
+    staff_client, other_staff_client, check_in_at, point_count
+):
+    points = build_path(check_in_at, [10] * point_count, interval_s=1)
     clients = [staff_client, other_staff_client] * 8
 
     with ThreadPoolExecutor(len(clients)) as executor:
         responses = list(executor.map(lambda client: post_points(client, points), clients))
 
-    assert sum(read_json(response)["storedCount"] for response in responses) == 4
+    assert sum(read_json(response)["storedCount"] for response in responses) == 2 * point_count
