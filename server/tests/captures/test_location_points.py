@@ -73,6 +73,20 @@ def test_batch_spanning_two_shifts_discards_the_break(staff_client, check_in_at)
     assert read_counts(response) == (2, 0, 1)
 
 
+def test_instant_shared_by_adjacent_shifts_counts_once(staff_client, check_in_at):
+    handover_at = offset_time(check_in_at, minutes=20)
+    post_check_out(staff_client, handover_at)
+    post_check_in(staff_client, handover_at)
+
+    response = post_points(staff_client, build_path(check_in_at, [0, 0, 0], interval_s=600))
+
+    assert read_counts(response) == (2, 1, 0)
+
+
+def test_empty_batch_is_accepted(staff_client):
+    assert read_counts(post_points(staff_client, [])) == (0, 0, 0)
+
+
 def test_late_check_out_deletes_later_points(staff_client, check_in_at):
     check_out_at = offset_time(check_in_at, minutes=5)
     post_points(staff_client, build_path(check_out_at, [10, 20]))

@@ -1,7 +1,13 @@
 from hashlib import sha256
 
 from tests.support.builders import build_path, get_past_time, parse_time
-from tests.support.captures import post_patrol_end, post_points, post_visit
+from tests.support.captures import (
+    post_check_in,
+    post_check_out,
+    post_patrol_end,
+    post_points,
+    post_visit,
+)
 
 
 def get_snapshot(client):
@@ -88,3 +94,17 @@ def test_edit_changes_the_snapshot(admin_client, staff_client, site):
     response = revalidate_snapshot(staff_client, first_response)
 
     assert response.json()["zones"][0]["name"] == "Renamed"
+
+
+def test_snapshot_holds_a_shift_that_ended_without_a_check_out(staff_client, site):
+    check_in = post_check_in(staff_client, get_past_time(hours=17)).json()
+
+    assert get_snapshot(staff_client)["expiredShift"]["id"] == check_in["id"]
+
+
+def test_late_check_out_removes_the_expired_shift_from_the_snapshot(staff_client, site):
+    post_check_in(staff_client, get_past_time(hours=17))
+
+    post_check_out(staff_client, get_past_time(minutes=1))
+
+    assert get_snapshot(staff_client)["expiredShift"] is None

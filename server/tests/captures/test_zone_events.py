@@ -1,5 +1,7 @@
 from datetime import UTC, datetime
 
+import pytest
+
 from tests.support.builders import build_path, build_zone, offset_position, offset_time, parse_time
 from tests.support.captures import post_check_in, post_check_out, post_points
 
@@ -64,14 +66,16 @@ def test_recomputation_keeps_an_acknowledgement(admin_client, staff_client, shif
     assert admin_client.list_items("/alerts") == [acknowledged_alert]
 
 
-def test_late_fix_withdraws_the_exit_it_disproves(admin_client, staff_client, shift, check_in_at):
+@pytest.mark.parametrize("path", ["/zone-events", "/alerts"])
+def test_late_fix_withdraws_the_exit_it_disproves(
+    admin_client, staff_client, shift, check_in_at, path
+):
     first_outside, inside, second_outside = build_path(check_in_at, [150, 50, 150])
     post_points(staff_client, [first_outside, second_outside])
 
     post_points(staff_client, [inside])
 
-    assert list_events(admin_client) == []
-    assert admin_client.list_items("/alerts") == []
+    assert admin_client.list_items(path) == []
 
 
 def test_late_check_out_withdraws_a_later_exit(admin_client, staff_client, shift, check_in_at):
@@ -135,3 +139,21 @@ def test_check_in_at_the_instant_of_a_check_out_sets_the_state(staff_client, shi
     post_points(staff_client, points)
 
     assert list_events(staff_client) == [("exit", points[0]["at"])]
+
+
+def test_alert_takes_the_zones_new_name(admin_client, staff_client, site, shift, check_in_at):
+    admin_client.patch(f"/zones/{site['id']}", json={"name": "North yard"})
+
+    post_points(staff_client, build_path(check_in_at, [150, 160]))
+
+    assert [alert["subjectName"] for alert in admin_client.list_items("/alerts")] == ["North yard"]
+
+
+def test_disabled_alert_setting_applies_at_once(
+    admin_client, staff_client, site, shift, check_in_at
+):
+    admin_client.patch(f"/zones/{site['id']}", json={"alertOnExit": False})
+
+    post_points(staff_client, build_path(check_in_at, [150, 160]))
+
+    assert admin_client.list_items("/alerts") == []

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from beatline.accounts.caller import AccountInactiveError, Caller
+from beatline.accounts.caller import AccountDeletedError, Caller
 from beatline.accounts.models import Company, LoginSession, User, UserStatus
 from beatline.accounts.tokens import UnauthenticatedError
 from beatline.core.database import CompanySession
@@ -60,7 +60,7 @@ def lock_uploader(session: CompanySession, caller: Caller) -> datetime | None:
     if status is UserStatus.ACTIVE:
         return caller.login_session.deactivated_at
     if status is UserStatus.DELETED:
-        raise AccountInactiveError
+        raise AccountDeletedError
     login_session = session.get(LoginSession, caller.login_session.id)
     if login_session is None:
         raise UnauthenticatedError

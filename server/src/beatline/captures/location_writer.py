@@ -56,9 +56,7 @@ def store_separately(upload: Upload, body: bytes) -> LocationBatchResponse:
         return ingest_points(context, points)
 
 
-def store_company_group(
-    group: Sequence[LiveUpload],
-) -> dict[LiveUpload, LocationBatchResponse]:
+def store_company_group(group: Sequence[LiveUpload]) -> dict[LiveUpload, LocationBatchResponse]:
     """Store one upload of each active user whose row is not locked. Omit the other uploads."""
     items_by_user_id = {item.upload.caller.user.id: item for item in group}
     caller = group[0].upload.caller
@@ -82,10 +80,9 @@ def store_group(group: Sequence[LiveUpload]) -> list[LocationBatchResponse | Non
     for company_group in groups_by_company_id.values():
         try:
             responses |= store_company_group(company_group)
-        except Exception as error:
+        except Exception:
             # Each upload is stored again separately, so that only the faulty one fails.
-            error_type = type(error).__name__
-            logger.warning("A group of %d uploads raised %s", len(company_group), error_type)
+            logger.warning("A group of %d uploads failed", len(company_group), exc_info=True)
     return [responses.get(item) for item in group]
 
 
