@@ -35,6 +35,7 @@ test('phone attendance', async ({ assignment, company, phone }) => {
 test('phone patrol', async ({ assignment, company, phone, site }) => {
   const [warehouse, workshop, crossing, berth] = site.checkpoints;
   await createAssignment(company.admin, { ...assignment, startsAt: addMinutesToNow(180) });
+  await phone.page.clock.install();
   await phone.signIn(company.staff);
   await phone.checkIn();
   await phone.getButton('Start patrol').click();
@@ -80,6 +81,7 @@ test('phone patrol', async ({ assignment, company, phone, site }) => {
 
 test('phone patrol with every checkpoint visited', async ({ assignment, company, phone, site }) => {
   await createAttendance(company.staff, 'in');
+  await phone.page.clock.install();
   await phone.signIn(company.staff);
   await phone.startPatrol(assignment.routeName);
   for (const [index, checkpoint] of site.checkpoints.entries()) {
