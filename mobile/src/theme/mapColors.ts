@@ -2,6 +2,7 @@
 export const markerColors = {
   primary: '#2563EB',
   halo: 'rgba(59, 130, 246, 0.24)',
+  haloBorder: 'rgba(191, 219, 254, 0.7)',
   pending: '#64748B',
   visited: '#059669',
   missed: '#DC2626',

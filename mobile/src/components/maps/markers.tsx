@@ -63,7 +63,13 @@ const styles = StyleSheet.create({
   },
   number: { fontSize: 13, fontWeight: '700' },
   incident: { backgroundColor: markerColors.missed, borderColor: surface },
-  halo: { padding: 13, borderRadius: radii.pill, backgroundColor: markerColors.halo },
+  halo: {
+    padding: 12,
+    borderWidth: 1,
+    borderColor: markerColors.haloBorder,
+    borderRadius: radii.pill,
+    backgroundColor: markerColors.halo,
+  },
   dot: {
     width: 20,
     height: 20,

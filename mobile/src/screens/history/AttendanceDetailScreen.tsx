@@ -23,7 +23,7 @@ import { ATTENDANCE_APPEARANCES, formatShiftDuration } from './recordDescription
 function describePosition({ isInsideSite, accuracyM }: AttendanceRecord): string {
   const accuracy = formatAccuracy(accuracyM);
   return isInsideSite === null
-    ? accuracy
+    ? `Accurate to ${accuracy}`
     : `${isInsideSite ? 'Inside' : 'Outside'} the site · ${accuracy}`;
 }
 

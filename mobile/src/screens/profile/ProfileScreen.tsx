@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAccountRequestRecords } from '../../api/records';
 import { ListRow, Screen, ScreenHeader, ScreenScrollView } from '../../components/common';
 import { useSyncNotices } from '../../components/status/useSyncNotices';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useRootNavigation } from '../../navigation/routes';
+import { spacing } from '../../theme';
 import { describeRequestStatus, REQUEST_TEXTS } from './accountRequestTexts';
 import { JobProfile } from './JobProfile';
 import { SignOutButton } from './SignOutButton';
@@ -19,7 +20,7 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Profile" variant="root" />
-      <ScreenScrollView refreshControl={refreshControl}>
+      <ScreenScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <JobProfile />
         <View>
           <ListRow
@@ -73,3 +74,7 @@ export function ProfileScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
+});
