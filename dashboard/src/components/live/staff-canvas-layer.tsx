@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { Pane, useMap, useMapEvents } from 'react-leaflet';
 
 import { useToLatLng } from '@/components/map/projection';
+import { useFrameThrottle } from '@/lib/hooks/use-frame-throttle';
 import type { StaffMember } from '@/lib/live/staff';
 
 import { drawStaffMarkers, findMarkerAt, MARKER_RADIUS_PX, type StaffMarker } from './staff-canvas';
@@ -21,6 +22,7 @@ function StaffCanvas({ staff, onSelect }: StaffCanvasProps): ReactNode {
   const toLatLng = useToLatLng();
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const visibleMarkers = useRef<StaffMarker[]>([]);
+  const runInNextFrame = useFrameThrottle();
 
   function redrawCanvas(): void {
     const canvas = canvasRef.current;
@@ -47,10 +49,12 @@ function StaffCanvas({ staff, onSelect }: StaffCanvasProps): ReactNode {
     drawStaffMarkers(context, visibleMarkers.current);
   }
 
-  useEffect(redrawCanvas);
+  const scheduleRedraw = (): void => runInNextFrame(redrawCanvas);
+
+  useEffect(scheduleRedraw);
   useMapEvents({
-    move: redrawCanvas,
-    moveend: redrawCanvas,
+    move: scheduleRedraw,
+    moveend: scheduleRedraw,
     click: ({ containerPoint }) => {
       const marker = findMarkerAt(visibleMarkers.current, containerPoint);
       if (marker) {

@@ -64,7 +64,7 @@ function createDotSprite(color: string): HTMLCanvasElement {
   return sprite;
 }
 
-/** Copying a sprite to whole device pixels is several times faster than rasterising each circle. */
+/** Copying a sprite to whole device pixels takes half the time of rasterising each circle. */
 function drawDots(context: CanvasRenderingContext2D, markers: StaffMarker[], color: string): void {
   const sprite = createDotSprite(color);
   const offsetPx = sprite.width / 2;
