@@ -1,9 +1,8 @@
-import type { LivePosition, LiveStaffResponse } from '@beatline/api-client';
+import type { LivePosition } from '@beatline/api-client';
 import { listLiveStaffOptions } from '@beatline/api-client/queries';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
-import type { ListPage } from '@/lib/query/all-pages';
 import { useCompany } from '@/lib/session';
 import { sortByName } from '@/lib/sorting';
 
@@ -21,10 +20,6 @@ export interface LiveStaff {
   staff: StaffMember[] | undefined;
   error: unknown;
   onRetry: () => void;
-}
-
-function selectSortedStaff(page: ListPage<LiveStaffResponse>): LiveStaffResponse[] {
-  return sortByName(page.items);
 }
 
 /** Each user's last streamed position. Messages are batched, so their rate does not set the render rate. */
@@ -49,17 +44,18 @@ function useStreamedPositions(): ReadonlyMap<string, LivePosition> {
 export function useLiveStaff(siteId: string | undefined): LiveStaff {
   const { data, error, refetch } = useQuery({
     ...listLiveStaffOptions({ query: { siteId } }),
-    select: selectSortedStaff,
     refetchInterval: REFETCH_INTERVAL_MS,
     // Positions are streamed only while this hook is mounted, so a cached list is out of date.
     staleTime: 0,
     structuralSharing: false,
   });
+  // `select` would sort in the task that parses the response, which is already the longest.
+  const sortedStaff = useMemo(() => data && sortByName(data.items), [data]);
   const positions = useStreamedPositions();
   const signalCutoffMs = useServerNow(STATUS_INTERVAL_MS) - useCompany().signalLostMinutes * 60_000;
   const staff = useMemo(
-    () => data && buildStaffMembers(data, positions, signalCutoffMs),
-    [data, positions, signalCutoffMs],
+    () => sortedStaff && buildStaffMembers(sortedStaff, positions, signalCutoffMs),
+    [sortedStaff, positions, signalCutoffMs],
   );
   return { staff, error, onRetry: refetch };
 }
