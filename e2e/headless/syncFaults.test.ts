@@ -56,8 +56,7 @@ async function listAllIncidents({ client }: TestUser): Promise<api.IncidentRespo
   const incidents = [];
   let cursor: string | null = null;
   do {
-    const query: api.ListIncidentsData['query'] = { limit: 200, cursor };
-    const { data } = await api.listIncidents({ client, query });
+    const { data } = await api.listIncidents({ client, query: { limit: 200, cursor } });
     incidents.push(...data.items);
     cursor = data.nextCursor;
   } while (cursor !== null);
