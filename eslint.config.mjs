@@ -73,7 +73,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/consistent-type-imports': 'error', curly: 'error' },
   },
   {
-    files: ['{dashboard/src,dev,mobile/src}/**/*.{ts,tsx}'],
+    files: ['{dashboard/src,dev,e2e/support,mobile/src}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
