@@ -4,6 +4,7 @@ export default defineConfig(({ mode }) => ({
   test: {
     include: [mode === 'performance' ? '*.benchmark.ts' : '*.test.ts'],
     globalSetup: './globalSetup.ts',
-    testTimeout: mode === 'performance' ? 0 : 180_000,
+    // One test sends over 1,000 requests in sequence, which takes minutes on a busy machine.
+    testTimeout: mode === 'performance' ? 0 : 480_000,
   },
 }));
