@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { ErrorState } from '@/components/ui/error-state';
-import { Notice } from '@/components/ui/notice';
 import { ListSkeleton, Skeleton } from '@/components/ui/skeleton';
+import { StaleDataNotice } from '@/components/ui/stale-data-notice';
 import { StatGrid } from '@/components/ui/stat-card';
-import { getErrorMessage } from '@/lib/errors';
 
 /** Captures do not refresh an open report, so it loads again each time it is shown. */
 export const REPORT_QUERY_OPTIONS = { staleTime: 0, placeholderData: keepPreviousData };
@@ -59,11 +58,7 @@ export function ReportBody<Report extends { rows: unknown[] }>({
       aria-busy={isPlaceholderData}
       className="space-y-4 transition-opacity aria-busy:opacity-60"
     >
-      {error && (
-        <Notice tone="warning" role="status">
-          These figures may be out of date. {getErrorMessage(error)}
-        </Notice>
-      )}
+      <StaleDataNotice subject="These figures" error={error} />
       {report.rows.length > 0 ? children(report) : <Card>{emptyState}</Card>}
     </div>
   );

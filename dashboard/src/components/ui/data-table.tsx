@@ -1,12 +1,11 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 
-import { getErrorMessage } from '@/lib/errors';
 import type { PagedRows } from '@/lib/query/use-paged-query';
 
 import { Card } from './card';
 import { ListPlaceholder } from './list-placeholder';
-import { Notice } from './notice';
 import { Pagination } from './pagination';
+import { StaleDataNotice } from './stale-data-notice';
 import { Table, type TableProps } from './table';
 
 export type { Column } from './table';
@@ -48,11 +47,7 @@ export function DataTable<Row>({
       aria-busy={isPlaceholder}
       className="overflow-hidden p-0 transition-opacity aria-busy:opacity-60"
     >
-      {Boolean(error) && (
-        <Notice tone="warning" role="status" className="rounded-none">
-          This list may be out of date. {getErrorMessage(error)}
-        </Notice>
-      )}
+      <StaleDataNotice subject="This list" error={error} className="rounded-none px-4" />
       {rows.length > 0 ? <Table rows={rows} {...tableProps} /> : emptyState}
       {pagination && <Pagination {...pagination} />}
     </Card>

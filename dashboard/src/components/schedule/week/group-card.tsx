@@ -24,7 +24,7 @@ export function GroupCard({
     <button
       type="button"
       className={mergeClassNames(
-        'block w-full rounded-lg border bg-surface px-2 py-1.5 text-left text-xs whitespace-nowrap hover:border-border-strong',
+        'block w-full rounded-lg border bg-surface p-1.5 text-left text-xs whitespace-nowrap hover:border-border-strong',
         isCancelled ? 'border-dashed' : 'shadow-card',
         status === 'missed' && 'border-danger-text/30 bg-danger-tint/40',
       )}

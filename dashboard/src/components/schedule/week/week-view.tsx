@@ -9,8 +9,8 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ListPlaceholder } from '@/components/ui/list-placeholder';
 import { Notice } from '@/components/ui/notice';
 import { Pagination } from '@/components/ui/pagination';
+import { StaleDataNotice } from '@/components/ui/stale-data-notice';
 import { addLocalDays } from '@/lib/date-range';
-import { getErrorMessage } from '@/lib/errors';
 import { formatLocalDate } from '@/lib/format';
 import { useToday } from '@/lib/hooks/use-today';
 import { usePagedQuery } from '@/lib/query/use-paged-query';
@@ -103,11 +103,7 @@ export function WeekView({ onAdd }: { onAdd: (preset: SchedulePreset) => void })
           {formatLocalDate(horizonDate)} aren&apos;t shown yet.
         </Notice>
       )}
-      {weeks && Boolean(error) && (
-        <Notice tone="warning" role="status" className="rounded-none px-4">
-          This week may be out of date. {getErrorMessage(error)}
-        </Notice>
-      )}
+      {weeks && <StaleDataNotice subject="This week" error={error} className="rounded-none px-4" />}
       {renderContent()}
       {hasNoAssignments && (
         <p className="border-t px-4 py-3 text-muted">
