@@ -10,7 +10,10 @@ import { captureLoaded, clickButton, test, VIEWPORTS_WITH_PHONE } from './suppor
 
 test('live-map-selection', async ({ demoPage: page }) => {
   await page.goto('/admin/');
-  await getOnDutyList(page).getByRole('button').first().click();
+  await getOnDutyList(page)
+    .getByRole('button', { name: /\d of \d/ })
+    .last()
+    .click();
   await page.locator('.map-trail[d*="L"]').waitFor({ state: 'attached' });
   await captureLoaded(page, 'live-map-selection', VIEWPORTS_WITH_PHONE);
 });
