@@ -1,8 +1,7 @@
 import type { AlertResponse, AlertType } from '@beatline/api-client';
 import { expect, test } from 'vitest';
 
-import { buildAlert } from '@/lib/testing/builders';
-
+import { buildAlert } from '../testing/builders';
 import { type AlertText, getAlertText } from './alert-text';
 
 const AT = '2027-01-09T09:39:00Z';

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { buildAlert } from '@/lib/testing/builders';
-
+import { buildAlert } from '../testing/builders';
 import { NewAlertTracker } from './new-alert-tracker';
 
 const [OLDEST, EXISTING, NEW, NEWEST] = [1, 2, 3, 4].map(minute =>

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { buildLiveStaff, buildPatrolSummary } from '@/lib/testing/builders';
-
+import { buildLiveStaff, buildPatrolSummary } from '../testing/builders';
 import { buildStaffMembers, describeActivity, searchStaff } from './staff';
 
 const MEMBER = buildLiveStaff({

@@ -1,8 +1,7 @@
 import type { LocationPointResponse } from '@beatline/api-client';
 import { expect, test } from 'vitest';
 
-import { buildLocationPoint } from '@/lib/testing/builders';
-
+import { buildLocationPoint } from '../testing/builders';
 import { buildReplayPoints, getReplayFrame } from './replay';
 
 function buildPoint(seconds: number, lng: number, accuracyM = 5): LocationPointResponse {
