@@ -24,7 +24,7 @@ export function AcknowledgePageButton({ alerts }: { alerts: AlertResponse[] }): 
       {selectedAlerts && (
         <ConfirmDialog
           title={`Acknowledge ${selectedAlerts.length} alerts?`}
-          description="The open alerts on this page will be marked as seen by you, for every admin. An SOS stays open until you acknowledge it by itself."
+          description="The open alerts on this page will be marked as seen by you, for every admin. An SOS stays open until you acknowledge it separately."
           confirmLabel="Acknowledge"
           variant="primary"
           onConfirm={() => mutateAsync(selectedAlerts)}

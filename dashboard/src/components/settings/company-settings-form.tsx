@@ -82,7 +82,7 @@ export function CompanySettingsForm({ form, saveSettings }: SettingsForm): React
     <form
       noValidate
       autoComplete="off"
-      className="grid max-w-6xl gap-4 [&_input]:scroll-mb-32"
+      className="grid max-w-7xl gap-4 [&_input]:scroll-mb-32"
       onSubmit={form.handleSubmit(saveSettings)}
     >
       <CompanySection control={form.control} />

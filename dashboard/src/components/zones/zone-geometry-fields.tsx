@@ -79,7 +79,7 @@ export function ZoneGeometryFields({ form }: { form: UseFormReturn<ZoneValues> }
           label="Corners"
           onInput={handleInput}
           rows={4}
-          hint="Latitude, longitude, one corner a line. Right-click a handle to remove its corner."
+          hint="Latitude, longitude, one corner per line. Right-click a handle to remove its corner."
         />
       )}
       {coordinates ? (

@@ -48,7 +48,7 @@ export function ReassignDialog({ week, assignmentIds, onClose }: AssignmentActio
     <Dialog
       size="sm"
       title={`Reassign ${countText}`}
-      description={`Both phones show the change when they next sync. Tell ${week.name} if they may have no signal.`}
+      description={`Both phones show the change when they next sync. If ${week.name} might be offline, tell them yourself.`}
       onClose={onClose}
     >
       <form noValidate className="grid gap-4" onSubmit={handleSubmit(reassignAssignments)}>
