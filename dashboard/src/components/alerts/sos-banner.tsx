@@ -7,7 +7,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { getAlertPath, getAlertText } from '@/lib/alerts/alert-text';
-import { useAcknowledgeAlerts, useAlerts } from '@/lib/alerts/queries';
+import { useAcknowledgeAlerts, useOpenSosAlerts } from '@/lib/alerts/queries';
 import { playSound, SOS_SOUND, useAudioState } from '@/lib/alerts/sounds';
 import { useNow } from '@/lib/hooks/use-now';
 import { getPhoneUrl } from '@/lib/phone-url';
@@ -57,7 +57,7 @@ function SosRow({ alert }: { alert: AlertResponse }): ReactNode {
 
 /** Shows every unacknowledged SOS, and sounds for as long as there is one. */
 export function SosBanner(): ReactNode {
-  const alerts = useAlerts({ type: 'sos', isAcknowledged: false }).data ?? [];
+  const alerts = useOpenSosAlerts() ?? [];
   const isSoundBlocked = useAudioState(state => state.isBlocked);
   const hasSos = alerts.length > 0;
 

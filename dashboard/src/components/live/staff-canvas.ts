@@ -1,5 +1,5 @@
 import { getInitials } from '@/lib/format';
-import { STAFF_STATUSES, type StaffMember } from '@/lib/live/staff';
+import type { StaffMember, StaffStatus } from '@/lib/live/staff';
 
 import { STAFF_STYLES } from './staff-styles';
 
@@ -7,6 +7,8 @@ export const MARKER_RADIUS_PX = 14;
 const DOT_RADIUS_PX = 5;
 /** With more markers in view, initials would overlap, so plain dots are drawn. */
 const MAX_LABELLED_MARKER_COUNT = 150;
+/** The most urgent status is last, so that no other marker covers it. */
+const DRAW_ORDER: StaffStatus[] = ['onPatrol', 'onDuty', 'noSignal', 'sos'];
 
 interface Point {
   x: number;
@@ -83,8 +85,7 @@ function drawDots(context: CanvasRenderingContext2D, markers: StaffMarker[], col
 /** `context` must be scaled to CSS pixels. */
 export function drawStaffMarkers(context: CanvasRenderingContext2D, markers: StaffMarker[]): void {
   const drawMarkers = markers.length <= MAX_LABELLED_MARKER_COUNT ? drawLabelledMarkers : drawDots;
-  // `noSignal` is the last status, so no other marker covers one that has it.
-  for (const status of STAFF_STATUSES) {
+  for (const status of DRAW_ORDER) {
     drawMarkers(
       context,
       markers.filter(marker => marker.member.status === status),

@@ -76,8 +76,11 @@ export function StaffCard({
   if (member.battery !== null) {
     details.push(`battery\u00a0${Math.round(member.battery)}%`);
   }
-  if (member.status === 'noSignal') {
-    details.unshift(`No signal for ${formatAge(nowMs - Date.parse(member.at))}`);
+  const fixAge = formatAge(nowMs - Date.parse(member.at));
+  if (member.status === 'sos') {
+    details.unshift('Sent an SOS', `last fix ${fixAge} ago`);
+  } else if (member.status === 'noSignal') {
+    details.unshift(`No signal for ${fixAge}`);
   }
 
   return (

@@ -25,6 +25,10 @@ export function useAlerts(query: ListAlertsData['query']): UseQueryResult<AlertR
   });
 }
 
+export function useOpenSosAlerts(): AlertResponse[] | undefined {
+  return useAlerts({ type: 'sos', isAcknowledged: false }).data;
+}
+
 export function useAcknowledgeAlerts(): UseMutationResult<void, Error, AlertResponse[]> {
   const invalidate = useInvalidateResources();
   return useMutation({

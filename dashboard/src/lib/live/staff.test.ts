@@ -36,6 +36,15 @@ test.each([
 });
 
 test.each([
+  ['sos', MEMBER.userId],
+  ['noSignal', 'other-user-id'],
+])('a member without signal has the status %s during an SOS by %s', (expected, sosUserId) => {
+  const [member] = buildStaffMembers([MEMBER], new Map(), Date.parse(MEMBER.at), [sosUserId]);
+
+  expect(member.status).toBe(expected);
+});
+
+test.each([
   ['ZOE muller', 1],
   ['g-10', 1],
   ['Asha', 0],

@@ -1,7 +1,7 @@
 import type { LivePosition, LiveStaffResponse } from '@beatline/api-client';
 
 /** In the order of the on-duty list. */
-export const STAFF_STATUSES = ['onPatrol', 'onDuty', 'noSignal'] as const;
+export const STAFF_STATUSES = ['sos', 'onPatrol', 'onDuty', 'noSignal'] as const;
 
 export type StaffStatus = (typeof STAFF_STATUSES)[number];
 
@@ -11,12 +11,13 @@ export interface StaffMember extends LiveStaffResponse {
 
 /**
  * Give each of `staff` the newer of their listed and streamed positions, and a status.
- * A last fix at or before `signalCutoffMs` means no signal.
+ * A last fix at or before `signalCutoffMs` means no signal. `sosUserIds` have an open SOS alert.
  */
 export function buildStaffMembers(
   staff: readonly LiveStaffResponse[],
   positionsByUserId: ReadonlyMap<string, LivePosition>,
   signalCutoffMs: number,
+  sosUserIds: readonly string[] = [],
 ): StaffMember[] {
   return staff.map(member => {
     const streamedPosition = positionsByUserId.get(member.userId);
@@ -25,11 +26,8 @@ export function buildStaffMembers(
         ? streamedPosition
         : member;
     const dutyStatus = member.patrol ? 'onPatrol' : 'onDuty';
-    return {
-      ...member,
-      ...position,
-      status: Date.parse(position.at) <= signalCutoffMs ? 'noSignal' : dutyStatus,
-    };
+    const status = Date.parse(position.at) <= signalCutoffMs ? 'noSignal' : dutyStatus;
+    return { ...member, ...position, status: sosUserIds.includes(member.userId) ? 'sos' : status };
   });
 }
 
@@ -52,6 +50,9 @@ export function searchStaff(staff: StaffMember[], search: string | undefined): S
 }
 
 export function describeActivity({ status, patrol }: StaffMember): string {
+  if (status === 'sos') {
+    return 'Sent an SOS';
+  }
   if (status === 'noSignal') {
     return 'No signal';
   }

@@ -3,6 +3,7 @@ import { listLiveStaffOptions } from '@beatline/api-client/queries';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
+import { useOpenSosAlerts } from '@/lib/alerts/queries';
 import { useCompany } from '@/lib/session';
 import { sortByName } from '@/lib/sorting';
 
@@ -53,9 +54,10 @@ export function useLiveStaff(siteId: string | undefined): LiveStaff {
   const sortedStaff = useMemo(() => data && sortByName(data.items), [data]);
   const positions = useStreamedPositions();
   const signalCutoffMs = useServerNow(STATUS_INTERVAL_MS) - useCompany().signalLostMinutes * 60_000;
-  const staff = useMemo(
-    () => sortedStaff && buildStaffMembers(sortedStaff, positions, signalCutoffMs),
-    [sortedStaff, positions, signalCutoffMs],
-  );
+  const sosAlerts = useOpenSosAlerts();
+  const staff = useMemo(() => {
+    const sosUserIds = sosAlerts?.map(alert => alert.userId);
+    return sortedStaff && buildStaffMembers(sortedStaff, positions, signalCutoffMs, sosUserIds);
+  }, [sortedStaff, positions, signalCutoffMs, sosAlerts]);
   return { staff, error, onRetry: refetch };
 }
