@@ -51,4 +51,6 @@ def create_app_from_environment() -> FastAPI:
     app = create_app(Settings())
     # Keeps full garbage collections, which pause every request, off the objects loaded so far.
     gc.freeze()
+    # One list or batch allocates several times the default threshold of 700 objects.
+    gc.set_threshold(5000)
     return app
