@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { buildLaunchOptions } from './support/chromium';
+import { buildLaunchOptions, findHeadlessShellPath } from './support/chromium';
 import { COMPANY_TIMEZONE } from './support/time';
 
 export default defineConfig({
@@ -22,4 +22,13 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: buildLaunchOptions(),
   },
+  projects: [
+    // The headless shell always denies the notification permission.
+    { name: 'notifications', grep: /@notifications/ },
+    {
+      name: 'default',
+      grepInvert: /@notifications/,
+      use: { launchOptions: buildLaunchOptions(findHeadlessShellPath()) },
+    },
+  ],
 });

@@ -5,6 +5,7 @@ import testConfig from '../playwright.config';
 export default defineConfig({
   ...testConfig,
   testDir: '.',
+  projects: undefined,
   globalSetup: './globalSetup.ts',
   timeout: 180_000,
 });

@@ -4,7 +4,8 @@ declare function reportNotification(title: string): void;
 
 /**
  * Returns a list that receives the title of each notification that `page` shows after its next
- * navigation. Playwright cannot observe notifications, so this wraps their constructor.
+ * navigation. Playwright cannot observe notifications, so this wraps their constructor. The test
+ * needs the tag `@notifications`.
  */
 export async function recordBrowserNotifications(page: Page): Promise<string[]> {
   const titles: string[] = [];

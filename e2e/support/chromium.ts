@@ -36,23 +36,31 @@ const PLAYWRIGHT_DISABLED_FEATURES = [
   'ThirdPartyStoragePartitioning',
 ];
 
-function findChromiumPath(): string {
+function findExecutable(names: string[]): string | undefined {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidatePaths = EXECUTABLE_NAMES.flatMap(name =>
-    directories.map(directory => path.join(directory, name)),
-  );
+  return names
+    .flatMap(name => directories.map(directory => path.join(directory, name)))
+    .find(existsSync);
+}
+
+function findChromiumPath(): string {
   const chromiumPath =
-    process.env.CHROMIUM_PATH || [...candidatePaths, ...MACOS_PATHS].find(existsSync);
+    process.env.CHROMIUM_PATH || findExecutable(EXECUTABLE_NAMES) || MACOS_PATHS.find(existsSync);
   if (chromiumPath === undefined) {
     throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
   }
   return chromiumPath;
 }
 
-export function buildLaunchOptions(): LaunchOptions {
+/** Chromium's engine without its browser windows, which needs a third less CPU time. */
+export function findHeadlessShellPath(): string | undefined {
+  return process.env.CHROMIUM_PATH ? undefined : findExecutable(['chromium-headless-shell']);
+}
+
+export function buildLaunchOptions(executablePath: string = findChromiumPath()): LaunchOptions {
   const disabledFeatures = [...PLAYWRIGHT_DISABLED_FEATURES, ...UNUSED_RENDERER_FEATURES];
   return {
-    executablePath: findChromiumPath(),
+    executablePath,
     args: [
       `--disable-features=${disabledFeatures.join(',')}`,
       '--disable-gpu',

@@ -19,22 +19,26 @@ test.beforeEach(async ({ company }) => {
   await createAttendance(company.staff, 'in', { at: addMinutesToNow(-5) });
 });
 
-test('sound and notifications stay switched off after a reload', async ({ adminPage, company }) => {
-  const notificationTitles = await recordBrowserNotifications(adminPage);
-  const notes = await recordPlayedNotes(adminPage);
-  await adminPage.goto('/admin/');
-  await adminPage.getByRole('button', { name: 'Alerts, 0 open' }).click();
-  await adminPage.getByRole('switch', { name: 'Sound' }).uncheck();
-  await adminPage.getByRole('switch', { name: 'Browser notifications' }).uncheck();
-  await adminPage.reload();
-  await expect(getConnectionStatus(adminPage, 'Live')).toBeVisible();
+test(
+  'sound and notifications stay switched off after a reload',
+  { tag: '@notifications' },
+  async ({ adminPage, company }) => {
+    const notificationTitles = await recordBrowserNotifications(adminPage);
+    const notes = await recordPlayedNotes(adminPage);
+    await adminPage.goto('/admin/');
+    await adminPage.getByRole('button', { name: 'Alerts, 0 open' }).click();
+    await adminPage.getByRole('switch', { name: 'Sound' }).uncheck();
+    await adminPage.getByRole('switch', { name: 'Browser notifications' }).uncheck();
+    await adminPage.reload();
+    await expect(getConnectionStatus(adminPage, 'Live')).toBeVisible();
 
-  await leaveSite(company.staff);
+    await leaveSite(company.staff);
 
-  await expect(adminPage.getByRole('button', { name: 'Alerts, 1 open' })).toBeVisible();
-  expect(notificationTitles).toEqual([]);
-  expect(notes).toHaveLength(0);
-});
+    await expect(adminPage.getByRole('button', { name: 'Alerts, 1 open' })).toBeVisible();
+    expect(notificationTitles).toEqual([]);
+    expect(notes).toHaveLength(0);
+  },
+);
 
 test('an alert acknowledged in the feed names the admin', async ({ adminPage, company }) => {
   await leaveSite(company.staff);

@@ -19,22 +19,22 @@ test.beforeEach(async ({ company, site }) => {
   });
 });
 
-test('acceptance check 7: two fixes outside the site raise one alert, in the feed and as a notification', async ({
-  adminPage,
-  company,
-  phone,
-}) => {
-  const notificationTitles = await recordBrowserNotifications(adminPage);
-  await openLiveMap(adminPage);
-  await phone.signIn(company.staff);
-  await expect(phone.panel.trackingNotice).toBeVisible();
+test(
+  'acceptance check 7: two fixes outside the site raise one alert, in the feed and as a notification',
+  { tag: '@notifications' },
+  async ({ adminPage, company, phone }) => {
+    const notificationTitles = await recordBrowserNotifications(adminPage);
+    await openLiveMap(adminPage);
+    await phone.signIn(company.staff);
+    await expect(phone.panel.trackingNotice).toBeVisible();
 
-  await phone.panel.setPosition(POSITIONS.outside300M);
-  await phone.panel.setPosition(offsetNorth(POSITIONS.outside300M, 30));
+    await phone.panel.setPosition(POSITIONS.outside300M);
+    await phone.panel.setPosition(offsetNorth(POSITIONS.outside300M, 30));
 
-  await expect(getAlertRows(adminPage)).toHaveText([new RegExp(ALERT_TITLE)]);
-  await expect.poll(() => notificationTitles).toEqual([ALERT_TITLE]);
-});
+    await expect(getAlertRows(adminPage)).toHaveText([new RegExp(ALERT_TITLE)]);
+    await expect.poll(() => notificationTitles).toEqual([ALERT_TITLE]);
+  },
+);
 
 test('acceptance check 7: a push message appears as a notification on the phone', async ({
   company,
