@@ -5,7 +5,6 @@ from fastapi import APIRouter, Query, Response, UploadFile
 from beatline.accounts.dependencies import AdminCaller
 from beatline.accounts.user_import import service
 from beatline.accounts.user_import.schemas import ImportResult
-from beatline.accounts.user_import.template import render_template
 from beatline.core.downloads import MEDIA_TYPES, build_download_response
 
 router = APIRouter(prefix="/users/import", tags=["users"])
@@ -26,4 +25,7 @@ def import_users(
 
 @router.get("/template", response_class=Response, responses={200: {"content": TEMPLATE_CONTENT}})
 def download_import_template(caller: AdminCaller) -> Response:
+    # Imported here because few API processes need openpyxl, which takes 8 MB.
+    from beatline.accounts.user_import.template import render_template
+
     return build_download_response(render_template(), "employees-template", "xlsx")

@@ -11,11 +11,11 @@ from beatline.accounts.user_import.schemas import ImportProgressMessage, ImportR
 from beatline.accounts.user_import.tables import MAX_IMPORT_SIZE_BYTES, Table
 from beatline.accounts.user_import.text_reader import read_text_table
 from beatline.accounts.user_import.validation import validate_table
-from beatline.accounts.user_import.workbook_reader import ZIP_SIGNATURE, read_workbook_table
 from beatline.accounts.users import add_user, hash_temporary_password, lock_company
 from beatline.core.errors import ApiError
 from beatline.core.sizes import format_size
 
+ZIP_SIGNATURE = b"PK\x03\x04"
 HASHING_THREAD_COUNT = 4
 PROGRESS_INTERVAL_ROWS = 25
 
@@ -26,6 +26,9 @@ def read_table(content: bytes) -> Table:
         message = f"file must be at most {max_size}, got {len(content)} bytes"
         raise ApiError(413, "payload_too_large", message)
     if content.startswith(ZIP_SIGNATURE):
+        # Imported here because few API processes need openpyxl, which takes 8 MB.
+        from beatline.accounts.user_import.workbook_reader import read_workbook_table
+
         return read_workbook_table(content)
     return read_text_table(content)
 

@@ -3,7 +3,6 @@
 import re
 import unicodedata
 
-from openpyxl.cell.cell import ERROR_CODES
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
 
@@ -27,6 +26,7 @@ ROLES_BY_LABEL = {
 }
 CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f\u200b\u202a-\u202e\ufeff]")
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+")
+FORMULA_ERRORS = ("#NULL!", "#DIV/0!", "#VALUE!", "#REF!", "#NAME?", "#NUM!", "#N/A")
 MAX_QUOTED_LENGTH = 60
 
 
@@ -55,7 +55,7 @@ def read_values(table: Table, row: Row) -> dict[Column, str]:
 
 def reject_corrupted_values(values: dict[Column, str]) -> None:
     for column, value in values.items():
-        if value in ERROR_CODES:
+        if value in FORMULA_ERRORS:
             raise InvalidRowError(f"{column} shows the formula error {value}.")
     if SCIENTIFIC_NOTATION.fullmatch(values[Column.EMPLOYEE_ID]):
         raise InvalidRowError(

@@ -19,7 +19,6 @@ from beatline.accounts.user_import.tables import (
     is_header,
 )
 
-ZIP_SIGNATURE = b"PK\x03\x04"
 MAX_UNCOMPRESSED_SIZE_BYTES = 25 * 1024 * 1024
 # Counts the empty rows and cells with which openpyxl fills the gaps of a sparse sheet.
 MAX_CELL_COUNT = 2_000_000

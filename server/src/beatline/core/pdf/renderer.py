@@ -14,7 +14,6 @@ from tempfile import TemporaryDirectory
 from threading import Lock
 
 from pydantic_core import to_json
-from pypdfium2 import PdfDocument
 
 from beatline.core.errors import ApiError
 
@@ -70,6 +69,9 @@ def render_pdf_in_parts(
     """
     if len(parts) == 1:
         return render_pdf(template_path, parts[0], files)
+    # Imported here because few API processes need PDFium, which takes 4 MB.
+    from pypdfium2 import PdfDocument
+
     output = BytesIO()
     with pdfium_lock, PdfDocument.new() as document:
         for part in parts:
