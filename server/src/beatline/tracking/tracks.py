@@ -32,14 +32,15 @@ def create_track(session: CompanySession, shift: Shift, check_in_fix: FixFields)
     session.add(track)
     # Adjacent shifts share the point at the instant where one ends and the next starts.
     if load_fixes(session, shift.user_id, shift.check_in_at, shift.ends_at):
-        rebuild_track(session, track)
+        rebuild_track(session, track, get_geofences(session))
 
 
-def rebuild_track(session: CompanySession, track: ShiftTrack) -> list[Fix]:
+def rebuild_track(
+    session: CompanySession, track: ShiftTrack, geofences: GeofenceIndex
+) -> list[Fix]:
     """Derive the zone events again from all of the shift's fixes, and return those fixes."""
     shift = track.shift
     fixes = load_fixes(session, shift.user_id, shift.check_in_at, shift.ends_at)
-    geofences = get_geofences(session)
     track.zone_state, transitions = derive_zone_events(
         ZoneState(), fixes, geofences, shift.synced_at
     )
@@ -53,7 +54,7 @@ def update_track(
 ) -> None:
     """Apply stored `new_fixes`, in time order. Out-of-order fixes cause a rebuild."""
     if new_fixes[0].at <= track.last_point_at:
-        rebuild_track(session, track)
+        rebuild_track(session, track, geofences)
         return
     track.zone_state, transitions = derive_zone_events(
         track.zone_state, new_fixes, geofences, track.shift.synced_at
@@ -69,11 +70,11 @@ def truncate_track(session: CompanySession, shift: Shift) -> None:
         return
     next_check_in_at = find_next_check_in_time(session, shift.user_id, shift.check_in_at)
     delete_points(session, shift.user_id, shift.ends_at, next_check_in_at)
-    last_fix = rebuild_track(session, track)[-1]
+    last_fix = rebuild_track(session, track, get_geofences(session))[-1]
     set_position(track, last_fix, min(last_fix.at, track.position_at))
 
 
-def set_position(track: ShiftTrack, fix: Fix | FixFields, position_at: datetime) -> None:
+def set_position(track: ShiftTrack, fix: Fix, position_at: datetime) -> None:
     track.position_at = position_at
     track.lat = fix.lat
     track.lng = fix.lng
