@@ -19,6 +19,11 @@ BOUNDARY_TOLERANCE_M = 0.01
 BOUNDS_PADDING_DEGREES = 1e-5
 
 
+class Point(NamedTuple):
+    lat: float
+    lng: float
+
+
 class Bounds(NamedTuple):
     """A bounding box. A width replaces the east edge so that it can span the antimeridian."""
 
@@ -26,6 +31,11 @@ class Bounds(NamedTuple):
     north: float
     west: float
     width: float
+
+    @property
+    def corners(self) -> list[Point]:
+        east = self.west + self.width
+        return [Point(lat, lng) for lat in (self.south, self.north) for lng in (self.west, east)]
 
     def intersects(self, other: "Bounds") -> bool:
         lng_offset = (other.west - self.west) % 360
@@ -59,6 +69,9 @@ class Circle:
 
     def contains_positions(self, positions: Sequence[Coordinates]) -> list[bool]:
         return [self.contains_position(position) for position in positions]
+
+    def contains_bounds(self, bounds: Bounds) -> bool:
+        return all(self.contains_positions(bounds.corners))
 
     def compute_boundary_distance_m(self, position: Coordinates) -> float:
         return abs(compute_distance_m(self.center, position) - self.radius_m)
@@ -99,6 +112,11 @@ class Polygon:
         points = [self._project_position(position) for position in positions]
         with self._padded_polygon_lock:
             return list(shapely.intersects_xy(self._padded_polygon, points).tolist())
+
+    def contains_bounds(self, bounds: Bounds) -> bool:
+        corners = shapely.multipoints([self._project_position(corner) for corner in bounds.corners])
+        with self._padded_polygon_lock:
+            return bool(shapely.contains(self._padded_polygon, corners.envelope))
 
     def compute_boundary_distance_m(self, position: Coordinates) -> float:
         return float(shapely.distance(self._ring, shapely.points(self._project_position(position))))

@@ -43,6 +43,16 @@ class Geofence:
         return self.valid_from <= at < self.valid_until
 
 
+@dataclass(frozen=True, slots=True)
+class Cell:
+    """The zone revisions at one square of the grid."""
+
+    # Revisions that contain the whole cell, so that its positions need no test.
+    containing_ids: set[int]
+    # The id and the `Bounds` of each other revision whose bounding box intersects the cell.
+    candidate_bounds: list[tuple[int, float, float, float, float]]
+
+
 class GeofenceIndex:
     """All zone revisions of one company, searchable by position."""
 
@@ -51,15 +61,24 @@ class GeofenceIndex:
         self._by_zone_id: dict[UUID, list[Geofence]] = defaultdict(list)
         for geofence in self.by_revision_id.values():
             self._by_zone_id[geofence.zone_id].append(geofence)
-        self._find_cell_bounds = lru_cache(MAX_CACHED_CELLS)(self._scan_cell_bounds)
+        self._find_cell = lru_cache(MAX_CACHED_CELLS)(self._scan_cell)
 
     def get_geofence(self, zone_id: UUID, at: datetime) -> Geofence:
         return next(geofence for geofence in self._by_zone_id[zone_id] if geofence.is_in_force(at))
 
     def find_containing_ids(self, positions: Sequence[Coordinates]) -> list[set[int]]:
         """Return the ids of the revisions that contain each position, testing each shape once."""
-        containing_ids: list[set[int]] = [set() for _ in positions]
-        for revision_id, indexes in self._find_candidate_indexes(positions).items():
+        containing_ids = []
+        candidate_indexes_by_revision_id = defaultdict(list)
+        for index, position in enumerate(positions):
+            lat, lng = position.lat, position.lng
+            cell = self._find_cell(floor(lat / CELL_DEGREES), floor(lng / CELL_DEGREES))
+            containing_ids.append(cell.containing_ids.copy())
+            for revision_id, south, north, west, width in cell.candidate_bounds:
+                if south <= lat <= north and (lng - west) % 360 <= width:
+                    candidate_indexes_by_revision_id[revision_id].append(index)
+
+        for revision_id, indexes in candidate_indexes_by_revision_id.items():
             shape = self.by_revision_id[revision_id].shape
             results = shape.contains_positions([positions[index] for index in indexes])
             for index in compress(indexes, results):
@@ -77,25 +96,15 @@ class GeofenceIndex:
         ]
         return min(sites, key=lambda site: site.shape.area_m2, default=None)
 
-    def _find_candidate_indexes(self, positions: Sequence[Coordinates]) -> dict[int, list[int]]:
-        """Return, by revision id, the indexes of the positions in the revision's bounding box."""
-        indexes_by_revision_id = defaultdict(list)
-        for index, position in enumerate(positions):
-            lat, lng = position.lat, position.lng
-            row, column = floor(lat / CELL_DEGREES), floor(lng / CELL_DEGREES)
-            for revision_id, south, north, west, width in self._find_cell_bounds(row, column):
-                if south <= lat <= north and (lng - west) % 360 <= width:
-                    indexes_by_revision_id[revision_id].append(index)
-        return indexes_by_revision_id
-
-    def _scan_cell_bounds(
-        self, row: int, column: int
-    ) -> list[tuple[int, float, float, float, float]]:
-        """Return the revision id and the bounds of each bounding box that intersects a cell."""
+    def _scan_cell(self, row: int, column: int) -> Cell:
         south = row * CELL_DEGREES
-        cell = Bounds(south, south + CELL_DEGREES, column * CELL_DEGREES, CELL_DEGREES)
-        return [
-            (revision_id, *geofence.shape.bounds)
-            for revision_id, geofence in self.by_revision_id.items()
-            if geofence.shape.bounds.intersects(cell)
-        ]
+        bounds = Bounds(south, south + CELL_DEGREES, column * CELL_DEGREES, CELL_DEGREES)
+        cell = Cell(containing_ids=set(), candidate_bounds=[])
+        for revision_id, geofence in self.by_revision_id.items():
+            if not geofence.shape.bounds.intersects(bounds):
+                continue
+            if geofence.shape.contains_bounds(bounds):
+                cell.containing_ids.add(revision_id)
+            else:
+                cell.candidate_bounds.append((revision_id, *geofence.shape.bounds))
+        return cell
