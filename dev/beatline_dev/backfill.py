@@ -7,6 +7,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import time_machine
+from pydantic import TypeAdapter
 from sqlalchemy import event
 
 from beatline.accounts.capture_context import CaptureContext
@@ -23,6 +24,7 @@ from beatline.tracking.schemas import LocationPointCreate
 from beatline_dev.timeline import Capture
 
 UPLOAD_DELAY = timedelta(seconds=2)
+POINT_ADAPTER = TypeAdapter(LocationPointCreate)
 
 
 def retain_loaded_rows(session: CompanySession) -> None:
@@ -52,11 +54,11 @@ def store_captures(
         is_batch_complete = capture is captures[-1]
         match capture.path.split("/")[1:]:
             case ["location-points"]:
-                pending_points.append(LocationPointCreate.model_validate(body))
+                pending_points.append(POINT_ADAPTER.validate_python(body))
             case ["attendance"]:
                 attendance = AttendanceCreate.model_validate(body)
                 record_attendance(context, attendance)
-                pending_points.append(LocationPointCreate.model_validate(attendance))
+                pending_points.append(POINT_ADAPTER.validate_python(body))
             case ["patrols"]:
                 start_patrol(context, PatrolStart.model_validate(body))
             case ["checkpoint-visits"]:

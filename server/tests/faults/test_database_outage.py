@@ -1,6 +1,9 @@
+import time
+
 import pytest
 from sqlalchemy import make_url
 
+from beatline.core.engine import MAX_UNCHECKED_IDLE_TIME_S
 from tests.support.builders import build_path
 from tests.support.captures import post_points
 from tests.support.clients import read_error, read_json
@@ -45,6 +48,15 @@ def test_first_capture_after_an_outage_succeeds(staff_client, proxy, exit_points
     proxy.restore_connections()
 
     assert read_json(post_points(staff_client, exit_points))["storedCount"] == 2
+
+
+def test_idle_connection_is_replaced_after_an_outage(anonymous_client, proxy):
+    anonymous_client.get_json("/health")
+    proxy.cut_connections()
+    proxy.restore_connections()
+    time.sleep(MAX_UNCHECKED_IDLE_TIME_S)
+
+    assert anonymous_client.get("/health").status_code == 200
 
 
 @pytest.mark.parametrize("statement", [b"INSERT INTO location_points", b"INSERT INTO alerts"])

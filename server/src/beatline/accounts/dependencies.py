@@ -48,8 +48,10 @@ async def authenticate_caller(connection: HTTPConnection) -> Caller:
 AuthenticatedCaller = Annotated[Caller, Depends(authenticate_caller)]
 
 
-async def authorize_uploader(caller: AuthenticatedCaller) -> Caller:
+async def authorize_uploader(connection: HTTPConnection) -> Caller:
     """Also admit an inactive user, whose phone may still hold earlier captures."""
+    # A direct call, because FastAPI resolves each nested dependency anew for every fix.
+    caller = await authenticate_caller(connection)
     require_undeleted_account(caller.user)
     require_chosen_password(caller.user)
     return caller

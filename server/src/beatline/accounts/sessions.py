@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy.exc import DBAPIError
 
 from beatline.accounts.caller import AccountInactiveError, Caller
 from beatline.accounts.models import Company, LoginSession, User, UserStatus
@@ -73,14 +74,24 @@ def create_login_session(database: Database, verified_user: User) -> LoginSessio
         return login_session
 
 
-def find_callers(database: Database, session_ids: Sequence[UUID]) -> list[Caller | None]:
-    """Return the caller of each session, or None if the session is revoked or has expired."""
+def load_callers(database: Database, session_ids: Sequence[UUID]) -> dict[UUID, Caller]:
     with database.begin_unscoped_transaction() as session:
         rows = session.execute(CALLERS_QUERY, {"session_ids": session_ids})
-        callers_by_session_id = {
+        return {
             login_session.id: Caller(user, company, login_session, database)
             for login_session, user, company in rows
         }
+
+
+def find_callers(database: Database, session_ids: Sequence[UUID]) -> list[Caller | None]:
+    """Return the caller of each session, or None if the session is revoked or has expired."""
+    try:
+        callers_by_session_id = load_callers(database, session_ids)
+    except DBAPIError as error:
+        if not error.connection_invalidated:
+            raise
+        # The pool does not ping a recently used connection. It has now discarded all of them.
+        callers_by_session_id = load_callers(database, session_ids)
     return [callers_by_session_id.get(session_id) for session_id in session_ids]
 
 

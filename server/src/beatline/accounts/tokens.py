@@ -17,6 +17,7 @@ class UnauthenticatedError(ApiError):
         super().__init__(401, "unauthenticated", "The session token is missing, invalid or revoked")
 
 
+@lru_cache(maxsize=1)
 def load_signing_key(secret_key: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
 

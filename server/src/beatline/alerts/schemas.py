@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Literal
 from uuid import UUID
@@ -5,6 +6,23 @@ from uuid import UUID
 from beatline.alerts.models import AlertType
 from beatline.core.filters import SiteRecordQuery
 from beatline.core.schemas import Schema
+
+
+@dataclass(frozen=True, kw_only=True)
+class NewAlert:
+    """The columns of `Alert` that describe the occurrence."""
+
+    type: AlertType
+    deduplication_key: str
+    user_id: UUID
+    at: datetime
+    subject_name: str | None
+    site_id: UUID | None
+    is_restricted_zone: bool = False
+    zone_id: UUID | None = None
+    assignment_id: UUID | None = None
+    patrol_id: UUID | None = None
+    incident_id: UUID | None = None
 
 
 class AlertQuery(SiteRecordQuery):

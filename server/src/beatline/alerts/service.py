@@ -1,30 +1,46 @@
 from collections.abc import Collection, Sequence
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, insert, select
 from sqlalchemy.orm import load_only, selectinload
 
 from beatline.accounts.caller import Caller
 from beatline.accounts.models import User
 from beatline.accounts.ownership import select_readable_records
 from beatline.alerts.models import Alert
-from beatline.alerts.schemas import AlertMessage, AlertQuery, AlertResponse
+from beatline.alerts.schemas import AlertMessage, AlertQuery, AlertResponse, NewAlert
 from beatline.core.clock import get_current_time
 from beatline.core.database import CompanySession
 from beatline.core.filters import build_date_conditions
 from beatline.core.pagination import Page, fetch_page
 from beatline.core.records import get_record, lock_record
 
+INSERT_ALERT = insert(Alert)
 STORED_ALERTS_QUERY = (
     select(Alert)
     .where(Alert.deduplication_key.in_(bindparam("keys")))
     .options(load_only(Alert.deduplication_key, Alert.withdrawn_at))
-    # `raise_alerts` leaves no alert unflushed, so other changes can wait for a later flush.
+    # New alerts are inserted at once, so the session's changes can wait for a later flush.
     .execution_options(autoflush=False)
 )
 
 
-def raise_alerts(session: CompanySession, alerts: Sequence[Alert]) -> None:
+def insert_alerts(session: CompanySession, alerts: Collection[NewAlert]) -> None:
+    """Bypass the session's unit of work, which costs several times as much as the INSERT."""
+    if not alerts:
+        return
+    common_values = {"company_id": session.company_id, "raised_at": get_current_time()}
+    rows = [vars(alert) | common_values | {"id": uuid4()} for alert in alerts]
+    session.connection().execute(INSERT_ALERT, rows)
+    for row in rows:
+        user = session.get_one(User, row["user_id"])
+        response = AlertResponse(
+            **row, user_name=user.name, acknowledged_at=None, acknowledged_by_name=None
+        )
+        session.queue_message(AlertMessage(alert=response))
+
+
+def raise_alerts(session: CompanySession, alerts: Sequence[NewAlert]) -> None:
     """Add each alert to the feed once, or restore it if it was withdrawn.
 
     The caller must hold the lock on the row of each alert's user.
@@ -37,14 +53,10 @@ def raise_alerts(session: CompanySession, alerts: Sequence[Alert]) -> None:
         if stored_alert.withdrawn_at is not None:
             stored_alert.withdrawn_at = None
             session.queue_change("alerts")
-
-    session.add_all(new_alerts_by_key.values())
-    session.flush()
-    for alert in new_alerts_by_key.values():
-        session.queue_message(AlertMessage(alert=AlertResponse.model_validate(alert)))
+    insert_alerts(session, new_alerts_by_key.values())
 
 
-def raise_alert(session: CompanySession, alert: Alert) -> None:
+def raise_alert(session: CompanySession, alert: NewAlert) -> None:
     raise_alerts(session, [alert])
 
 

@@ -48,6 +48,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         # FastAPI's documentation pages load their scripts from a third party.
         docs_url=None,
         redoc_url=None,
+        # Otherwise each request looks up three OpenTelemetry providers, and none is installed.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     for router in ROUTERS:
         app.include_router(router)

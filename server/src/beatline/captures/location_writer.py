@@ -11,7 +11,7 @@ from pydantic import ValidationError
 
 from beatline.accounts.capture_context import lock_available_uploaders
 from beatline.captures.pipeline import Upload, begin_capture, build_context
-from beatline.captures.timeline import ingest_points, ingest_points_of_users
+from beatline.captures.timeline import flush_timelines, ingest_points, ingest_points_of_users
 from beatline.core.coalescing import Coalescer
 from beatline.core.validation import build_field_error
 from beatline.tracking.bulk_inserts import UserPoints
@@ -40,20 +40,21 @@ def parse_points(body: bytes) -> list[LocationPointCreate]:
         raise build_field_error(error.errors()) from error
 
 
-def parse_live_upload(upload: Upload, body: bytes) -> LiveUpload | None:
-    """Return None for a backlog, which would delay the other uploads of a shared transaction."""
-    if len(body) > MAX_LIVE_BODY_BYTES:
-        return None
-    points = parse_points(body)
-    if any(upload.received_at - point.at > MAX_LIVE_POINT_AGE for point in points):
-        return None
-    return LiveUpload(upload, points)
+def are_points_recent(upload: Upload, points: Sequence[LocationPointCreate]) -> bool:
+    return all(upload.received_at - point.at <= MAX_LIVE_POINT_AGE for point in points)
 
 
-def store_separately(upload: Upload, body: bytes) -> LocationBatchResponse:
-    points = parse_points(body)
+def store_separately(
+    upload: Upload, points: Sequence[LocationPointCreate]
+) -> LocationBatchResponse:
     with begin_capture(upload) as context:
-        return ingest_points(context, points)
+        response = ingest_points(context, points)
+        flush_timelines(context.session)
+        return response
+
+
+def store_large_batch(upload: Upload, body: bytes) -> LocationBatchResponse:
+    return store_separately(upload, parse_points(body))
 
 
 def store_company_group(group: Sequence[LiveUpload]) -> dict[LiveUpload, LocationBatchResponse]:
@@ -67,7 +68,9 @@ def store_company_group(group: Sequence[LiveUpload]) -> dict[LiveUpload, Locatio
             deactivated_at = item.upload.caller.login_session.deactivated_at
             context = build_context(session, item.upload, deactivated_at)
             batches.append(UserPoints(context, item.points))
-        return dict(zip(items, ingest_points_of_users(session, batches), strict=True))
+        responses = ingest_points_of_users(session, batches)
+        flush_timelines(session)
+        return dict(zip(items, responses, strict=True))
 
 
 def store_group(group: Sequence[LiveUpload]) -> list[LocationBatchResponse | None]:
@@ -93,8 +96,13 @@ class LocationWriter:
 
     async def store_batch(self, upload: Upload, body: bytes) -> LocationBatchResponse:
         """Store `body`, the JSON of a `LocationBatch`. Return once its points are committed."""
-        if live_upload := parse_live_upload(upload, body):
-            response = await self._coalescer.process_item(live_upload)
+        if len(body) > MAX_LIVE_BODY_BYTES:
+            return await to_thread.run_sync(store_large_batch, upload, body, limiter=self._limiter)
+
+        points = parse_points(body)
+        # An old point can cause a rebuild, which would delay the other uploads of its group.
+        if are_points_recent(upload, points):
+            response = await self._coalescer.process_item(LiveUpload(upload, points))
             if response is not None:
                 return response
-        return await to_thread.run_sync(store_separately, upload, body, limiter=self._limiter)
+        return await to_thread.run_sync(store_separately, upload, points, limiter=self._limiter)

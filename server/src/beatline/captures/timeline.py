@@ -8,11 +8,12 @@ from uuid import uuid4
 from beatline.accounts.capture_context import CaptureContext
 from beatline.attendance.models import Shift
 from beatline.captures.timeline_query import ShiftTimeline, find_timelines
+from beatline.core.bulk_updates import flush_columns
 from beatline.core.clock import MAX_INSTANT, MIN_INSTANT
 from beatline.core.database import CompanySession
 from beatline.core.schemas import FixFields
 from beatline.core.time_series import slice_by_time
-from beatline.geo.positions import Fix
+from beatline.patrols.models import Patrol
 from beatline.patrols.timeline import update_patrol, update_timeline_ends
 from beatline.tracking.bulk_inserts import UserPoints, insert_points
 from beatline.tracking.models import ShiftTrack
@@ -23,6 +24,17 @@ from beatline.tracking.signal_alerts import (
     withdraw_disproved_signal_alerts,
 )
 from beatline.tracking.tracks import truncate_track, update_live_position, update_track
+
+TRACK_COLUMNS = (
+    ShiftTrack.last_point_at,
+    ShiftTrack.zone_state,
+    ShiftTrack.position_at,
+    ShiftTrack.lat,
+    ShiftTrack.lng,
+    ShiftTrack.accuracy_m,
+    ShiftTrack.battery,
+)
+PATROL_COLUMNS = (Patrol.progress, Patrol.distance_m, Patrol.abandon_at)
 
 
 def select_accepted_points(
@@ -58,13 +70,12 @@ def update_timeline(timeline: ShiftTimeline, batch: UserPoints) -> None:
     points = slice_by_time(batch.points, track.shift.check_in_at, track.shift.ends_at)
     if not points:
         return
-    fixes = [Fix(point.at, point.lat, point.lng, point.accuracy_m) for point in points]
     if can_disprove_signal_alert(track, points[0].at):
         withdraw_disproved_signal_alerts(session, track)
     update_live_position(batch.context, track, points[-1])
     for patrol in timeline.patrols:
-        update_patrol(session, patrol, fixes)
-    update_track(session, track, fixes, timeline.geofences)
+        update_patrol(session, patrol, points)
+    update_track(session, track, points, timeline.geofences)
 
 
 def ingest_points_of_users(
@@ -102,6 +113,12 @@ def ingest_points_of_users(
         for timeline in timelines_by_user_id[batch.context.user_id]:
             update_timeline(timeline, batch)
     return responses
+
+
+def flush_timelines(session: CompanySession) -> None:
+    """Write the columns that each fix changes, for all users at once."""
+    flush_columns(session, ShiftTrack.shift_id, TRACK_COLUMNS)
+    flush_columns(session, Patrol.id, PATROL_COLUMNS)
 
 
 def ingest_points(

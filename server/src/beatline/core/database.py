@@ -5,11 +5,12 @@ from contextlib import contextmanager
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import Engine, Executable, create_engine, event, literal
+from sqlalchemy import Engine, Executable, event, literal
 from sqlalchemy.orm import ORMExecuteState, Session, with_loader_criteria
 from sqlalchemy.orm.interfaces import ORMOption
 
 from beatline.core.column_types import BinaryUuid
+from beatline.core.engine import create_database_engine
 from beatline.core.models import CompanyScoped
 from beatline.core.publishing import ChangeMessage, Publisher, Resource
 from beatline.core.schemas import Schema
@@ -17,26 +18,6 @@ from beatline.core.settings import Settings
 
 # Frees a thread whose connection the network has dropped silently.
 QUERY_TIMEOUT_S = 120
-
-
-def create_database_engine(database_url: str, query_timeout_s: int | None = None) -> Engine:
-    return create_engine(
-        database_url,
-        # REPEATABLE READ takes gap locks, and reads stale rows after waiting for a row lock.
-        isolation_level="READ COMMITTED",
-        pool_size=10,
-        max_overflow=10,
-        pool_pre_ping=True,
-        # `Connection.close` rolls back an open transaction, so a second ROLLBACK is redundant.
-        pool_reset_on_return=None,
-        hide_parameters=True,
-        connect_args={
-            "charset": "utf8mb4",
-            "connect_timeout": 5,
-            "read_timeout": query_timeout_s,
-            "write_timeout": query_timeout_s,
-        },
-    )
 
 
 @lru_cache(maxsize=1024)

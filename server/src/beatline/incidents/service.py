@@ -6,7 +6,8 @@ from uuid import UUID
 from beatline.accounts.caller import Caller
 from beatline.accounts.capture_context import CaptureContext
 from beatline.alerts.keys import build_record_alert_key
-from beatline.alerts.models import Alert, AlertType
+from beatline.alerts.models import AlertType
+from beatline.alerts.schemas import NewAlert
 from beatline.alerts.service import raise_alert
 from beatline.core.database import CompanySession
 from beatline.core.records import get_record
@@ -30,7 +31,7 @@ def find_containing_site_id(
 
 def notify_admins(session: CompanySession, incident: Incident) -> None:
     alert_type = AlertType.SOS if incident.is_sos else AlertType.CRITICAL_INCIDENT
-    alert = Alert(
+    alert = NewAlert(
         type=alert_type,
         deduplication_key=build_record_alert_key(alert_type, incident.id),
         user_id=incident.reporter_id,

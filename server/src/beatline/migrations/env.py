@@ -7,7 +7,7 @@ from alembic.autogenerate.api import AutogenContext
 from sqlalchemy import TypeDecorator
 
 from beatline.core.column_types import TEXT_COLLATION
-from beatline.core.database import create_database_engine
+from beatline.core.engine import create_database_engine
 from beatline.core.models import Base
 from beatline.core.settings import DatabaseSettings
 from beatline.core.tables import import_all_models

@@ -3,7 +3,7 @@ from alembic.config import Config
 from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
 
-from beatline.core.database import create_database_engine
+from beatline.core.engine import create_database_engine
 
 
 class SchemaVersionError(Exception):

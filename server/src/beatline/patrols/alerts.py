@@ -11,6 +11,7 @@ from beatline.accounts.ownership import UserRecordT
 from beatline.alerts.keys import build_record_alert_key
 from beatline.alerts.models import Alert, AlertType
 from beatline.alerts.rules import UPLOAD_GRACE_PERIOD
+from beatline.alerts.schemas import NewAlert
 from beatline.alerts.service import raise_alert, withdraw_alerts
 from beatline.core.clock import get_current_time
 from beatline.core.database import CompanySession, Database
@@ -51,8 +52,8 @@ def select_unalerted_overdue_patrols() -> Select[Patrol]:
     )
 
 
-def build_missed_alert(assignment: Assignment) -> Alert:
-    return Alert(
+def build_missed_alert(assignment: Assignment) -> NewAlert:
+    return NewAlert(
         type=AlertType.MISSED_PATROL,
         deduplication_key=build_record_alert_key(AlertType.MISSED_PATROL, assignment.id),
         user_id=assignment.user_id,
@@ -63,8 +64,9 @@ def build_missed_alert(assignment: Assignment) -> Alert:
     )
 
 
-def build_overdue_alert(patrol: Patrol) -> Alert:
-    return Alert(
+def build_overdue_alert(patrol: Patrol) -> NewAlert:
+    assert patrol.due_at is not None
+    return NewAlert(
         type=AlertType.OVERDUE_PATROL,
         deduplication_key=build_record_alert_key(AlertType.OVERDUE_PATROL, patrol.id),
         user_id=patrol.user_id,
@@ -81,7 +83,7 @@ def raise_record_alerts(
     company_id: UUID,
     model: type[UserRecordT],
     statement: Select[UserRecordT],
-    build_alert: Callable[[UserRecordT], Alert],
+    build_alert: Callable[[UserRecordT], NewAlert],
 ) -> None:
     """Scan without locks, then check each match again under the locks that writers take."""
     with database.begin_transaction(company_id) as session:

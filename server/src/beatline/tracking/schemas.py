@@ -1,21 +1,30 @@
+from dataclasses import dataclass
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, with_config
 
 from beatline.core.filters import RecordQuery
 from beatline.core.pagination import PageQuery
-from beatline.core.schemas import FixFields, Instant, Schema
+from beatline.core.schemas import AccuracyM, Instant, Latitude, Longitude, Schema
+from beatline.geo.positions import Fix
 from beatline.tracking.rules import ZoneEventType
 
 
-class LocationPointCreate(FixFields):
-    id: UUID
+# A dataclass is faster to build and to read than a model, and the rules accept it as a `Fix`.
+@with_config(Schema.model_config)
+@dataclass(slots=True, kw_only=True)
+class LocationPointCreate(Fix):
     at: Instant
+    lat: Latitude
+    lng: Longitude
+    accuracy_m: AccuracyM
+    mocked: bool | None = None
+    id: UUID
     speed: float | None = None
     """Metres per second."""
-    battery: float | None = Field(default=None, ge=0, le=100)
+    battery: Annotated[float | None, Field(ge=0, le=100)] = None
     """Percent."""
 
 

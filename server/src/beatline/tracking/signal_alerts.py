@@ -14,6 +14,7 @@ from beatline.alerts.rules import (
     estimate_fix_times,
     find_tracking_gaps,
 )
+from beatline.alerts.schemas import NewAlert
 from beatline.alerts.service import raise_alert, withdraw_alerts
 from beatline.attendance.models import IS_SHIFT_OPEN, Shift
 from beatline.core.clock import get_current_time
@@ -59,7 +60,7 @@ def raise_alert_for_open_gap(
         return
 
     track.signal_alert_at = open_gap.start_at + timeout
-    alert = Alert(
+    alert = NewAlert(
         type=AlertType.SIGNAL_LOST,
         deduplication_key=f"{AlertType.SIGNAL_LOST}:{shift.id}:{open_gap.start_at.timestamp()}",
         user_id=shift.user_id,

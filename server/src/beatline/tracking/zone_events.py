@@ -7,7 +7,8 @@ from sqlalchemy.orm import selectinload
 
 from beatline.accounts.caller import Caller
 from beatline.accounts.ownership import select_readable_records
-from beatline.alerts.models import Alert, AlertType
+from beatline.alerts.models import AlertType
+from beatline.alerts.schemas import NewAlert
 from beatline.alerts.service import raise_alerts, withdraw_alerts
 from beatline.attendance.models import Shift
 from beatline.core.database import CompanySession
@@ -27,8 +28,8 @@ def build_alert_key(shift: Shift, transition: Transition) -> str:
     return f"{transition.type}:{shift.id}:{transition.zone_id}:{transition.at.timestamp()}"
 
 
-def build_alert(shift: Shift, geofence: Geofence, transition: Transition) -> Alert:
-    return Alert(
+def build_alert(shift: Shift, geofence: Geofence, transition: Transition) -> NewAlert:
+    return NewAlert(
         type=ALERT_TYPES[transition.type],
         deduplication_key=build_alert_key(shift, transition),
         user_id=shift.user_id,
