@@ -3,7 +3,7 @@ import logging
 import pytest
 from sqlalchemy.exc import IntegrityError
 
-from beatline.accounts.models import User
+from beatline.accounts.models import Company
 from beatline.core.logs import RedactingFormatter
 from tests.support.captures import post_check_in
 from tests.support.clients import PASSWORD, read_json
@@ -31,17 +31,17 @@ def test_server_log_has_no_token_password_coordinate_or_searched_name(
 
 
 def test_traceback_omits_the_value_that_a_database_error_quotes(
-    database, admin_client, staff_client
+    database, admin_client, other_admin_client
 ):
-    employee_id = staff_client.user.employee_id
+    duplicate_code = other_admin_client.company.code
     with (
-        pytest.raises(IntegrityError, match=employee_id) as raised,
+        pytest.raises(IntegrityError, match=duplicate_code) as raised,
         database.begin_transaction(admin_client.company.id) as session,
     ):
-        session.get_one(User, admin_client.user.id).employee_id = employee_id
+        session.get_one(Company, admin_client.company.id).code = duplicate_code
 
     record = logging.makeLogRecord({"exc_info": (raised.type, raised.value, raised.tb)})
     log_text = RedactingFormatter().format(record)
 
     assert "sqlalchemy.exc.IntegrityError" in log_text
-    assert employee_id not in log_text
+    assert duplicate_code not in log_text
