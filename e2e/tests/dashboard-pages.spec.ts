@@ -54,3 +54,14 @@ test('every page passes axe in both themes and requests no other origin', async 
     }
   }
 });
+
+test('the sidebar prefetches its pages 15 s after the first has loaded', async ({ adminPage }) => {
+  await adminPage.clock.install();
+  const prefetchResponse = adminPage.waitForResponse('/admin/settings/*.txt*');
+  await adminPage.goto('/admin/attendance/');
+  await waitForPageContent(adminPage);
+
+  await adminPage.clock.fastForward(15_000);
+
+  expect((await prefetchResponse).status()).toBe(200);
+});

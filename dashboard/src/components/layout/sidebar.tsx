@@ -10,6 +10,7 @@ import { useCompany } from '@/lib/session';
 
 import { Logo } from './logo';
 import { NAVIGATION_GROUPS, type NavigationEntry } from './navigation';
+import { useIsPrefetchEnabled } from './use-is-prefetch-enabled';
 import { useNavigationCounts } from './use-navigation-counts';
 import { UserMenu } from './user-menu';
 
@@ -27,11 +28,13 @@ interface SidebarLinkProps extends Omit<SidebarProps, 'footer'> {
 
 function SidebarLink({ entry, count = 0, isCollapsed, onNavigate }: SidebarLinkProps): ReactNode {
   const pathname = usePathname();
+  const isPrefetchEnabled = useIsPrefetchEnabled();
   const isCurrent =
     pathname === entry.childHref || pathname.split('/')[1] === entry.href.split('/')[1];
   const link = (
     <Link
       href={entry.href}
+      prefetch={isPrefetchEnabled ? 'auto' : false}
       onClick={onNavigate}
       aria-current={isCurrent ? 'page' : undefined}
       className={mergeClassNames(
