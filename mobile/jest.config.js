@@ -13,5 +13,9 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   // React Native loads components lazily, so on a cold cache Babel compiles them inside a test.
   testTimeout: 60_000,
-  transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
+    // The renderer is published compiled, and is by far the largest file that the tests load.
+    'node_modules/react-native/Libraries/Renderer/implementations/',
+  ],
 };
