@@ -67,3 +67,21 @@ def test_earlier_dated_start_ends_by_the_next_start(staff_client, shift):
     earlier_patrol = read_json(post_patrol_start(staff_client, get_past_time(minutes=30)), 201)
 
     assert earlier_patrol["status"] == "abandoned"
+
+
+def test_abandoned_filter_lists_a_patrol_that_ended_too_late(staff_client, patrol):
+    post_patrol_end(staff_client, patrol, get_past_time(minutes=1))
+
+    patrols = staff_client.list_items("/patrols", status="abandoned")
+
+    assert [item["id"] for item in patrols] == [patrol["id"]]
+
+
+def test_abandoned_filter_lists_a_completed_patrol_that_a_late_check_out_cuts(staff_client, shift):
+    patrol = post_patrol_start(staff_client, get_past_time(minutes=10)).json()
+    post_patrol_end(staff_client, patrol, get_past_time(minutes=1))
+
+    post_check_out(staff_client, get_past_time(minutes=5))
+
+    patrols = staff_client.list_items("/patrols", status="abandoned")
+    assert [item["id"] for item in patrols] == [patrol["id"]]

@@ -36,19 +36,19 @@ ASSIGNMENT_JSON = build_json_object(
     cancellation_reason=Assignment.cancellation_reason,
     patrol_id=Patrol.id,
 )
-GROUP_KEY = (
-    Assignment.user_id,
-    Assignment.occurrence_date,
-    Assignment.route_id,
-    Assignment.schedule_id,
+GROUP_JSON = build_json_object(
+    occurrence_date=Assignment.occurrence_date,
+    route_id=Assignment.route_id,
+    route_name=select(Route.name).where(Route.id == Assignment.route_id).scalar_subquery(),
+    schedule_id=Assignment.schedule_id,
+    assignments=func.json_arrayagg(ASSIGNMENT_JSON),
 )
 GROUPS_QUERY = (
-    select(
-        *GROUP_KEY,
-        coerce_json(list[WeekAssignment], func.json_arrayagg(ASSIGNMENT_JSON)).label("assignments"),
-    )
+    select(Assignment.user_id, coerce_json(AssignmentGroup, GROUP_JSON))
     .outerjoin(Patrol, Patrol.assignment_id == Assignment.id)
-    .group_by(*GROUP_KEY)
+    .group_by(
+        Assignment.user_id, Assignment.occurrence_date, Assignment.route_id, Assignment.schedule_id
+    )
 )
 
 
@@ -99,24 +99,11 @@ def get_sort_key(assignment: WeekAssignment) -> tuple[datetime, UUID]:
 def load_groups_by_user(
     session: CompanySession, user_ids: list[UUID], week_condition: ColumnElement[bool]
 ) -> defaultdict[UUID, list[AssignmentGroup]]:
-    rows = session.execute(
-        GROUPS_QUERY.where(Assignment.user_id.in_(user_ids), week_condition)
-    ).all()
-    routes = session.execute(
-        select(Route.id, Route.name).where(Route.id.in_({row.route_id for row in rows}))
-    )
-    route_names = {route.id: route.name for route in routes}
+    rows = session.execute(GROUPS_QUERY.where(Assignment.user_id.in_(user_ids), week_condition))
     groups_by_user = defaultdict(list)
-    for user_id, occurrence_date, route_id, schedule_id, assignments in rows:
-        groups_by_user[user_id].append(
-            AssignmentGroup(
-                occurrence_date=occurrence_date,
-                route_id=route_id,
-                route_name=route_names[route_id],
-                schedule_id=schedule_id,
-                assignments=sorted(assignments, key=get_sort_key),
-            )
-        )
+    for user_id, group in rows:
+        group.assignments.sort(key=get_sort_key)
+        groups_by_user[user_id].append(group)
     for groups in groups_by_user.values():
         groups.sort(key=lambda group: get_sort_key(group.assignments[0]))
     return groups_by_user

@@ -3,7 +3,17 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Boolean, ColumnElement, ForeignKey, Index, Text, and_, case, type_coerce
+from sqlalchemy import (
+    Boolean,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    Text,
+    and_,
+    case,
+    false,
+    type_coerce,
+)
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from beatline.accounts.models import UserRecord
@@ -53,6 +63,7 @@ class Patrol(UserRecord):
     __table_args__ = (
         Index(None, "company_id", "started_at"),
         Index(None, "company_id", "abandon_at", "due_at"),
+        Index(None, "company_id", "is_completed", "started_at"),
         Index(None, "user_id", "started_at"),
         Index(None, "company_id", "flags"),
         Index(None, "company_id", "visit_flags"),
@@ -100,6 +111,8 @@ class Patrol(UserRecord):
     progress: Mapped[PatrolProgress | None] = mapped_column(
         TypedJson(TypeAdapter(PatrolProgress)), deferred=True
     )
+    # Equals `status == COMPLETED`, which does not depend on the clock and so can be indexed.
+    is_completed: Mapped[bool] = mapped_column(default=False, server_default=false())
     distance_m: Mapped[float] = mapped_column(default=0)
     visited_count: Mapped[int] = mapped_column(default=0)
     visit_flags: Mapped[set[EvidenceFlag]] = mapped_column(default=set)
@@ -157,8 +170,9 @@ class Patrol(UserRecord):
         return self.started_at <= at <= self.timeline_end_at
 
 
-# The first condition lets the query use an index.
+# In both, the first condition lets the query use an index.
 IS_PATROL_ACTIVE = (Patrol.abandon_at > CURRENT_TIME) & (Patrol.status == PatrolStatus.ACTIVE)
+IS_PATROL_ABANDONED = ~Patrol.is_completed & (Patrol.status == PatrolStatus.ABANDONED)
 
 
 class CheckpointVisit(UserRecord):

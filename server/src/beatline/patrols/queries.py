@@ -10,7 +10,13 @@ from beatline.core.filters import build_date_conditions, build_flag_condition
 from beatline.core.pagination import Page, fetch_page
 from beatline.core.records import get_record
 from beatline.core.revisions import get_revision_at
-from beatline.patrols.models import IS_PATROL_ACTIVE, CheckpointVisit, Patrol, PatrolStatus
+from beatline.patrols.models import (
+    IS_PATROL_ABANDONED,
+    IS_PATROL_ACTIVE,
+    CheckpointVisit,
+    Patrol,
+    PatrolStatus,
+)
 from beatline.patrols.schemas import (
     PatrolCheckpoint,
     PatrolDetailResponse,
@@ -36,6 +42,8 @@ def list_patrols(
         statement = statement.where(Patrol.route == get_record(session, Route, query.route_id))
     if query.status is PatrolStatus.ACTIVE:
         statement = statement.where(IS_PATROL_ACTIVE)
+    elif query.status is PatrolStatus.ABANDONED:
+        statement = statement.where(IS_PATROL_ABANDONED)
     elif query.status:
         statement = statement.where(Patrol.status == query.status)
     if query.flag:

@@ -53,6 +53,7 @@ def rebuild_patrol(session: CompanySession, patrol: Patrol) -> None:
         create_progress(patrol.started_at), fixes, visit_times, is_ended=bool(patrol.ended_at)
     )
     save_progress(patrol, progress)
+    patrol.is_completed = patrol.ended_at is not None and patrol.ended_at <= patrol.abandon_at
     revalidate_visits(patrol)
     summarize_visits(patrol)
     withdraw_disproved_overdue_alert(session, patrol)
