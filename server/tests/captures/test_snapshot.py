@@ -5,9 +5,11 @@ from tests.support.captures import (
     post_check_in,
     post_check_out,
     post_patrol_end,
+    post_patrol_start,
     post_points,
     post_visit,
 )
+from tests.support.clients import read_json
 
 
 def get_snapshot(client):
@@ -65,6 +67,15 @@ def test_snapshot_holds_the_active_patrols_visits(staff_client, patrol, checkpoi
 
 def test_snapshot_omits_an_ended_patrol(staff_client, patrol):
     post_patrol_end(staff_client, patrol, get_past_time(minutes=1))
+
+    assert get_snapshot(staff_client)["activePatrol"] is None
+
+
+def test_snapshot_omits_an_unended_patrol_that_a_later_one_follows(staff_client, shift):
+    later_patrol = post_patrol_start(staff_client, get_past_time(minutes=2)).json()
+    post_patrol_end(staff_client, later_patrol, get_past_time(minutes=1))
+
+    read_json(post_patrol_start(staff_client, get_past_time(minutes=10)), 201)
 
     assert get_snapshot(staff_client)["activePatrol"] is None
 

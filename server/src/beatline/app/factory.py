@@ -15,6 +15,7 @@ from beatline.app.body_limit import BodyLimitMiddleware
 from beatline.app.dashboard import mount_dashboard
 from beatline.app.security_headers import SecurityHeadersMiddleware
 from beatline.captures.location_writer import LocationWriter
+from beatline.captures.snapshot_reader import SnapshotReader
 from beatline.core.coalescing import Coalescer
 from beatline.core.database import Database
 from beatline.core.settings import Settings
@@ -34,6 +35,7 @@ async def open_resources(settings: Settings) -> AsyncIterator[dict[str, object]]
                 "broadcaster": broadcaster,
                 "caller_coalescer": Coalescer(partial(find_callers, database)),
                 "location_writer": LocationWriter(),
+                "snapshot_reader": SnapshotReader(),
             }
             task_group.cancel_scope.cancel()
 

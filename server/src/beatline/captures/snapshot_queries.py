@@ -1,18 +1,20 @@
-"""Loads a snapshot's rows. Each phone asks every minute, so the statements are built once."""
+"""Loads the rows of snapshots. Each phone asks every minute, so the statements are built once."""
 
 from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, or_, select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import aliased, joinedload, selectinload
 
-from beatline.accounts.caller import Caller
+from beatline.accounts.models import Company
 from beatline.attendance.models import IS_SHIFT_OPEN, Shift, ShiftStatus
+from beatline.captures.schemas import SnapshotAssignment
 from beatline.checkpoints.models import Checkpoint
 from beatline.core.database import CompanySession
+from beatline.core.json_columns import build_json_object, coerce_json
 from beatline.incidents.models import Comment, Incident, IssueEvent
-from beatline.patrols.assignment_status import ASSIGNMENT_STATUS, add_assignment_status
+from beatline.patrols.assignment_status import ASSIGNMENT_STATUS
 from beatline.patrols.models import Patrol
 from beatline.routes.models import Route
 from beatline.schedules.models import Assignment, AssignmentStatus
@@ -22,28 +24,49 @@ from beatline.zones.models import SitePlan, Zone
 MAX_RESOLVED_ISSUE_AGE = timedelta(days=7)
 
 SITE_PLANS_QUERY = select(SitePlan).order_by(SitePlan.name, SitePlan.id)
+SHIFTS_QUERY = select(Shift).options(joinedload(Shift.site).load_only(Zone.name))
+OPEN_SHIFTS_QUERY = SHIFTS_QUERY.where(
+    Shift.user_id.in_(bindparam("user_ids")), IS_SHIFT_OPEN
+).order_by(Shift.check_in_at)
 LAST_SHIFT_QUERY = (
-    select(Shift)
-    .where(Shift.user_id == bindparam("user_id"))
+    SHIFTS_QUERY.where(Shift.user_id == bindparam("user_id"))
     .order_by(Shift.check_in_at.desc())
     .limit(1)
-    .options(joinedload(Shift.site).load_only(Zone.name))
 )
-OPEN_SHIFT_QUERY = LAST_SHIFT_QUERY.where(IS_SHIFT_OPEN)
-LAST_PATROL_QUERY = (
-    select(Patrol)
-    .where(Patrol.shift_id == bindparam("shift_id"))
-    .order_by(Patrol.started_at.desc())
+LaterPatrol = aliased(Patrol)
+HAS_LATER_PATROL = (
+    select(LaterPatrol.id)
+    .where(LaterPatrol.user_id == Patrol.user_id, LaterPatrol.started_at > Patrol.started_at)
+    .where(LaterPatrol.shift_id == Patrol.shift_id)
     .limit(1)
+    # Unlike EXISTS, a scalar subquery is never materialised for all patrols at once.
+    .scalar_subquery()
+    .is_not(None)
+)
+UNENDED_PATROLS_QUERY = (
+    select(Patrol)
+    .where(Patrol.shift_id.in_(bindparam("shift_ids")), Patrol.ended_at.is_(None))
+    .where(~HAS_LATER_PATROL)
+    .options(joinedload(Patrol.route).load_only(Route.name), selectinload(Patrol.visits))
+)
+ASSIGNMENT_JSON = build_json_object(
+    id=Assignment.id,
+    route_id=Assignment.route_id,
+    starts_at=Assignment.starts_at,
+    ends_at=Assignment.ends_at,
+    status=ASSIGNMENT_STATUS,
+    patrol_id=Patrol.id,
+    visited_count=Patrol.visited_count,
 )
 ASSIGNMENTS_QUERY = (
-    add_assignment_status(select(Assignment))
-    .where(Assignment.user_id == bindparam("user_id"))
+    select(Assignment.user_id, coerce_json(SnapshotAssignment, ASSIGNMENT_JSON))
+    .outerjoin(Patrol, Patrol.assignment_id == Assignment.id)
+    .where(Assignment.user_id.in_(bindparam("user_ids")))
     .where(Assignment.ends_at >= bindparam("earliest_end_at"))
     .where(Assignment.starts_at >= bindparam("earliest_start_at"))
     .where(Assignment.starts_at <= bindparam("latest_start_at"))
     .where(ASSIGNMENT_STATUS != AssignmentStatus.CANCELLED)
-    .order_by(Assignment.starts_at, Assignment.id)
+    .order_by(Assignment.user_id, Assignment.starts_at, Assignment.id)
 )
 ROUTES_QUERY = (
     select(Route)
@@ -59,7 +82,7 @@ CHECKPOINTS_QUERY = (
 )
 ISSUES_QUERY = (
     select(Incident)
-    .where(Incident.assignee_id == bindparam("user_id"))
+    .where(Incident.assignee_id.in_(bindparam("user_ids")))
     .where(or_(Incident.resolved_at.is_(None), Incident.resolved_at >= bindparam("resolved_from")))
     .order_by(Incident.created_at.desc(), Incident.id)
     .options(
@@ -77,8 +100,10 @@ def find_site_plans(session: CompanySession) -> Sequence[SitePlan]:
     return session.scalars(SITE_PLANS_QUERY).all()
 
 
-def find_open_shift(session: CompanySession, user_id: UUID) -> Shift | None:
-    return session.scalar(OPEN_SHIFT_QUERY, {"user_id": user_id})
+def find_open_shifts(session: CompanySession, user_ids: Sequence[UUID]) -> dict[UUID, Shift]:
+    """Return, by user id, each user's latest open shift."""
+    shifts = session.scalars(OPEN_SHIFTS_QUERY, {"user_ids": user_ids})
+    return {shift.user_id: shift for shift in shifts}
 
 
 def find_expired_shift(session: CompanySession, user_id: UUID) -> Shift | None:
@@ -87,22 +112,26 @@ def find_expired_shift(session: CompanySession, user_id: UUID) -> Shift | None:
     return last_shift if is_expired else None
 
 
-def find_unended_patrol(session: CompanySession, shift: Shift) -> Patrol | None:
-    last_patrol = session.scalar(LAST_PATROL_QUERY, {"shift_id": shift.id})
-    return last_patrol if last_patrol and last_patrol.ended_at is None else None
+def find_unended_patrols(session: CompanySession, shifts: Iterable[Shift]) -> dict[UUID, Patrol]:
+    """Return, by user id, the last patrol of each of `shifts` unless it has ended."""
+    patrols = session.scalars(UNENDED_PATROLS_QUERY, {"shift_ids": [shift.id for shift in shifts]})
+    return {patrol.user_id: patrol for patrol in patrols}
 
 
 def find_assignments(
-    session: CompanySession, caller: Caller, now: datetime
-) -> Sequence[Assignment]:
-    earliest_end_at = now - timedelta(hours=caller.company.max_shift_hours)
+    session: CompanySession, company: Company, user_ids: Sequence[UUID], now: datetime
+) -> dict[UUID, list[SnapshotAssignment]]:
+    earliest_end_at = now - timedelta(hours=company.max_shift_hours)
     parameters = {
-        "user_id": caller.user.id,
+        "user_ids": user_ids,
         "earliest_end_at": earliest_end_at,
         "earliest_start_at": earliest_end_at - MAX_WINDOW_DURATION,
         "latest_start_at": now + ASSIGNMENT_HORIZON,
     }
-    return session.scalars(ASSIGNMENTS_QUERY, parameters).all()
+    assignments_by_user_id: dict[UUID, list[SnapshotAssignment]] = {id: [] for id in user_ids}
+    for user_id, assignment in session.execute(ASSIGNMENTS_QUERY, parameters):
+        assignments_by_user_id[user_id].append(assignment)
+    return assignments_by_user_id
 
 
 def find_routes(session: CompanySession, ids: Iterable[UUID]) -> Sequence[Route]:
@@ -116,7 +145,7 @@ def find_unarchived_checkpoints(
 
 
 def find_assigned_issues(
-    session: CompanySession, user_id: UUID, now: datetime
+    session: CompanySession, user_ids: Sequence[UUID], now: datetime
 ) -> Sequence[Incident]:
-    parameters = {"user_id": user_id, "resolved_from": now - MAX_RESOLVED_ISSUE_AGE}
+    parameters = {"user_ids": user_ids, "resolved_from": now - MAX_RESOLVED_ISSUE_AGE}
     return session.scalars(ISSUES_QUERY, parameters).all()

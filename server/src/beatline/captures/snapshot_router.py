@@ -1,25 +1,18 @@
-from hashlib import sha256
 from typing import Annotated
 
-from fastapi import APIRouter, Header, Response
+from fastapi import APIRouter, Header, Request, Response
 
 from beatline.accounts.dependencies import ActiveCaller
 from beatline.captures.schemas import Snapshot
-from beatline.captures.snapshot import build_snapshot
-from beatline.core.clock import get_current_time
-from beatline.zones.cache import get_company_zones, load_zones_version
+from beatline.captures.snapshot_reader import SnapshotReader
 
 router = APIRouter(tags=["sync"])
 
 
-def compute_etag(snapshot: Snapshot, zones_digest: str) -> str:
-    content = zones_digest + snapshot.model_dump_json(exclude={"snapshot_at", "zones"})
-    return f'W/"{sha256(content.encode()).hexdigest()[:32]}"'
-
-
 @router.get("/sync/snapshot", response_model=Snapshot)
-def get_snapshot(
+async def get_snapshot(
     caller: ActiveCaller,
+    request: Request,
     response: Response,
     if_none_match: Annotated[str | None, Header(alias="If-None-Match")] = None,
 ) -> Snapshot | Response:
@@ -27,16 +20,14 @@ def get_snapshot(
 
     After a 304, the header `X-Snapshot-At` is the new `snapshotAt` of the unchanged snapshot.
     """
-    now = get_current_time()
-    with caller.begin_transaction() as session:
-        zones = get_company_zones(session, load_zones_version(session))
-        snapshot = build_snapshot(session, caller, now, zones.current_zones)
+    snapshot_reader: SnapshotReader = request.state.snapshot_reader
+    snapshot, etag = await snapshot_reader.load_snapshot(caller)
     headers = {
-        "ETag": compute_etag(snapshot, zones.digest),
+        "ETag": etag,
         "X-Snapshot-At": snapshot.snapshot_at.isoformat(),
         "Cache-Control": "no-store",
     }
-    if if_none_match == headers["ETag"]:
+    if if_none_match == etag:
         return Response(status_code=304, headers=headers)
     response.headers.update(headers)
     return snapshot
