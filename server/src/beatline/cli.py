@@ -18,7 +18,7 @@ from beatline.core.errors import ApiError
 from beatline.core.logs import LOGGING_CONFIG
 from beatline.core.settings import DatabaseSettings, Settings
 from beatline.core.validation import build_field_error
-from beatline.migrations.runner import SchemaVersionError, require_current_schema, upgrade_database
+from beatline.migrations.schema_version import SchemaVersionError, require_current_schema
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
@@ -63,6 +63,9 @@ def cli(context: click.Context) -> None:
 @cli.command("migrate")
 def migrate_database() -> None:
     """Create or upgrade the database's tables."""
+    # Imported here because Alembic would take 9 MB of each API process.
+    from beatline.migrations.runner import upgrade_database
+
     upgrade_database(load_settings(DatabaseSettings).database_url)
     click.echo("The database is up to date.")
 

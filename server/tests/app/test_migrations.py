@@ -2,7 +2,8 @@ from io import StringIO
 
 from alembic import command
 
-from beatline.migrations.runner import build_alembic_config
+from beatline.migrations.runner import build_alembic_config, list_revisions
+from beatline.migrations.schema_version import CURRENT_REVISION
 
 
 def test_migrations_match_the_models(settings):
@@ -12,3 +13,7 @@ def test_migrations_match_the_models(settings):
     command.check(config)
 
     assert "No new upgrade operations" in config.stdout.getvalue()
+
+
+def test_current_revision_is_that_of_the_latest_migration():
+    assert list_revisions()[0] == CURRENT_REVISION
