@@ -35,7 +35,11 @@ export function LiveMap({ siteId, staff, selectedMember, onSelect }: LiveMapProp
       fitPadding={FIT_PADDING}
     >
       {zones && <ZoneLayer zones={zones} />}
-      <StaffCanvasLayer staff={staff ?? []} onSelect={onSelect} />
+      <StaffCanvasLayer
+        staff={staff ?? []}
+        selectedUserId={selectedMember?.userId}
+        onSelect={onSelect}
+      />
       {selectedMember && <SelectedStaffLayer key={selectedMember.userId} member={selectedMember} />}
     </BaseMap>
   );

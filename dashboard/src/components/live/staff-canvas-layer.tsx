@@ -6,7 +6,8 @@ import { useToLatLng } from '@/components/map/projection';
 import { useFrameThrottle } from '@/lib/hooks/use-frame-throttle';
 import type { StaffMember } from '@/lib/live/staff';
 
-import { drawStaffMarkers, findMarkerAt, MARKER_RADIUS_PX, type StaffMarker } from './staff-canvas';
+import { findMarkerAt, MARKER_RADIUS_PX } from './marker-layout';
+import { drawStaffMarkers, type StaffMarker } from './staff-canvas';
 
 /** Above Leaflet's marker pane (600), so that a checkpoint does not cover a staff marker. */
 export const STAFF_PANE_Z_INDEX = 610;
@@ -14,15 +15,32 @@ const PANE_STYLE = { zIndex: STAFF_PANE_Z_INDEX, pointerEvents: 'none' } as cons
 
 interface StaffCanvasProps {
   staff: StaffMember[];
+  selectedUserId: string | undefined;
   onSelect: (userId: string) => void;
 }
 
-function StaffCanvas({ staff, onSelect }: StaffCanvasProps): ReactNode {
+function StaffCanvas({ staff, selectedUserId, onSelect }: StaffCanvasProps): ReactNode {
   const map = useMap();
   const toLatLng = useToLatLng();
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const visibleMarkers = useRef<StaffMarker[]>([]);
   const runInNextFrame = useFrameThrottle();
+
+  function listVisibleMarkers(): StaffMarker[] {
+    const viewport = bounds(
+      [-MARKER_RADIUS_PX, -MARKER_RADIUS_PX],
+      map.getSize().add([MARKER_RADIUS_PX, MARKER_RADIUS_PX]),
+    );
+    const topLeft = map.getPixelBounds().getTopLeft();
+    const markers: StaffMarker[] = [];
+    for (const member of staff) {
+      const point = map.project(toLatLng(member)).subtract(topLeft);
+      if (viewport.contains(point)) {
+        markers.push({ x: Math.round(point.x), y: Math.round(point.y), member });
+      }
+    }
+    return markers;
+  }
 
   function redrawCanvas(): void {
     const canvas = canvasRef.current;
@@ -31,22 +49,13 @@ function StaffCanvas({ staff, onSelect }: StaffCanvasProps): ReactNode {
       return;
     }
     const size = map.getSize();
-    const viewport = bounds(
-      [-MARKER_RADIUS_PX, -MARKER_RADIUS_PX],
-      size.add([MARKER_RADIUS_PX, MARKER_RADIUS_PX]),
-    );
-    visibleMarkers.current = staff.flatMap(member => {
-      const point = map.latLngToContainerPoint(toLatLng(member));
-      return viewport.contains(point) ? { x: point.x, y: point.y, member } : [];
-    });
-
     DomUtil.setPosition(canvas, map.containerPointToLayerPoint([0, 0]));
     // Setting the size also clears the canvas.
     canvas.width = size.x * devicePixelRatio;
     canvas.height = size.y * devicePixelRatio;
     canvas.style.width = `${size.x}px`;
     context.scale(devicePixelRatio, devicePixelRatio);
-    drawStaffMarkers(context, visibleMarkers.current);
+    visibleMarkers.current = drawStaffMarkers(context, listVisibleMarkers(), selectedUserId);
   }
 
   const scheduleRedraw = (): void => runInNextFrame(redrawCanvas);

@@ -1,104 +1,153 @@
 import { getInitials } from '@/lib/format';
 import type { StaffMember, StaffStatus } from '@/lib/live/staff';
 
+import { MARKER_RADIUS_PX, type Point, spreadMarkers } from './marker-layout';
 import { STAFF_STYLES } from './staff-styles';
+import { stampSprite } from './stamp-sprite';
 
-export const MARKER_RADIUS_PX = 14;
 const DOT_RADIUS_PX = 5;
-/** With more markers in view, initials would overlap, so plain dots are drawn. */
+const ORIGIN_RADIUS_PX = 3;
+const SOS_HALO_RADIUS_PX = 24;
+const SOS_HALO_OPACITY = 0.3;
+/** With more markers in view there is no room for initials, so plain dots are drawn. */
 const MAX_LABELLED_MARKER_COUNT = 150;
-/** The most urgent status is last, so that no other marker covers it. */
-const DRAW_ORDER: StaffStatus[] = ['onPatrol', 'onDuty', 'noSignal', 'sos'];
-
-interface Point {
-  x: number;
-  y: number;
-}
+/** The most urgent status is last, so that no other dot covers it. */
+const DOT_DRAW_ORDER: StaffStatus[] = ['onPatrol', 'onDuty', 'noSignal'];
 
 export interface StaffMarker extends Point {
   member: StaffMember;
 }
 
+/** Reused between frames, because allocating megabytes for each causes garbage collection pauses. */
+let dotImage: ImageData | undefined;
+
 function getCssVariable(name: string): string {
   return getComputedStyle(document.documentElement).getPropertyValue(name);
 }
 
-function drawCircle(
+function getStatusColor(status: StaffStatus): string {
+  return getCssVariable(`--color-${STAFF_STYLES[status].color}`);
+}
+
+function fillCircle(
   context: CanvasRenderingContext2D,
   { x, y }: Point,
   radiusPx: number,
   color: string,
 ): void {
   context.fillStyle = color;
-  context.strokeStyle = 'white';
   context.beginPath();
   context.arc(x, y, radiusPx, 0, 2 * Math.PI);
   context.fill();
+}
+
+/** Tells an SOS from the other statuses by shape as well as by colour. */
+function drawSosHalo(context: CanvasRenderingContext2D, center: Point): void {
+  const color = getCssVariable('--color-map-restricted');
+  context.globalAlpha = SOS_HALO_OPACITY;
+  fillCircle(context, center, SOS_HALO_RADIUS_PX, color);
+  context.globalAlpha = 1;
+  context.strokeStyle = color;
   context.stroke();
 }
 
+function drawLeaderLine(context: CanvasRenderingContext2D, origin: Point, end: Point): void {
+  const color = getCssVariable('--color-muted');
+  context.strokeStyle = color;
+  context.beginPath();
+  context.moveTo(origin.x, origin.y);
+  context.lineTo(end.x, end.y);
+  context.stroke();
+  fillCircle(context, origin, ORIGIN_RADIUS_PX, color);
+}
+
+/** Returns `markers` where they were drawn. Of two that overlap, the later one is moved. */
 function drawLabelledMarkers(
   context: CanvasRenderingContext2D,
   markers: StaffMarker[],
-  color: string,
-): void {
+): StaffMarker[] {
+  const drawnMarkers = spreadMarkers(markers);
+  context.lineWidth = 2;
+  for (const { x, y, origin, member } of drawnMarkers) {
+    if (member.status === 'sos') {
+      drawSosHalo(context, { x, y });
+    }
+    if (x !== origin.x || y !== origin.y) {
+      drawLeaderLine(context, origin, { x, y });
+    }
+  }
+
   context.font = `600 10px ${getCssVariable('--font-sans')}`;
   context.textAlign = 'center';
   context.textBaseline = 'middle';
-  context.lineWidth = 2;
-  for (const marker of markers) {
-    drawCircle(context, marker, MARKER_RADIUS_PX, color);
+  context.strokeStyle = 'white';
+  for (const marker of drawnMarkers) {
+    fillCircle(context, marker, MARKER_RADIUS_PX, getStatusColor(marker.member.status));
+    context.stroke();
     context.fillStyle = 'white';
     context.fillText(getInitials(marker.member.name), marker.x, marker.y + 1);
   }
+  return drawnMarkers;
 }
 
-function createDotSprite(color: string): HTMLCanvasElement {
-  const sprite = document.createElement('canvas');
+function createDotSprite(color: string): ImageData | undefined {
   const centerPx = DOT_RADIUS_PX + 1;
-  sprite.width = Math.ceil(2 * centerPx * devicePixelRatio);
-  sprite.height = sprite.width;
-  const context = sprite.getContext('2d');
-  if (context) {
-    context.scale(devicePixelRatio, devicePixelRatio);
-    drawCircle(context, { x: centerPx, y: centerPx }, DOT_RADIUS_PX, color);
+  const sizePx = Math.ceil(2 * centerPx * devicePixelRatio);
+  const canvas = Object.assign(document.createElement('canvas'), { width: sizePx, height: sizePx });
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  if (!context) {
+    return undefined;
   }
-  return sprite;
+  context.scale(devicePixelRatio, devicePixelRatio);
+  fillCircle(context, { x: centerPx, y: centerPx }, DOT_RADIUS_PX, color);
+  context.strokeStyle = 'white';
+  context.stroke();
+  return context.getImageData(0, 0, sizePx, sizePx);
 }
 
-/** Copying a sprite to whole device pixels takes half the time of rasterising each circle. */
-function drawDots(context: CanvasRenderingContext2D, markers: StaffMarker[], color: string): void {
-  const sprite = createDotSprite(color);
-  const offsetPx = sprite.width / 2;
-  context.save();
-  context.resetTransform();
-  for (const { x, y } of markers) {
-    context.drawImage(
-      sprite,
-      Math.round(x * devicePixelRatio - offsetPx),
-      Math.round(y * devicePixelRatio - offsetPx),
-    );
+/** Replaces the whole content of the canvas. */
+function drawDots(context: CanvasRenderingContext2D, markers: StaffMarker[]): void {
+  const { width, height } = context.canvas;
+  if (width === 0 || height === 0) {
+    return;
   }
-  context.restore();
+  if (dotImage?.width !== width || dotImage.height !== height) {
+    dotImage = context.createImageData(width, height);
+  }
+  dotImage.data.fill(0);
+  const scale = devicePixelRatio;
+  for (const status of DOT_DRAW_ORDER) {
+    const centers = markers
+      .filter(marker => marker.member.status === status)
+      .map(({ x, y }) => ({ x: x * scale, y: y * scale }));
+    const sprite = centers.length > 0 && createDotSprite(getStatusColor(status));
+    if (sprite) {
+      stampSprite(dotImage, sprite, centers);
+    }
+  }
+  context.putImageData(dotImage, 0, 0);
 }
 
-/** `context` must be scaled to CSS pixels. */
-export function drawStaffMarkers(context: CanvasRenderingContext2D, markers: StaffMarker[]): void {
-  const drawMarkers = markers.length <= MAX_LABELLED_MARKER_COUNT ? drawLabelledMarkers : drawDots;
-  for (const status of DRAW_ORDER) {
-    drawMarkers(
-      context,
-      markers.filter(marker => marker.member.status === status),
-      getCssVariable(`--color-${STAFF_STYLES[status].color}`),
-    );
-  }
-}
+/**
+ * Draw `markers` on an empty canvas that is scaled to CSS pixels, and return them where they were
+ * drawn. The selected user, then those with an SOS, are positioned first and always have initials.
+ */
+export function drawStaffMarkers(
+  context: CanvasRenderingContext2D,
+  markers: StaffMarker[],
+  selectedUserId: string | undefined,
+): StaffMarker[] {
+  const isSelected = ({ member }: StaffMarker): boolean => member.userId === selectedUserId;
+  const hasPriority = (marker: StaffMarker): boolean =>
+    isSelected(marker) || marker.member.status === 'sos';
+  const priorityMarkers = markers
+    .filter(hasPriority)
+    .sort((left, right) => Number(isSelected(right)) - Number(isSelected(left)));
+  const otherMarkers = markers.filter(marker => !hasPriority(marker));
 
-/** Return the marker nearest to `point`, if one is within a marker's radius. */
-export function findMarkerAt(markers: StaffMarker[], point: Point): StaffMarker | undefined {
-  const getDistancePx = ({ x, y }: Point): number => Math.hypot(x - point.x, y - point.y);
-  return markers
-    .filter(marker => getDistancePx(marker) <= MARKER_RADIUS_PX)
-    .sort((left, right) => getDistancePx(left) - getDistancePx(right))
-    .at(0);
+  if (markers.length <= MAX_LABELLED_MARKER_COUNT) {
+    return drawLabelledMarkers(context, [...priorityMarkers, ...otherMarkers]);
+  }
+  drawDots(context, otherMarkers);
+  return [...drawLabelledMarkers(context, priorityMarkers), ...otherMarkers];
 }

@@ -1,12 +1,14 @@
 import { getUserOptions } from '@beatline/api-client/queries';
 import { useQuery } from '@tanstack/react-query';
-import { Phone, X } from 'lucide-react';
+import { Phone, Siren, X } from 'lucide-react';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 
 import { Avatar } from '@/components/ui/avatar';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import type { Tone } from '@/components/ui/tones';
+import { mergeClassNames } from '@/lib/class-names';
 import { formatAccuracy, formatAge, formatShortDateTime } from '@/lib/format';
 import type { StaffMember } from '@/lib/live/staff';
 import { useServerNow } from '@/lib/live/use-server-now';
@@ -20,19 +22,37 @@ interface CardLayoutProps {
   name: string;
   tone: Tone;
   details: string[];
+  hasSos?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
-function CardLayout({ name, tone, details, onClose, children }: CardLayoutProps): ReactNode {
+function CardLayout({
+  name,
+  tone,
+  details,
+  hasSos,
+  onClose,
+  children,
+}: CardLayoutProps): ReactNode {
   return (
     <section
       aria-label="Selected guard"
-      className="absolute right-16 bottom-8 left-2 flex max-w-170 flex-wrap items-center gap-x-3 gap-y-2 rounded-card border bg-surface p-2.5 shadow-floating @2xl:left-4 @2xl:p-4"
+      className={mergeClassNames(
+        'absolute right-16 bottom-8 left-2 flex max-w-170 flex-wrap items-center gap-x-3 gap-y-2 rounded-card border bg-surface p-2.5 shadow-floating @2xl:left-4 @2xl:p-4',
+        hasSos && 'border-danger-text',
+      )}
     >
       <Avatar name={name} tone={tone} className="size-11 text-sm @max-2xl:hidden" />
       <div className="min-w-0 flex-1">
-        <h2 className="truncate text-base font-semibold">{name}</h2>
+        <div className="flex items-center gap-2">
+          <h2 className="truncate text-base font-semibold">{name}</h2>
+          {hasSos && (
+            <Badge tone="danger" icon={Siren}>
+              Sent an SOS
+            </Badge>
+          )}
+        </div>
         <p className="text-xs text-muted">{details.join(' · ')}</p>
       </div>
       <div className="flex gap-2 @max-2xl:order-last @max-2xl:w-full @max-2xl:*:flex-1">
@@ -78,7 +98,7 @@ export function StaffCard({
   }
   const fixAge = formatAge(nowMs - Date.parse(member.at));
   if (member.status === 'sos') {
-    details.unshift('Sent an SOS', `last fix ${fixAge} ago`);
+    details.unshift(`Last fix ${fixAge} ago`);
   } else if (member.status === 'noSignal') {
     details.unshift(`No signal for ${fixAge}`);
   }
@@ -88,6 +108,7 @@ export function StaffCard({
       name={member.name}
       tone={STAFF_STYLES[member.status].tone}
       details={details}
+      hasSos={member.status === 'sos'}
       onClose={onClose}
     >
       {member.phoneWork && (

@@ -47,6 +47,8 @@ function StaffRows({
     getScrollElement: () => scrollRef.current,
     estimateSize: () => ROW_HEIGHT_PX,
     overscan: 5,
+    // Renders new rows in a task of their own, instead of in the frame that handles the scroll.
+    useFlushSync: false,
   });
 
   return (

@@ -11,6 +11,8 @@ import { useToLatLng } from './projection';
 
 // Between Leaflet's tile pane (200) and its vector pane (400).
 const SITE_PLAN_PANE_STYLE = { zIndex: 300 };
+/** Each tile is an element that a zoom creates and styles, so large tiles make it cheaper. */
+const GRID_TILE_SIZE_PX = 1024;
 
 const SitePlanOverlay = memo(function SitePlanOverlay({
   plan,
@@ -34,7 +36,9 @@ export function BackgroundLayers({ sitePlans }: { sitePlans: SitePlanResponse[] 
   const { tileUrl } = useCompany();
 
   useEffect(() => {
-    const grid = gridLayer({ className: 'map-grid', zIndex: 0 }).addTo(map);
+    const grid = gridLayer({ className: 'map-grid', zIndex: 0, tileSize: GRID_TILE_SIZE_PX }).addTo(
+      map,
+    );
     return () => void grid.remove();
   }, [map]);
 

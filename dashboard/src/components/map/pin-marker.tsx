@@ -84,7 +84,8 @@ export function PinMarker({
           className={mergeClassNames(
             'flex size-full items-center justify-center rounded-full border-2 border-white text-[10px] font-semibold text-white shadow-sm [&>svg]:size-3/5 [&>svg]:stroke-3',
             VARIANT_CLASSES[variant],
-            isSelected && 'ring-7 ring-primary/30',
+            isSelected && 'ring-7',
+            isSelected && (variant === 'danger' ? 'ring-danger/40' : 'ring-primary/30'),
           )}
         >
           {children}

@@ -1,4 +1,5 @@
 import type { Position } from '@beatline/api-client';
+import { latLngBounds, type Point, point } from 'leaflet';
 import { Maximize, Minus, Plus } from 'lucide-react';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useMap } from 'react-leaflet';
@@ -10,6 +11,8 @@ import { useToLatLng } from './projection';
 
 const MAX_FIT_ZOOM = 18;
 const FIT_MARGIN_PX = 24;
+/** The corner of the map that the buttons cover. */
+const CONTROLS_SIZE_PX = { width: 54, height: 126 };
 
 export interface ViewControlsProps {
   /** What the map shows at first, and after "Fit to view". */
@@ -29,18 +32,29 @@ export function ViewControls({
   const toLatLng = useToLatLng();
   const canFit = fitPositions.length > 0;
 
-  function fitView(): void {
-    if (canFit) {
-      map.fitBounds(fitPositions.map(toLatLng), {
-        animate: false,
-        maxZoom: MAX_FIT_ZOOM,
-        paddingTopLeft: [FIT_MARGIN_PX, FIT_MARGIN_PX + (fitPadding.top ?? 0)],
-        paddingBottomRight: [FIT_MARGIN_PX, FIT_MARGIN_PX + (fitPadding.bottom ?? 0)],
-      });
+  function fitView({ animate }: { animate: boolean }): void {
+    if (!canFit) {
+      return;
     }
+    const { top = 0, bottom = 0 } = fitPadding;
+    const bounds = latLngBounds(fitPositions.map(toLatLng));
+    const margin = point(FIT_MARGIN_PX, FIT_MARGIN_PX);
+    const paddingTopLeft = margin.add([0, top]);
+    const getFitZoom = (paddingBottomRight: Point): number =>
+      map.getBoundsZoom(bounds, false, paddingTopLeft.add(paddingBottomRight));
+    // The content goes beside the buttons or above them, whichever shows it larger.
+    const sidePadding = margin.add([CONTROLS_SIZE_PX.width, bottom]);
+    const bottomPadding = margin.add([0, Math.max(CONTROLS_SIZE_PX.height, bottom)]);
+    map.fitBounds(bounds, {
+      animate,
+      maxZoom: MAX_FIT_ZOOM,
+      paddingTopLeft,
+      paddingBottomRight:
+        getFitZoom(bottomPadding) > getFitZoom(sidePadding) ? bottomPadding : sidePadding,
+    });
   }
 
-  const handleFitKeyChange = useEffectEvent(fitView);
+  const handleFitKeyChange = useEffectEvent(() => fitView({ animate: false }));
   useEffect(() => handleFitKeyChange(), [fitKey, canFit, toLatLng]);
 
   // Leaflet listens for the window's resize event, which a sidebar or a panel does not fire.
@@ -53,7 +67,12 @@ export function ViewControls({
   const buttons = [
     { label: 'Zoom in', icon: Plus, onClick: () => map.zoomIn() },
     { label: 'Zoom out', icon: Minus, onClick: () => map.zoomOut() },
-    { label: 'Fit to view', icon: Maximize, onClick: fitView, disabled: !canFit },
+    {
+      label: 'Fit to view',
+      icon: Maximize,
+      onClick: () => fitView({ animate: true }),
+      disabled: !canFit,
+    },
   ];
   return (
     <MapOverlay className="right-4 bottom-4 flex flex-col rounded-control border bg-surface shadow-card">

@@ -1,5 +1,5 @@
 import { Pause, Play, StepBack, StepForward } from 'lucide-react';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Select } from '@/components/ui/select';
@@ -45,6 +45,10 @@ export function ReplayControls({ playback, points, frame }: ReplayControlsProps)
   const { startMs, endMs, timeMs, isPlaying, seekTo } = playback;
   const time = formatTimeWithSeconds(timeMs, timeZone);
   const point = points[frame.pointIndex];
+  // This renders in every frame, and formatting in a time zone is slow.
+  const startTime = useMemo(() => formatTime(startMs, timeZone), [startMs, timeZone]);
+  const endTime = useMemo(() => formatTime(endMs, timeZone), [endMs, timeZone]);
+  const fixTime = useMemo(() => formatTimeWithSeconds(point.at, timeZone), [point.at, timeZone]);
   const steps = [
     { label: 'Previous fix', icon: StepBack, target: points.findLast(({ atMs }) => atMs < timeMs) },
     { label: 'Next fix', icon: StepForward, target: points.find(({ atMs }) => atMs > timeMs) },
@@ -53,7 +57,7 @@ export function ReplayControls({ playback, points, frame }: ReplayControlsProps)
   return (
     <section aria-label="Replay" className="@container space-y-2">
       <div className="flex items-center gap-3 text-xs text-muted">
-        {formatTime(startMs, timeZone)}
+        {startTime}
         <input
           type="range"
           aria-label="Replay time"
@@ -63,7 +67,7 @@ export function ReplayControls({ playback, points, frame }: ReplayControlsProps)
           value={Math.ceil((timeMs - startMs) / 1000)}
           onChange={event => seekTo(startMs + event.target.valueAsNumber * 1000)}
         />
-        {formatTime(endMs, timeZone)}
+        {endTime}
       </div>
       <div className="flex flex-wrap items-center gap-2">
         <Button className="w-24" onClick={playback.togglePlaying}>
@@ -89,8 +93,8 @@ export function ReplayControls({ playback, points, frame }: ReplayControlsProps)
             {time}
           </p>
           <p className="truncate text-xs text-muted">
-            Fix {formatNumber(frame.pointIndex + 1)} of {formatNumber(points.length)} at{' '}
-            {formatTimeWithSeconds(point.at, timeZone)} · {formatAccuracy(point.accuracyM)}
+            Fix {formatNumber(frame.pointIndex + 1)} of {formatNumber(points.length)} at {fixTime} ·{' '}
+            {formatAccuracy(point.accuracyM)}
             {frame.gapMs && (
               <span className="font-medium text-warning-text">
                 {' '}

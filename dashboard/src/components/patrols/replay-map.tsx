@@ -5,13 +5,14 @@ import { memo, type ReactNode, useMemo } from 'react';
 import { BaseMap } from '@/components/map/base-map';
 import { PinMarker } from '@/components/map/pin-marker';
 import { RouteLayer } from '@/components/map/route-layer';
-import { TrailLayer } from '@/components/map/trail-layer';
 import { ZoneLayer } from '@/components/map/zone-layer';
 import { getInitials } from '@/lib/format';
 import { getPosition } from '@/lib/map-geometry';
 import type { ReplayFrame, ReplayPoint } from '@/lib/patrols/replay';
 import { getVisitedIds } from '@/lib/patrols/visits';
 import { useZones } from '@/lib/query/configuration';
+
+import { ReplayTrail } from './replay-trail';
 
 interface PatrolRecords {
   patrol: PatrolDetailResponse;
@@ -72,8 +73,6 @@ interface ReplayMapProps extends PatrolRecords {
 export function ReplayMap({ patrol, incidents, points, frame, timeMs }: ReplayMapProps): ReactNode {
   const zones = useZones().data;
   const extent = useMemo(() => [...points, ...patrol.checkpoints], [points, patrol.checkpoints]);
-  const pointIndex = frame?.pointIndex ?? 0;
-  const replayedPoints = useMemo(() => points.slice(0, pointIndex + 1), [points, pointIndex]);
   const visitCount = patrol.visits.filter(visit => Date.parse(visit.at) <= timeMs).length;
 
   return (
@@ -86,9 +85,7 @@ export function ReplayMap({ patrol, incidents, points, frame, timeMs }: ReplayMa
       <RecordMarkers patrol={patrol} incidents={incidents} visitCount={visitCount} />
       {frame && (
         <>
-          <TrailLayer positions={points} isFaded />
-          <TrailLayer positions={replayedPoints} />
-          <TrailLayer positions={[points[pointIndex], frame.position]} />
+          <ReplayTrail points={points} frame={frame} />
           <PinMarker position={frame.position} label={patrol.userName} sizePx={30} isSelected>
             {getInitials(patrol.userName)}
           </PinMarker>

@@ -5,6 +5,7 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import { mergeClassNames } from '@/lib/class-names';
 
 import { Button } from './button';
+import { useRegisterOpenDialog } from './open-dialogs';
 
 const SIZE_CLASSES = { sm: 'max-w-md', md: 'max-w-xl', lg: 'max-w-3xl', xl: 'max-w-5xl' };
 
@@ -38,6 +39,7 @@ export function Dialog({
   onClose,
   children,
 }: DialogProps): ReactNode {
+  useRegisterOpenDialog();
   // Radix restores focus only to a Dialog.Trigger, and this dialog has none.
   const [previousFocusElement] = useState(() => document.activeElement);
   // Escape is easy to press twice when closing a menu, so it must not discard typed text.

@@ -5,7 +5,6 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { useOpenSosAlerts } from '@/lib/alerts/queries';
 import { useCompany } from '@/lib/session';
-import { sortByName } from '@/lib/sorting';
 
 import { useLiveMessages } from './live-provider';
 import { buildStaffMembers, type StaffMember } from './staff';
@@ -44,14 +43,19 @@ function useStreamedPositions(): ReadonlyMap<string, LivePosition> {
 
 export function useLiveStaff(siteId: string | undefined): LiveStaff {
   const { data, error, refetch } = useQuery({
-    ...listLiveStaffOptions({ query: { siteId } }),
+    // XMLHttpRequest would decode the response and parse it in one task.
+    ...listLiveStaffOptions({ query: { siteId }, adapter: 'fetch' }),
     refetchInterval: REFETCH_INTERVAL_MS,
     // Positions are streamed only while this hook is mounted, so a cached list is out of date.
     staleTime: 0,
     structuralSharing: false,
   });
-  // `select` would sort in the task that parses the response, which is already the longest.
-  const sortedStaff = useMemo(() => data && sortByName(data.items), [data]);
+  // `select` would sort in the task that parses the response. The numeric collation of
+  // `sortByName` is several times slower than `localeCompare`, and people's names do not need it.
+  const sortedStaff = useMemo(
+    () => data?.items.toSorted((left, right) => left.name.localeCompare(right.name, 'en')),
+    [data],
+  );
   const positions = useStreamedPositions();
   const signalCutoffMs = useServerNow(STATUS_INTERVAL_MS) - useCompany().signalLostMinutes * 60_000;
   const sosAlerts = useOpenSosAlerts();
