@@ -23,7 +23,7 @@
 }
 
 .map[data-dark='true'] :global(.leaflet-container) {
-  background: #5f6976;
+  background: #6a747f;
 }
 
 .marker > div {

@@ -31,7 +31,7 @@ const ROAD_POSITIONS = [
 const LIGHT_BASE_COLORS = { water: '#bfdcf2', road: '#ffffff' };
 
 /** The light colours as they appear under the app's site plan scrim. */
-const DARK_BASE_COLORS = { water: '#50627e', road: '#6a7083' };
+const DARK_BASE_COLORS = { water: '#596c87', road: '#767c8d' };
 
 /** Continues the demo site plan's water and road beyond its edges, in place of map tiles. */
 export function BaseLayer({ isDark }: { isDark: boolean }): ReactElement {

@@ -3,4 +3,5 @@ export { markerColors, type ShapeColors } from './mapColors';
 export { opacities, radii, shadows, sizes, spacing } from './metrics';
 export { ThemeProvider } from './ThemeProvider';
 export { maxFontScales, typography, type TextVariant } from './typography';
+export { useIsLargeText } from './useIsLargeText';
 export { createStyleHook, useTheme } from './useTheme';

@@ -32,5 +32,5 @@ export const darkShapeColors: ShapeColors = {
   restricted: '#FCA5A5',
   restrictedFill: 'rgba(220, 38, 38, 0.18)',
   patrolArea: '#5EEAD4',
-  planScrim: 'rgba(6, 16, 48, 0.6)',
+  planScrim: 'rgba(6, 16, 48, 0.55)',
 };

@@ -1,14 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createStyleHook, radii, spacing, type Tone } from '../../theme';
+import { createStyleHook, radii, spacing, useIsLargeText, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
-
-/** Above this font scale, `trailing` goes below the text. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 /** A row's position in its group. Adjacent rows draw one card, also in a virtualised list. */
 export interface RowPosition {
@@ -40,7 +37,7 @@ export function ListRow({
   rowCount = 1,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const content = (
     <>
       {icon !== undefined && <IconTile icon={icon} tone={tone} />}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Button, ListRow, type IconName, type RowPosition } from '../../components/common';
 import type { PermissionName } from '../../device/permissions';
@@ -73,6 +74,7 @@ export function PermissionRow({
             variant="link"
             label={actionLabel}
             accessibilityLabel={`${actionLabel}: ${title}`}
+            style={styles.action}
             onPress={() => device.requestPermission(requestedName)}
           />
         )
@@ -80,3 +82,8 @@ export function PermissionRow({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A label narrower than the touch target still ends at the row's edge.
+  action: { justifyContent: 'flex-end' },
+});

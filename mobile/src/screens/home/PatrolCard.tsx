@@ -13,7 +13,7 @@ import { useRootNavigation } from '../../navigation/routes';
 import { findNextCheckpoint, type RouteCheckpoint } from '../../services/duty/patrolCheckpoints';
 import { computeDistanceM } from '../../services/rules/positions';
 import type { ActivePatrol } from '../../stores/dutyStore';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { DutyCard } from './DutyCard';
 
 function describeNextStep(checkpoints: RouteCheckpoint[], position: Position | null): string {
@@ -30,6 +30,8 @@ export function PatrolCard({ patrol }: { patrol: ActivePatrol }): ReactElement {
   const navigation = useRootNavigation();
   const timer = usePatrolTimer(patrol);
   const nextStep = describeNextStep(useRouteCheckpoints(), useCurrentFix());
+  const isLargeText = useIsLargeText();
+  const badge = <Badge tone="info" icon="directions-walk" label="Patrol in progress" />;
   return (
     <DutyCard
       action={
@@ -40,9 +42,10 @@ export function PatrolCard({ patrol }: { patrol: ActivePatrol }): ReactElement {
         />
       }
     >
+      {isLargeText && badge}
       <View style={styles.row}>
         <View style={styles.route}>
-          <Badge tone="info" icon="directions-walk" label="Patrol in progress" />
+          {!isLargeText && badge}
           <AppText variant="figure" numberOfLines={2}>
             {formatPatrolName(patrol)}
           </AppText>

@@ -10,7 +10,7 @@ import { useLoadedSnapshot, usePermission } from '../../hooks/useStores';
 import { useRootNavigation } from '../../navigation/routes';
 import { findClosestSite } from '../../services/rules/geofence';
 import type { IncidentLocation } from '../../stores/incidentDraftStore';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 
 function describeLocation(location: IncidentLocation, zones: ZoneResponse[]): string {
   const precision = location.source === 'gps' ? formatAccuracy(location.accuracyM) : 'pinned';
@@ -24,12 +24,13 @@ function describeLocation(location: IncidentLocation, zones: ZoneResponse[]): st
 
 export function LocationField(): ReactElement {
   const navigation = useRootNavigation();
+  const isLargeText = useIsLargeText();
   const { zones } = useLoadedSnapshot();
   const location = useStore(useSession().incidentDraft.store, state => state.draft.location);
   const missingReason =
     usePermission('location') === 'granted' ? 'No GPS position yet' : 'Location access is off';
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrappedRow]}>
       <Icon name={location ? 'place' : 'location-off'} color={location ? 'info' : 'warning'} />
       <AppText color={location ? 'text' : 'warning'} style={styles.text}>
         {location ? describeLocation(location, zones) : missingReason}
@@ -38,7 +39,7 @@ export function LocationField(): ReactElement {
         variant="link"
         label={location ? 'Adjust on map' : 'Set on map'}
         onPress={() => navigation.navigate('IncidentLocation')}
-        style={styles.button}
+        style={isLargeText ? styles.stackedButton : styles.inlineButton}
       />
     </View>
   );
@@ -47,5 +48,7 @@ export function LocationField(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, marginVertical: -spacing.sm },
   text: { flex: 1, paddingVertical: spacing.sm },
-  button: { maxWidth: '40%' },
+  wrappedRow: { flexWrap: 'wrap' },
+  inlineButton: { maxWidth: '40%' },
+  stackedButton: { width: '100%', justifyContent: 'flex-start' },
 });

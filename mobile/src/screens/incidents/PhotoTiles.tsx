@@ -67,7 +67,7 @@ const useStyles = createStyleHook(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    padding: spacing.xs,
+    padding: spacing.sm,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.muted,

@@ -6,10 +6,11 @@ import { AppText, Touchable } from '../../components/common';
 import { SEVERITY_APPEARANCES } from '../../formatting/incidents';
 import { SEVERITIES } from '../../services/records/issues';
 import type { IncidentFields } from '../../stores/incidentDraftStore';
-import { createStyleHook, radii, shadows, sizes, spacing } from '../../theme';
+import { createStyleHook, radii, shadows, sizes, spacing, useIsLargeText } from '../../theme';
 
 export function SeverityField({ control }: { control: Control<IncidentFields> }): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { field } = useController({ control, name: 'severity' });
   return (
     <View style={styles.field}>
@@ -27,7 +28,7 @@ export function SeverityField({ control }: { control: Control<IncidentFields> })
               aria-label={label}
               aria-checked={isSelected}
               onPress={() => field.onChange(severity)}
-              style={styles.touchTarget}
+              style={[styles.touchTarget, isLargeText && styles.halfWidth]}
             >
               <View style={[styles.segment, isSelected && styles.selected]}>
                 <AppText
@@ -54,6 +55,7 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.border,
   },
   touchTarget: { flexGrow: 1, minWidth: '24%', minHeight: sizes.touchTarget, padding: 3 },
+  halfWidth: { minWidth: '50%' },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

@@ -14,6 +14,8 @@ import { radii, sizes, spacing } from '../../theme';
 
 const ROUTE_MARGIN_M = 30;
 const FOLLOW_MARGIN_M = 120;
+/** In a shorter uncovered area, the markers of a whole route overlap. */
+const MIN_ROUTE_VIEW_HEIGHT = 150;
 
 export function PatrolMap({ patrolId }: { patrolId: string }): ReactElement {
   const insets = useSafeAreaInsets();
@@ -21,14 +23,6 @@ export function PatrolMap({ patrolId }: { patrolId: string }): ReactElement {
   const trail = usePatrolTrail(patrolId);
   const position = useStore(useServices().location.store, state => state.lastFix) ?? trail.at(-1);
   const hasRoute = checkpoints.length > 0;
-  const [isFollowing, setIsFollowing] = useState(!hasRoute);
-
-  const { north, south, east, west } =
-    isFollowing && position
-      ? computeViewport([position], FOLLOW_MARGIN_M)
-      : computeViewport([...checkpoints, ...trail], ROUTE_MARGIN_M);
-  // A new `viewport` resets the user's pan and zoom, so a fix within the bounds must not create one.
-  const viewport = useMemo(() => ({ north, south, east, west }), [north, south, east, west]);
   const padding = useMemo(
     () => ({
       top: insets.top + sizes.touchTarget + spacing.xl,
@@ -38,9 +32,21 @@ export function PatrolMap({ patrolId }: { patrolId: string }): ReactElement {
     }),
     [insets.top],
   );
+  const [height, setHeight] = useState(Infinity);
+  const canFitRoute = hasRoute && height - padding.top - padding.bottom >= MIN_ROUTE_VIEW_HEIGHT;
+  // Null until the user chooses a view.
+  const [isFollowingChosen, setIsFollowingChosen] = useState<boolean | null>(null);
+  const isFollowing = isFollowingChosen ?? !canFitRoute;
+
+  const { north, south, east, west } =
+    isFollowing && position
+      ? computeViewport([position], FOLLOW_MARGIN_M)
+      : computeViewport([...checkpoints, ...trail], ROUTE_MARGIN_M);
+  // A new `viewport` resets the user's pan and zoom, so a fix within the bounds must not create one.
+  const viewport = useMemo(() => ({ north, south, east, west }), [north, south, east, west]);
 
   return (
-    <View style={styles.map}>
+    <View style={styles.map} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
       <SiteMap
         label="Patrol map"
         viewport={viewport}
@@ -57,7 +63,7 @@ export function PatrolMap({ patrolId }: { patrolId: string }): ReactElement {
             color="info"
             icon={isFollowing ? 'zoom-out-map' : 'my-location'}
             label={isFollowing ? 'Show the whole route' : 'Follow my position'}
-            onPress={() => setIsFollowing(!isFollowing)}
+            onPress={() => setIsFollowingChosen(!isFollowing)}
           />
         )}
       </View>
