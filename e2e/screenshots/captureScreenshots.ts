@@ -9,6 +9,8 @@ interface CaptureOptions {
   viewports: ViewportSize[];
   /** Runs after each change of the viewport. */
   onResize?: () => Promise<void>;
+  /** Runs before each screenshot, for a state that the app can leave by itself. */
+  waitForState?: () => Promise<void>;
 }
 
 async function waitForPaint(page: Page): Promise<void> {
@@ -26,7 +28,7 @@ async function waitForPaint(page: Page): Promise<void> {
 export async function captureScreenshots(
   page: Page,
   name: string,
-  { viewports, onResize }: CaptureOptions,
+  { viewports, onResize, waitForState }: CaptureOptions,
 ): Promise<void> {
   const initialViewport = page.viewportSize();
   for (const viewport of viewports) {
@@ -37,6 +39,7 @@ export async function captureScreenshots(
     }
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+      await waitForState?.();
       await waitForPaint(page);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${name}.${viewport.width}-${colorScheme}.png`),

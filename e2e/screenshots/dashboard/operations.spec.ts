@@ -1,11 +1,15 @@
+import type { LiveStaffResponse } from '@beatline/api-client';
+
 import {
   createAttendance,
   createZone,
   getOnDutyList,
   leaveSite,
+  POSITIONS,
   selectOption,
   sendSos,
 } from '../../support';
+import { waitForNetworkIdle } from './networkIdle';
 import { captureLoaded, clickButton, test, VIEWPORTS_WITH_PHONE } from './support';
 
 test('live-map-selection', async ({ demoPage: page }) => {
@@ -28,11 +32,36 @@ test('alerts-controls', async ({ adminPage: page, company }) => {
   await page.goto('/admin/');
   await page.getByRole('alert', { name: 'SOS' }).waitFor();
   await captureLoaded(page, 'live-map-sos', VIEWPORTS_WITH_PHONE);
+  await getOnDutyList(page).getByRole('button', { name: 'Sent an SOS' }).click();
+  await captureLoaded(page, 'live-map-sos-selection', VIEWPORTS_WITH_PHONE);
   await clickButton(page, /^Alerts, /);
   await captureLoaded(page, 'alerts-menu', VIEWPORTS_WITH_PHONE);
   await page.getByRole('dialog').getByRole('link', { name: 'See all' }).click();
   await clickButton(page, 'Acknowledge 2 alerts');
   await captureLoaded(page, 'alerts-acknowledge');
+});
+
+test('live-map-shared-position', async ({ demoPage: page }) => {
+  await page.route('/live/staff', async route => {
+    const { items }: { items: LiveStaffResponse[] } = await (await route.fetch()).json();
+    const gatheredItems = items.map(member => ({ ...member, ...POSITIONS.gate }));
+    await route.fulfill({ json: { items: gatheredItems, nextCursor: null } });
+  });
+  await page.routeWebSocket('/live', () => undefined);
+  await page.goto('/admin/');
+  await getOnDutyList(page).getByRole('button').first().waitFor();
+  await captureLoaded(page, 'live-map-shared-position', VIEWPORTS_WITH_PHONE);
+});
+
+test('toast-over-dialog', async ({ adminPage: page, company, site }) => {
+  await createAttendance(company.staff, 'in');
+  await page.goto('/admin/issues/');
+  await clickButton(page, 'Raise issue');
+  await waitForNetworkIdle(page);
+  await leaveSite(company.staff);
+  // A toast stays for as long as the pointer is on it.
+  await page.getByText(`left ${site.zone.name}`).hover();
+  await captureLoaded(page, 'toast-over-dialog');
 });
 
 test('patrol-running', async ({ demoPage: page }) => {

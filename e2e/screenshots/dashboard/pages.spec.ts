@@ -4,7 +4,13 @@ import { listIssues, listPatrols } from '@beatline/api-client';
 
 import { expect, type TestUser, waitForPageContent } from '../../support';
 import { lengthenResponseTexts, prepareDisconnection, suspendDataRequests } from './networkStates';
-import { captureDashboard, captureLoaded, test, VIEWPORTS_WITH_PHONE } from './support';
+import {
+  captureDashboard,
+  captureError,
+  captureLoaded,
+  test,
+  VIEWPORTS_WITH_PHONE,
+} from './support';
 
 async function findPatrolId({ client }: TestUser): Promise<string | undefined> {
   const { data } = await listPatrols({ client, query: { status: 'completed' } });
@@ -67,13 +73,17 @@ for (const { name, path, viewports, findId } of PAGES) {
     await captureLoaded(page, `${name}-empty`, viewports);
   });
 
+  // The settings come with the session, so that page has no request to wait for.
+  if (name === 'settings') {
+    continue;
+  }
   test(`${name}-loading, ${name}-error`, async ({ demoPage: page, demoAdmin }) => {
     const failRequests = await suspendDataRequests(page);
     await page.goto(await getDemoUrl(demoAdmin));
     await expect(page.getByRole('navigation')).toBeVisible();
     await captureDashboard(page, `${name}-loading`, viewports);
     failRequests();
-    await captureLoaded(page, `${name}-error`, viewports);
+    await captureError(page, `${name}-error`, viewports);
   });
 }
 

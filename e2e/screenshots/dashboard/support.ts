@@ -60,14 +60,21 @@ async function fitMaps(page: Page): Promise<void> {
   for (const button of await page.getByLabel('Fit to view').all()) {
     await button.dispatchEvent('click');
   }
+  // Leaflet starts a zoom animation in the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await expect(page.locator('.leaflet-zoom-anim, .leaflet-pan-anim')).toHaveCount(0);
+  // The grid keeps the tiles of the previous zoom level until the new ones have faded in.
+  await expect(page.locator('.map-grid > :not(:empty) ~ :not(:empty)')).toHaveCount(0);
 }
 
 export async function captureDashboard(
   page: Page,
   name: string,
   viewports = VIEWPORTS,
+  waitForState?: () => Promise<void>,
 ): Promise<void> {
-  await captureScreenshots(page, `dashboard/${name}`, { viewports, onResize: () => fitMaps(page) });
+  const onResize = (): Promise<void> => fitMaps(page);
+  await captureScreenshots(page, `dashboard/${name}`, { viewports, onResize, waitForState });
   await fitMaps(page);
 }
 
@@ -80,6 +87,14 @@ export async function captureLoaded(
   await expect(page.locator('[data-skeleton]')).toHaveCount(0);
   await waitForNetworkIdle(page);
   await captureDashboard(page, name, viewports);
+}
+
+/** Each automatic retry shows the skeleton again, so this waits before every screenshot. */
+export async function captureError(page: Page, name: string, viewports = VIEWPORTS): Promise<void> {
+  await captureDashboard(page, name, viewports, async () => {
+    await expect(page.getByText("couldn't be loaded").first()).toBeVisible();
+    await expect(page.locator('[data-skeleton]')).toHaveCount(0);
+  });
 }
 
 export async function clickButton(page: Page, name: string | RegExp): Promise<void> {

@@ -1,3 +1,4 @@
+import { addMinutesToNow, createAttendance, endPatrol, startPatrol } from '../../support';
 import { capturePhone, captureSkeleton, suspendRequests, test } from './support';
 
 const TABS = ['Home', 'Issues', 'History'] as const;
@@ -20,6 +21,35 @@ test('phone tabs while loading and after an error', async ({ company, phone }) =
     await phone.openTab(tab);
     await capturePhone(phone, `${tab.toLowerCase()}-error`, "Couldn't load");
   }
+});
+
+test('phone record placeholder', async ({ assignment, company: { staff }, phone }) => {
+  await createAttendance(staff, 'in', { at: addMinutesToNow(-4) });
+  const patrol = await startPatrol(staff, assignment.id, { at: addMinutesToNow(-3) });
+  await endPatrol(staff, patrol.id);
+  const resumeRequests = await suspendRequests(phone, /\/patrols/);
+  await phone.signIn(staff);
+  await phone.screen.getByRole('button', { name: assignment.routeName }).click();
+  await captureSkeleton(phone, 'record-placeholder-loading');
+  await phone.panel.setFaultMode('outage');
+  resumeRequests();
+  await capturePhone(phone, 'record-placeholder-error', "Couldn't load the details");
+});
+
+test('phone record placeholder after a discard', async ({ company, phone, site }) => {
+  await phone.signIn(company.staff);
+  await phone.getButton('Check in').click();
+  await phone.getText(site.zone.name).waitFor();
+  await phone.panel.setFaultMode('refusal');
+  await phone.getButton('Take selfie').click();
+  await phone.getButton('Confirm check-in').click();
+  await phone.openTab('History');
+  await phone.getButton(/^Checked in/).click();
+  await phone.getButton(/failed to sync/).click();
+  await phone.getButton('Discard: Check-in').click();
+  await phone.getButton('Discard for good').click();
+  await phone.getButton('Back').click();
+  await capturePhone(phone, 'record-placeholder-discarded', 'No longer on this phone');
 });
 
 test('phone empty lists', async ({ company, phone }) => {
