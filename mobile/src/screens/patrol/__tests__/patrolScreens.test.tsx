@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
@@ -103,6 +103,19 @@ describe('Active patrol', () => {
     await phone.emitFix(offsetNorth(-200));
 
     expect(phone.adapters.map.lastProps?.viewport.south).toBeLessThan(offsetNorth(-200).lat);
+  });
+
+  test.each([
+    ['shows the whole route on a tall map', 500, 'Follow my position'],
+    ['follows the user on a map too short for the route', 200, 'Show the whole route'],
+  ])('%s', async (_, height, expectedButtonName) => {
+    await phone.emitFix(SITE_CENTER);
+
+    await fireEvent(screen.getByLabelText('Patrol map'), 'layout', {
+      nativeEvent: { layout: { height } },
+    });
+
+    expect(getButton(expectedButtonName)).toBeVisible();
   });
 
   test('keeps the viewport while the user is within the route', async () => {
