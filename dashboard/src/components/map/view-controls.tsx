@@ -23,6 +23,25 @@ export interface ViewControlsProps {
   fitPadding?: { top?: number; bottom?: number };
 }
 
+interface Padding {
+  paddingTopLeft: Point;
+  paddingBottomRight: Point;
+}
+
+/** The paddings that keep the content above or beside the buttons, the centred ones first. */
+function listPaddings({ top = 0, bottom = 0 }: { top?: number; bottom?: number }): Padding[] {
+  const margin = point(FIT_MARGIN_PX, FIT_MARGIN_PX);
+  const { width, height } = CONTROLS_SIZE_PX;
+  const above = margin.add([0, Math.max(bottom, height)]);
+  const beside = margin.add([width, bottom]);
+  return [
+    { paddingTopLeft: margin.add([0, Math.max(top, height)]), paddingBottomRight: above },
+    { paddingTopLeft: margin.add([width, top]), paddingBottomRight: beside },
+    { paddingTopLeft: margin.add([0, top]), paddingBottomRight: above },
+    { paddingTopLeft: margin.add([0, top]), paddingBottomRight: beside },
+  ];
+}
+
 export function ViewControls({
   fitPositions,
   fitKey,
@@ -36,22 +55,17 @@ export function ViewControls({
     if (!canFit) {
       return;
     }
-    const { top = 0, bottom = 0 } = fitPadding;
     const bounds = latLngBounds(fitPositions.map(toLatLng));
-    const margin = point(FIT_MARGIN_PX, FIT_MARGIN_PX);
-    const paddingTopLeft = margin.add([0, top]);
-    const getFitZoom = (paddingBottomRight: Point): number =>
-      map.getBoundsZoom(bounds, false, paddingTopLeft.add(paddingBottomRight));
-    // The content goes beside the buttons or above them, whichever shows it larger.
-    const sidePadding = margin.add([CONTROLS_SIZE_PX.width, bottom]);
-    const bottomPadding = margin.add([0, Math.max(CONTROLS_SIZE_PX.height, bottom)]);
-    map.fitBounds(bounds, {
-      animate,
-      maxZoom: MAX_FIT_ZOOM,
-      paddingTopLeft,
-      paddingBottomRight:
-        getFitZoom(bottomPadding) > getFitZoom(sidePadding) ? bottomPadding : sidePadding,
-    });
+    const getFitZoom = ({ paddingTopLeft, paddingBottomRight }: Padding): number =>
+      Math.min(
+        MAX_FIT_ZOOM,
+        map.getBoundsZoom(bounds, false, paddingTopLeft.add(paddingBottomRight)),
+      );
+    // The first of those that show the content largest.
+    const [padding] = listPaddings(fitPadding).toSorted(
+      (left, right) => getFitZoom(right) - getFitZoom(left),
+    );
+    map.fitBounds(bounds, { ...padding, animate, maxZoom: MAX_FIT_ZOOM });
   }
 
   const handleFitKeyChange = useEffectEvent(() => fitView({ animate: false }));
