@@ -36,9 +36,8 @@ export function BackgroundLayers({ sitePlans }: { sitePlans: SitePlanResponse[] 
   const { tileUrl } = useCompany();
 
   useEffect(() => {
-    const grid = gridLayer({ className: 'map-grid', zIndex: 0, tileSize: GRID_TILE_SIZE_PX }).addTo(
-      map,
-    );
+    const grid = gridLayer({ className: 'map-grid', zIndex: 0, tileSize: GRID_TILE_SIZE_PX });
+    grid.addTo(map);
     return () => void grid.remove();
   }, [map]);
 

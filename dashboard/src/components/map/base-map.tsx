@@ -65,6 +65,7 @@ export function BaseMap({
           minZoom={1}
           maxZoom={MAX_ZOOM}
           zoomSnap={0.1}
+          fadeAnimation={false}
           scrollWheelZoom={hasWheelZoom}
           zoomControl={false}
           attributionControl={false}

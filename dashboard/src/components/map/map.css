@@ -11,7 +11,9 @@
   cursor: pointer;
 }
 
+/* Opaque, because Leaflet can leave the tiles of an earlier zoom level underneath. */
 .base-map .map-grid .leaflet-tile {
+  background-color: var(--color-map-background);
   background-image:
     linear-gradient(var(--color-border) 1px, transparent 1px),
     linear-gradient(90deg, var(--color-border) 1px, transparent 1px);
