@@ -1,7 +1,5 @@
 """Stores location batches. The live fixes of phones that send at the same time share a commit."""
 
-import logging
-from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
@@ -12,12 +10,10 @@ from pydantic import ValidationError
 from beatline.accounts.capture_context import lock_available_uploaders
 from beatline.captures.pipeline import Upload, begin_capture, build_context
 from beatline.captures.timeline import flush_timelines, ingest_points, ingest_points_of_users
-from beatline.core.coalescing import Coalescer
+from beatline.core.coalescing import Coalescer, process_by_company
 from beatline.core.validation import build_field_error
 from beatline.tracking.bulk_inserts import UserPoints
 from beatline.tracking.schemas import LocationBatch, LocationBatchResponse, LocationPointCreate
-
-logger = logging.getLogger(__name__)
 
 # About 20 points.
 MAX_LIVE_BODY_BYTES = 4096
@@ -75,18 +71,9 @@ def store_company_group(group: Sequence[LiveUpload]) -> dict[LiveUpload, Locatio
 
 def store_group(group: Sequence[LiveUpload]) -> list[LocationBatchResponse | None]:
     """Use one transaction for each company. The result is None for an upload that is not stored."""
-    groups_by_company_id = defaultdict(list)
-    for item in group:
-        groups_by_company_id[item.upload.caller.company.id].append(item)
-
-    responses: dict[LiveUpload, LocationBatchResponse] = {}
-    for company_group in groups_by_company_id.values():
-        try:
-            responses |= store_company_group(company_group)
-        except Exception:
-            # Each upload is stored again separately, so that only the faulty one fails.
-            logger.warning("A group of %d uploads failed", len(company_group), exc_info=True)
-    return [responses.get(item) for item in group]
+    return process_by_company(
+        group, lambda item: item.upload.caller.company.id, store_company_group
+    )
 
 
 class LocationWriter:

@@ -1,16 +1,44 @@
 """Lets concurrent requests share one database transaction."""
 
 import asyncio
-from collections.abc import Callable, Sequence
+import logging
+from collections import defaultdict
+from collections.abc import Callable, Mapping, Sequence
 from typing import Generic, TypeVar
+from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
+
+logger = logging.getLogger(__name__)
 
 ItemT = TypeVar("ItemT")
 ResultT = TypeVar("ResultT")
 
 # Keeps a group whose query hangs from blocking the groups after it.
 MAX_GROUP_DELAY_S = 0.25
+
+
+def process_by_company(
+    items: Sequence[ItemT],
+    get_company_id: Callable[[ItemT], UUID],
+    process_company_items: Callable[[Sequence[ItemT]], Mapping[ItemT, ResultT]],
+) -> list[ResultT | None]:
+    """Call `process_company_items` once for each company, and return each item's result.
+
+    The result is None if that call fails or omits the item. Process such an item again
+    separately, so that only a faulty one fails.
+    """
+    items_by_company_id = defaultdict(list)
+    for item in items:
+        items_by_company_id[get_company_id(item)].append(item)
+
+    results: dict[ItemT, ResultT] = {}
+    for company_items in items_by_company_id.values():
+        try:
+            results.update(process_company_items(company_items))
+        except Exception:
+            logger.warning("A group of %d requests failed", len(company_items), exc_info=True)
+    return [results.get(item) for item in items]
 
 
 class Coalescer(Generic[ItemT, ResultT]):
